@@ -1,0 +1,22 @@
+const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      displayName: 'logic',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/{src,plugins}/**/__tests__/*.test.ts'],
+      setupFiles: ['<rootDir>/src/testing/seedProperties.ts'],
+      moduleNameMapper,
+    },
+    {
+      displayName: 'ui',
+      preset: 'jest-expo',
+      testMatch: ['<rootDir>/src/**/__tests__/*.test.tsx'],
+      resolver: 'react-native-worklets/jest/resolver.js',
+      setupFilesAfterEnv: ['<rootDir>/src/testing/app/setup.ts'],
+      moduleNameMapper,
+    },
+  ],
+};

@@ -1,0 +1,14 @@
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins.js';
+
+/** Connecting a scanner changes these, and Android restarts an activity that does not list them. */
+const INPUT_CHANGES = ['keyboard', 'keyboardHidden', 'navigation'];
+
+const withAndroidScannerSupport: ConfigPlugin = (config) =>
+  withAndroidManifest(config, (mod) => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults).$;
+    const listed = activity['android:configChanges']?.split('|') ?? [];
+    activity['android:configChanges'] = [...new Set([...listed, ...INPUT_CHANGES])].join('|');
+    return mod;
+  });
+
+export default withAndroidScannerSupport;
