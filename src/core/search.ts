@@ -1,0 +1,32 @@
+import { barcodeKey, joinDigitGroups, MAX_BARCODE_LENGTH } from './barcode';
+import type { LocationFilter } from './location';
+import { accept, refuse, type Checked } from './problem';
+import type { CountRecord } from './record';
+import { fold, longerThan, printable } from './text';
+
+export const SEARCH_DELAY_MS = 250;
+export const PAGE_SIZE = 50;
+
+/** Nothing stored is longer than a barcode. */
+export const MAX_SEARCH_LENGTH = MAX_BARCODE_LENGTH;
+
+export function checkSearch(text: string): Checked<string> {
+  const query = printable(text);
+  return longerThan(query, MAX_SEARCH_LENGTH) ? refuse({ kind: 'search-too-long' }) : accept(query);
+}
+
+/**
+ * A record matches if its folded barcode or location contains `part`, or if its barcode is
+ * `wholeBarcodeKey`, which finds a retail code however it was spelled.
+ */
+export function searchTerms(query: string): { part: string; wholeBarcodeKey: string } {
+  return { part: fold(query), wholeBarcodeKey: barcodeKey(joinDigitGroups(query)) };
+}
+
+/** The rows loaded so far for one search. */
+export interface Listing {
+  query: string;
+  location: LocationFilter;
+  rows: CountRecord[];
+  hasMore: boolean;
+}

@@ -1,0 +1,41 @@
+import { inTransaction, type Sql } from './sql';
+
+/** Append only. A database's `user_version` is the number of these that it has had. */
+export const MIGRATIONS: readonly string[] = [
+  `CREATE TABLE records (
+     seq            INTEGER PRIMARY KEY,
+     id             TEXT    NOT NULL UNIQUE,
+     barcode        TEXT    NOT NULL,
+     barcode_key    TEXT    NOT NULL,
+     barcode_folded TEXT    NOT NULL,
+     format         TEXT    NOT NULL,
+     location       TEXT,
+     location_key   TEXT    NOT NULL,
+     quantity       INTEGER NOT NULL CHECK (quantity >= 0),
+     created_at     TEXT    NOT NULL,
+     updated_at     TEXT    NOT NULL,
+     times_counted  INTEGER NOT NULL CHECK (times_counted >= 1)
+   ) STRICT;
+   CREATE UNIQUE INDEX records_identity ON records (location_key, barcode_key);
+   CREATE INDEX records_recency ON records (updated_at);
+
+   CREATE TABLE recent_locations (
+     seq          INTEGER PRIMARY KEY,
+     location_key TEXT NOT NULL UNIQUE,
+     name         TEXT NOT NULL,
+     last_used_at TEXT NOT NULL
+   ) STRICT;`,
+];
+
+/** One transaction for all steps, so an interrupted upgrade leaves the earlier version whole. */
+export async function migrate(
+  sql: Sql,
+  from: number,
+  migrations: readonly string[],
+): Promise<void> {
+  if (from === migrations.length) return;
+  await inTransaction(sql, async () => {
+    for (const step of migrations.slice(from)) await sql.execAsync(step);
+    await sql.execAsync(`PRAGMA user_version = ${migrations.length}`);
+  });
+}
