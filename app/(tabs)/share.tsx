@@ -1,0 +1,8 @@
+import type { ReactNode } from 'react';
+
+import { useShare } from '@/hooks/useShare';
+import { Share } from '@/ui/screens/Share';
+
+export default function ShareRoute(): ReactNode {
+  return <Share {...useShare()} />;
+}

@@ -1,0 +1,45 @@
+import { router, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { useNavigationLook } from '@/hooks/useNavigationLook';
+import { StocktakeProvider } from '@/providers/StocktakeProvider';
+import { Crash } from '@/ui/screens/Crash';
+import { layout } from '@/ui/theme';
+
+/** A route that is opened cold has the tabs behind it. */
+export const unstable_settings = { anchor: '(tabs)' };
+
+const OVERLAYS = ['location', 'type-barcode', 'quantity', 'menu', 'clear'];
+
+/** The screen behind stays alive, the camera with it, and no animation holds up input. */
+const OVERLAY = {
+  presentation: 'transparentModal',
+  animation: 'none',
+  contentStyle: { backgroundColor: 'transparent' },
+} as const;
+
+export default function RootLayout(): ReactNode {
+  const { theme, animation } = useNavigationLook();
+  return (
+    <View role="main" style={layout.fill}>
+      <StatusBar style="auto" />
+      <ThemeProvider value={theme}>
+        <StocktakeProvider>
+          <Stack screenOptions={{ headerShown: false, animation }}>
+            <Stack.Screen name="(tabs)" />
+            <Stack.Screen name="scan" options={{ animation: 'none', gestureEnabled: false }} />
+            {OVERLAYS.map((name) => (
+              <Stack.Screen key={name} name={name} options={OVERLAY} />
+            ))}
+          </Stack>
+        </StocktakeProvider>
+      </ThemeProvider>
+    </View>
+  );
+}
+
+export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
+  return <Crash onRestart={() => void retry().then(() => router.dismissTo('/'))} />;
+}

@@ -1,0 +1,26 @@
+import { csvHeader, csvLines, type CsvOptions } from '@/core/csv';
+import type { LocationFilter } from '@/core/location';
+import type { CountRepository } from '@/repositories/countRepository';
+
+export type FileBytes = Uint8Array<ArrayBuffer>;
+
+/** The file's bytes, encoded a batch at a time so that the screen stays responsive. */
+export async function buildCsv(
+  repository: CountRepository,
+  location: LocationFilter,
+  options: CsvOptions,
+): Promise<FileBytes> {
+  const encoder = new TextEncoder();
+  const parts = [encoder.encode(csvHeader(options))];
+  await repository.exportRows(location, (rows) => {
+    parts.push(encoder.encode(csvLines(rows, options)));
+  });
+
+  const bytes = new Uint8Array(parts.reduce((size, part) => size + part.length, 0));
+  let offset = 0;
+  for (const part of parts) {
+    bytes.set(part, offset);
+    offset += part.length;
+  }
+  return bytes;
+}

@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { layout, space, usePalette, type Tone } from '@/ui/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable, type TouchableProps } from './Touchable';
+import { Words } from './Words';
+
+interface OptionProps extends Omit<TouchableProps, 'children'> {
+  title: string;
+  icon: IconName;
+  tone?: Tone;
+}
+
+/** One line of a menu or of a list to choose from. */
+export function Option({ title, icon, tone = 'ink', ...rest }: OptionProps): ReactNode {
+  const palette = usePalette();
+  return (
+    <Touchable {...rest} style={styles.option}>
+      <Icon name={icon} size={20} color={palette[tone === 'ink' ? 'muted' : tone]} />
+      <Words tone={tone} style={layout.shrink}>
+        {title}
+      </Words>
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: { ...layout.row, justifyContent: 'flex-start', gap: space.md, paddingVertical: space.xs },
+});

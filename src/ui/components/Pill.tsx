@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import type { Location } from '@/core/location';
+import { strings } from '@/i18n/strings';
+import { corner, space, usePalette, type Tone } from '@/ui/theme';
+
+import { Words, type WordsProps } from './Words';
+
+interface PillProps extends WordsProps {
+  ground?: Tone;
+}
+
+export function Pill({ ground = 'well', size = 'tag', style, ...rest }: PillProps): ReactNode {
+  const backgroundColor = usePalette()[ground];
+  return <Words {...rest} size={size} style={[styles.pill, { backgroundColor }, style]} />;
+}
+
+/** Grey for no location, so that it differs from a place that is called "No location". */
+export function LocationPill({ location }: { location: Location }): ReactNode {
+  return (
+    <Pill ground={location ? 'accentWash' : 'well'} tone={location ? 'accent' : 'muted'}>
+      {strings.place(location)}
+    </Pill>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    paddingHorizontal: space.sm + 2,
+    paddingVertical: 2,
+    borderRadius: corner.control,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,53 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { space, usePalette } from '@/ui/theme';
+
+import { Icon, type IconName } from './Icon';
+import { Touchable } from './Touchable';
+import { Words } from './Words';
+
+export interface Tab {
+  title: string;
+  icon: IconName;
+}
+
+interface TabBarProps<T extends Tab> {
+  tabs: T[];
+  current: number;
+  onChoose(tab: T): void;
+}
+
+/** Unlike the router's own bar, whose height is fixed, this one grows with the text size. */
+export function TabBar<T extends Tab>({ tabs, current, onChoose }: TabBarProps<T>): ReactNode {
+  const palette = usePalette();
+  const { bottom } = useSafeAreaInsets();
+  const look = { backgroundColor: palette.card, borderColor: palette.line, paddingBottom: bottom };
+  return (
+    <View role="tablist" style={[styles.bar, look]}>
+      {tabs.map((tab, i) => {
+        const tone = i === current ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={tab.title}
+            role="tab"
+            aria-selected={i === current}
+            onPress={() => onChoose(tab)}
+            style={styles.tab}
+          >
+            <Icon name={tab.icon} color={palette[tone]} />
+            <Words size={i === current ? 'tag' : 'note'} tone={tone}>
+              {tab.title}
+            </Words>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { flexDirection: 'row', borderTopWidth: 1 },
+  tab: { flex: 1, alignItems: 'center', paddingVertical: space.sm - 2, gap: 2 },
+});

@@ -1,0 +1,20 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, Text, type TextProps } from 'react-native';
+
+import { typeScale, usePalette, type Tone } from '@/ui/theme';
+
+export interface WordsProps extends TextProps {
+  size?: keyof typeof typeScale;
+  tone?: Tone;
+}
+
+/** All text, on the type scale and with digits that line up. */
+export function Words({ size = 'body', tone = 'ink', style, ...rest }: WordsProps): ReactNode {
+  const color = usePalette()[tone];
+  return <Text {...rest} style={[styles.base, styles[size], { color }, style]} />;
+}
+
+const styles = StyleSheet.create({
+  base: { fontVariant: ['tabular-nums'], maxWidth: '100%' },
+  ...typeScale,
+});

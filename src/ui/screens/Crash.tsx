@@ -1,0 +1,24 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { strings } from '@/i18n/strings';
+import { Page } from '@/ui/components/Page';
+import { Signpost } from '@/ui/components/Signpost';
+import { layout } from '@/ui/theme';
+
+/** The error's own text is not shown: it could hold a barcode, and would not help. */
+export function Crash({ onRestart }: { onRestart(): void }): ReactNode {
+  const { title, help, restart } = strings.crash;
+  return (
+    <View role="main" style={layout.fill}>
+      <Page header={{ title: strings.appName }}>
+        <Signpost
+          icon="alert"
+          title={title}
+          help={help}
+          action={{ title: restart, onPress: onRestart }}
+        />
+      </Page>
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+
+const light = {
+  page: '#F5F6F9',
+  card: '#FFFFFF',
+  well: '#EAEEF4',
+  line: '#DCE1E9',
+  fieldLine: '#7C8898',
+  ink: '#11161D',
+  muted: '#556170',
+  accent: '#1F5FDC',
+  accentWash: '#E5EDFD',
+  onAccent: '#FFFFFF',
+  danger: '#B92E16',
+  dangerWash: '#FDECE8',
+  onDanger: '#FFFFFF',
+  caution: '#FFD15C',
+  onCaution: '#3A2700',
+  success: '#17753F',
+  onSuccess: '#FFFFFF',
+};
+
+export type Palette = typeof light;
+export type Tone = keyof Palette;
+
+const dark: Palette = {
+  ...light,
+  page: '#0F1116',
+  card: '#191D25',
+  well: '#272E39',
+  line: '#2F3742',
+  fieldLine: '#6F7C8D',
+  ink: '#F2F4F8',
+  muted: '#A3AEBC',
+  accent: '#7AA7FF',
+  accentWash: '#1B2A47',
+  onAccent: '#0A1222',
+  danger: '#FF8A78',
+  dangerWash: '#3A1D18',
+  onDanger: '#240904',
+  success: '#5FD38D',
+  onSuccess: '#06200F',
+};
+
+export const palettes = { light, dark };
+
+/** Over the camera there is one look, and the scrim keeps it readable on a white label. */
+export const overCamera = {
+  ground: '#07090C',
+  scrim: 'rgba(0,0,0,0.72)',
+  edge: 'rgba(255,255,255,0.3)',
+  ink: '#FFFFFF',
+};
+
+export const BACKDROP = 'rgba(0,0,0,0.45)';
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 };
+export const corner = { control: 12, card: 16, sheet: 24, round: 999 };
+export const target = { control: 48, key: 56 };
+export const PRESSED_OPACITY = 0.6;
+
+export const typeScale = {
+  figure: { fontSize: 34, fontWeight: '700' },
+  key: { fontSize: 26, fontWeight: '600' },
+  title: { fontSize: 21, fontWeight: '700' },
+  strong: { fontSize: 16, fontWeight: '700' },
+  body: { fontSize: 16 },
+  note: { fontSize: 14 },
+  tag: { fontSize: 14, fontWeight: '700' },
+  label: { fontSize: 13, fontWeight: '600', letterSpacing: 0.4, textTransform: 'uppercase' },
+} satisfies Record<string, TextStyle>;
+
+export const layout = StyleSheet.create({
+  fill: { flex: 1 },
+  shrink: { flexShrink: 1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.sm },
+  stack: { gap: space.sm },
+  tight: { gap: space.xs },
+  centredText: { textAlign: 'center' },
+});
+
+export function usePalette(): Palette {
+  return useColorScheme() === 'dark' ? dark : light;
+}
