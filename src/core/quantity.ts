@@ -1,3 +1,4 @@
+import { MAX_BARCODE_LENGTH } from './barcode';
 import { accept, refuse, type Checked } from './problem';
 import { printable } from './text';
 
@@ -5,7 +6,6 @@ export const MAX_QUANTITY = 999_999;
 
 const MAX_DIGITS = String(MAX_QUANTITY).length;
 const SHORTEST_RETAIL_CODE = 8;
-const LONGEST_RETAIL_CODE = 14;
 
 /** Below this many characters, a quantity may well equal its item's barcode by chance. */
 const SHORTEST_TELLTALE_CODE = 3;
@@ -26,7 +26,7 @@ export function checkQuantity(text: string): Checked<number> {
   if (typed === '') return refuse({ kind: 'quantity-blank' });
   if (/\P{Nd}/u.test(typed)) return refuse({ kind: 'quantity-not-whole', typed });
   // Length, not value: a barcode such as 00012348 is small enough to pass for a quantity.
-  if (typed.length >= SHORTEST_RETAIL_CODE && typed.length <= LONGEST_RETAIL_CODE)
+  if (typed.length >= SHORTEST_RETAIL_CODE && typed.length <= MAX_BARCODE_LENGTH)
     return refuse({ kind: 'quantity-is-barcode' });
   if (typed.length > MAX_DIGITS) return refuse({ kind: 'quantity-too-large', typed });
   const quantity = [...typed].reduce((total, digit) => total * 10 + digitValue(digit), 0);

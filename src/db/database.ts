@@ -33,14 +33,14 @@ function asStorageError(error: unknown): StorageError {
 }
 
 async function checkIntegrity(sql: Sql): Promise<void> {
-  const verdict = await readValue<string>(sql, 'PRAGMA quick_check(1)').catch((error: unknown) => {
-    throw asStorageError(error);
-  });
-  if (verdict !== 'ok') throw new StorageError('damaged');
+  const verdict = await readValue<string>(sql, 'PRAGMA quick_check(1)').catch(String);
+  if (verdict !== 'ok') throw new StorageError('damaged', verdict);
 }
 
 async function prepare(sql: Sql, migrations: readonly string[]): Promise<void> {
   // Only reads, until the file is known to be one that this release may write to.
+  // The first goes through `execAsync`, the one call that keeps SQLite's own error in a browser.
+  await sql.execAsync('SELECT 1 FROM sqlite_schema');
   const version = await readValue<number>(sql, 'PRAGMA user_version');
   if (version > migrations.length) throw new StorageError('newer');
   const objects = await readValue<number>(sql, 'SELECT count(*) FROM sqlite_schema');

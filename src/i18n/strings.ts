@@ -200,8 +200,11 @@ export const strings = {
       `${barcode}, quantity ${quantity}, ${place(location)}. This cannot be undone.`,
     moveTitle: 'Replace the other count?',
     moveHelp: (quantity: number, other: CountRecord): string =>
-      `${place(other.location)} already has this barcode with quantity ${other.quantity}. It will be replaced by ${quantity}, not added to.`,
+      `${place(other.location)} already has this barcode with quantity ${other.quantity}. That count will be replaced by ${quantity}. Quantities are never added.`,
     replace: 'Replace',
+    discardTitle: 'Discard your changes?',
+    discardHelp: 'The record will stay as it was.',
+    discard: 'Discard',
   },
   share: {
     toExport: 'To export',

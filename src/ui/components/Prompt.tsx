@@ -14,7 +14,7 @@ interface PromptProps {
   children: ReactNode;
 }
 
-function PromptCard({ title, children }: PromptProps): ReactNode {
+function PromptCard({ title, children, low }: PromptProps & { low?: boolean }): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
@@ -22,6 +22,7 @@ function PromptCard({ title, children }: PromptProps): ReactNode {
         keyboardShouldPersistTaps="always"
         contentContainerStyle={[
           styles.content,
+          low && styles.low,
           { paddingTop: top + space.lg, paddingBottom: bottom + space.lg },
         ]}
       >
@@ -104,7 +105,7 @@ interface ConfirmProps {
 export function Confirm({ title, help, action, onConfirm, onDecline }: ConfirmProps): ReactNode {
   return (
     <Popup name={title} onDismiss={onDecline}>
-      <PromptCard title={title}>
+      <PromptCard title={title} low>
         <Words>{help}</Words>
         <PromptButtons onCancel={onDecline}>
           <Button title={action} look="danger" onPress={onConfirm} />
@@ -118,6 +119,7 @@ const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: BACKDROP },
   dimmed: { ...StyleSheet.absoluteFill, backgroundColor: BACKDROP },
   content: { paddingHorizontal: space.md },
+  low: { flexGrow: 1, justifyContent: 'center' },
   card: { gap: space.md },
   cancel: { flexGrow: 1 },
   goAhead: { flexGrow: 3 },

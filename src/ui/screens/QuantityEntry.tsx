@@ -68,6 +68,7 @@ export function QuantityEntry({ entry, fieldRef, ...on }: QuantityEntryProps): R
         <Input
           ref={fieldRef}
           name={strings.field.quantity}
+          placeholder={strings.field.quantity}
           invalid={trouble !== null}
           value={entry.typed}
           onChangeText={on.onType}
@@ -75,7 +76,7 @@ export function QuantityEntry({ entry, fieldRef, ...on }: QuantityEntryProps): R
           autoFocus
           inputMode="none"
           maxFontSizeMultiplier={LARGEST_FIGURE}
-          style={styles.quantity}
+          style={[styles.quantity, entry.typed === '' && styles.blank]}
         />
       </View>
       <Keypad onEdit={on.onEdit} onDone={on.onDone} ready={entry.lookup === 'shown'} />
@@ -111,6 +112,7 @@ const styles = StyleSheet.create({
   spread: { ...layout.wrap, justifyContent: 'space-between', rowGap: 0 },
   typing: { ...layout.row, marginVertical: space.sm },
   cancel: { minWidth: '31.5%', minHeight: target.key },
+  blank: { ...typeScale.body, fontWeight: '400' },
   quantity: {
     ...typeScale.figure,
     flex: 1,

@@ -13,7 +13,7 @@ import { ReadFailed, Signpost } from '@/ui/components/Signpost';
 import { Words } from '@/ui/components/Words';
 
 export type Question =
-  { about: 'delete' } | { about: 'move'; quantity: number; other: CountRecord };
+  { about: 'delete' | 'discard' } | { about: 'move'; quantity: number; other: CountRecord };
 
 export interface RecordDetailProps {
   /** Undefined while loading, and null if there is no such record. */
@@ -108,6 +108,9 @@ function wording(
   question: Question,
   record: CountRecord,
 ): Record<'title' | 'help' | 'action', string> {
+  if (question.about === 'discard') {
+    return { title: words.discardTitle, help: words.discardHelp, action: words.discard };
+  }
   return question.about === 'move'
     ? {
         title: words.moveTitle,

@@ -86,7 +86,7 @@ export function Scanner(props: ScannerProps): ReactNode {
             )}
             {caption && !trouble && <CameraCaption text={caption} />}
             <Message text={trouble && strings.explain(trouble)} occasion={trouble} />
-            <SavedToast record={lastSave?.record} />
+            <SavedToast record={lastSave?.undone ? undefined : lastSave?.record} />
           </View>
 
           <View style={styles.toggles}>

@@ -1,0 +1,88 @@
+import { AxeBuilder } from '@axe-core/playwright';
+
+import { EAN, expect, test } from './fixtures';
+import { SMALL_PHONE } from './support/counter';
+import { doubleText, LONGEST, ORDINARY, tour } from './support/tour';
+
+test.describe.configure({ timeout: 300_000 });
+
+for (const colorScheme of ['light', 'dark']) {
+  test(`axe finds no violation on any screen, ${colorScheme}`, async ({ counter, page }) => {
+    await page.emulateMedia({ colorScheme });
+    await tour(counter, ORDINARY, async (screen) => {
+      const { violations } = await new AxeBuilder({ page }).analyze();
+      const found = violations.map(({ id, nodes }) => `${id}: ${nodes[0].html.slice(0, 200)}`);
+      expect.soft(found, screen).toEqual([]);
+    });
+  });
+}
+
+/** Text or a control that is cut off, off the screen with no way to scroll to it, or too small. */
+function findFaults() {
+  const scrolls = (e) =>
+    e && (/auto|scroll/.test(getComputedStyle(e).overflowY) || scrolls(e.parentElement));
+  return [...document.querySelectorAll('[dir="auto"], button, [role="tab"]')]
+    .filter(
+      (e) => !e.closest('[aria-hidden="true"]') && e.checkVisibility({ opacityProperty: true }),
+    )
+    .filter((e) => {
+      const box = e.getBoundingClientRect();
+      const outside = box.left < -1 || box.right > innerWidth + 1;
+      const unreachable = (box.top < -1 || box.bottom > innerHeight + 1) && !scrolls(e);
+      const cut =
+        e.tagName !== 'INPUT' &&
+        (e.scrollWidth > e.clientWidth + 1 || e.scrollHeight > e.clientHeight + 2);
+      const small = e.tagName === 'BUTTON' && Math.min(box.width, box.height) < 48;
+      return outside || unreachable || cut || small;
+    })
+    .map((e) => e.ariaLabel ?? e.textContent);
+}
+
+test.describe('on a small phone', () => {
+  test.use({ viewport: SMALL_PHONE });
+
+  for (const percent of [100, 200]) {
+    test(`the longest values are not clipped at ${percent}% text`, async ({
+      counter,
+      context,
+      page,
+    }) => {
+      if (percent === 200) await context.addInitScript(doubleText);
+      await tour(counter, LONGEST, async (screen) => {
+        expect.soft(await page.evaluate(findFaults), screen).toEqual([]);
+        if (screen === 'quantity')
+          await expect(counter.text(/^Existing/)).toBeInViewport({ ratio: 0.99 });
+      });
+    });
+  }
+
+  test('the keys are at least 56 points, and in the lower half', async ({ counter }) => {
+    await counter.open();
+    await counter.start();
+    await counter.scan(EAN);
+    for (const name of [...'0123456789', 'Backspace', 'Done']) {
+      const { y, width, height } = await counter.button(name).boundingBox();
+      expect(Math.min(width, height)).toBeGreaterThanOrEqual(56);
+      expect(y).toBeGreaterThan(SMALL_PHONE.height / 2);
+    }
+  });
+});
+
+test('with reduced motion the toast does not move', async ({ counter, page }) => {
+  await page.emulateMedia({ reducedMotion: 'reduce' });
+  await counter.open();
+  await counter.start();
+  await counter.typeBarcode('A');
+  await counter.press('1');
+  const widths = page.evaluate(async () => {
+    const seen = new Set();
+    for (;;) {
+      await new Promise(requestAnimationFrame);
+      const toast = [...document.querySelectorAll('[dir]')].find((e) => e.textContent === 'Saved');
+      if (toast) seen.add(toast.getBoundingClientRect().width);
+      else if (seen.size > 0) return seen.size;
+    }
+  });
+  await counter.tap('Done');
+  expect(await widths).toBe(1);
+});

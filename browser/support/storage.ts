@@ -1,0 +1,57 @@
+import { readFileSync } from 'node:fs';
+
+import type { Page } from '@playwright/test';
+
+import type { Count } from '@/core/record';
+import { createScratch } from '@/testing/scratch';
+import { writeStockFile } from '@/testing/stockFile';
+
+export async function databaseOf(counts: Count[]): Promise<Buffer> {
+  const scratch = createScratch();
+  const file = scratch.file();
+  await writeStockFile(file, counts);
+  const bytes = readFileSync(file);
+  scratch.remove();
+  return bytes;
+}
+
+/** A page on the app's origin that is not the app, so that the database is free. */
+async function stepOutside(page: Page): Promise<void> {
+  await page.goto(new URL('/metadata.json', page.url()).href);
+}
+
+/**
+ * Swaps the database of an app that has run once, from outside the app. expo-sqlite keeps a pool
+ * of files in the browser, each with a 4 KiB header that names the file it holds.
+ */
+export async function replaceDatabase(page: Page, bytes: Buffer): Promise<void> {
+  await stepOutside(page);
+  await page.evaluate(async (encoded) => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    const data = await (await fetch(`data:;base64,${encoded}`)).blob();
+    for await (const handle of pool.values() as AsyncIterable<FileSystemFileHandle>) {
+      const header = await (await handle.getFile()).slice(0, 4096).arrayBuffer();
+      if (!new TextDecoder().decode(header).includes('stocktake.db\0')) continue;
+      // The app's worker can outlive its page by a moment.
+      for (let tries = 0; tries < 100; tries++) {
+        const writer = await handle.createWritable().catch(() => null);
+        if (writer) return new Blob([header, data]).stream().pipeTo(writer);
+        await new Promise((resolve) => setTimeout(resolve, 50));
+      }
+    }
+    throw new Error('The database file could not be replaced');
+  }, bytes.toString('base64'));
+}
+
+/** Every byte that the app keeps in the browser, as text. */
+export async function storedText(page: Page): Promise<string> {
+  await stepOutside(page);
+  return page.evaluate(async () => {
+    const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+    let text = JSON.stringify(localStorage);
+    for await (const handle of pool.values() as AsyncIterable<FileSystemFileHandle>) {
+      text += await (await handle.getFile()).text();
+    }
+    return text;
+  });
+}

@@ -1,0 +1,110 @@
+import { expect } from '@playwright/test';
+
+import { variedCounts } from '@/testing/stockFile';
+
+import { show } from './camera';
+import type { Counter } from './counter';
+import { databaseOf } from './storage';
+
+export interface TourStop {
+  (name: string): Promise<void>;
+}
+
+export const ORDINARY = { barcode: '5012345678900', location: 'Aisle 3', quantity: 12 };
+export const LONGEST = { barcode: 'W'.repeat(64), location: 'M'.repeat(40), quantity: 999999 };
+
+/** Visits every screen and each of its states, stopping at each. */
+export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourStop): Promise<void> {
+  const { page } = counter;
+  async function at(name: string, landmark: string | RegExp): Promise<void> {
+    await expect(counter.text(landmark).last()).toBeVisible();
+    await stop(name);
+  }
+
+  await counter.open();
+  await at('home-empty', '0 records');
+  await counter.goTo('Review');
+  await at('review-empty', /^No counts yet/);
+  await counter.goTo('Share');
+  await at('share-empty', 'Nothing to export');
+
+  await counter.open(await databaseOf(variedCounts(148)));
+  await page.context().clearPermissions();
+  await counter.start('Backroom 1');
+  await at('camera-reason', 'Allow Camera');
+  await counter.tap('Allow Camera');
+  await at('camera-denied', 'Open Settings');
+  await counter.count(item.barcode, 4);
+  await counter.tap('Close');
+  await page.context().grantPermissions(['camera']);
+  await counter.tap('Start Counting');
+  await counter.field('Location').fill(item.location);
+  await at('location', 'Recent');
+  await counter.tap('Continue');
+  await counter.tap('Type Barcode');
+  await counter.field('Barcode').fill('AB—12');
+  await at('type-barcode', /cannot be typed/);
+  await counter.tap('Cancel');
+
+  if (item === ORDINARY) await show(page, { bcid: 'ean13', text: item.barcode });
+  else await counter.typeBarcode(item.barcode);
+  await at('quantity-new', 'First count here');
+  await counter.finish(item.quantity);
+  await counter.tap('Count again');
+  await counter.field('Quantity').fill('1.5');
+  await counter.tap('Done');
+  await at('quantity-refused', /^Enter a whole number/);
+  await counter.press('9');
+  await expect(counter.text('Saved')).toBeHidden();
+  await at('quantity', /^Existing/);
+  await counter.tap('Done');
+  await at('scanner', /^was /);
+  await counter.tap('Undo');
+  await at('scanner-undone', /^Undone/);
+
+  await counter.tap('Close');
+  await at('home', '150 records');
+  await counter.goTo('Review');
+  await at('review', item.barcode);
+  await counter.tap('All locations');
+  await at('location-filter', 'Show which location?');
+  await page.keyboard.press('Escape');
+  await counter.rows.first().click();
+  await at('record', 'Times counted');
+  await counter.field('Location').fill('Backroom 1');
+  await counter.tap('Save');
+  await at('record-move', 'Replace the other count?');
+  await counter.tap('Cancel');
+  await counter.tap('Delete');
+  await at('record-delete', 'Delete this record?');
+  await counter.tap('Cancel');
+  await counter.tap('Back');
+  await counter.field('Search').fill('no such thing');
+  await at('review-no-matches', 'No matches');
+  await counter.goTo('Share');
+  await at('share', 'To export');
+  await counter.tap('Menu');
+  await at('menu', 'Clear All Data');
+  await counter.tap('Clear All Data');
+  await at('clear', /deletes 150 records/);
+  await counter.tap('Cancel');
+  await counter.tap('Menu');
+  await counter.tap('About');
+  await at('about', 'There is no backup');
+
+  await counter.open(Buffer.alloc(8192, 'not a database'));
+  await at('damaged', /is damaged/);
+}
+
+/** Doubles all text, as a phone's largest setting does. Icons keep their size. */
+export function doubleText(): void {
+  const doubled = new WeakSet<Element>();
+  new MutationObserver(() => {
+    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
+      const { fontSize, fontFamily } = getComputedStyle(element);
+      if (doubled.has(element) || fontFamily.includes('MaterialSymbols')) continue;
+      doubled.add(element);
+      element.style.fontSize = `${parseFloat(fontSize) * 2}px`;
+    }
+  }).observe(document, { childList: true, subtree: true });
+}

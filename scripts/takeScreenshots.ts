@@ -1,0 +1,43 @@
+import { chromium } from '@playwright/test';
+
+import { launchOptions } from '../browser/support/chromium';
+import { Counter, equip, PHONE, SMALL_PHONE } from '../browser/support/counter';
+import { serve } from '../browser/support/server';
+import { doubleText, LONGEST, ORDINARY, tour } from '../browser/support/tour';
+
+const LOOKS = [
+  { name: 'light', colorScheme: 'light', viewport: PHONE, item: ORDINARY },
+  { name: 'dark', colorScheme: 'dark', viewport: PHONE, item: ORDINARY },
+  { name: 'small-light', colorScheme: 'light', viewport: SMALL_PHONE, item: ORDINARY },
+  { name: 'small-dark', colorScheme: 'dark', viewport: SMALL_PHONE, item: LONGEST },
+  { name: 'large-text', colorScheme: 'light', viewport: SMALL_PHONE, item: LONGEST },
+] as const;
+
+const IN_README = ['light-scanner', 'light-quantity', 'dark-review', 'dark-share'];
+
+/** Takes the README's pictures, and one of every screen in every look for checking by eye. */
+async function main(): Promise<void> {
+  const server = await serve();
+  const browser = await chromium.launch(launchOptions());
+  for (const { name, item, ...look } of LOOKS) {
+    const context = await browser.newContext({
+      ...look,
+      baseURL: server.origin,
+      deviceScaleFactor: 1.5,
+    });
+    await equip(context);
+    if (name === 'large-text') await context.addInitScript(doubleText);
+    const page = await context.newPage();
+    await tour(new Counter(page), item, async (stop) => {
+      const picture = `${name}-${stop}`;
+      await page.waitForTimeout(300);
+      await page.screenshot({ path: `test-results/screens/${picture}.png` });
+      if (IN_README.includes(picture)) await page.screenshot({ path: `docs/screens/${stop}.png` });
+    });
+    await context.close();
+  }
+  await browser.close();
+  server.close();
+}
+
+void main();

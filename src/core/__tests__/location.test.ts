@@ -1,0 +1,39 @@
+import * as fc from 'fast-check';
+
+import { checkLocation, sameLocation } from '@/core/location';
+import { fold } from '@/core/text';
+
+test.each([
+  ['  Aisle 3 ', 'Aisle 3'],
+  ['Aisle\t3\n', 'Aisle 3'],
+  ['', null],
+  [' \u00a0\u200b\u200d', null],
+  ['é'.normalize('NFD').repeat(40), 'é'.normalize('NFD').repeat(40)],
+])('%j is %j', (typed, value) => {
+  expect(checkLocation(typed)).toEqual({ ok: true, value });
+});
+
+test('41 characters are refused, not cut', () => {
+  expect(checkLocation('x'.repeat(41)).problem).toEqual({ kind: 'location-too-long' });
+});
+
+test.each([
+  ['Αποθήκη', 'ΑΠΟΘΗΚΗ'],
+  ['İzmir', 'izmir'],
+  ['STRAẞE', 'strasse'],
+  ['Ａ１', 'a1'],
+  ['A–1', 'A-1'],
+])('%s and %s are one place', (a, b) => {
+  expect(sameLocation(a, b)).toBe(true);
+});
+
+test('case and composition never make a second place', () => {
+  const name = fc.stringMatching(/^[a-zA-Z0-9À-ɏΆ-ώЀ-џ '-]{1,12}$/);
+  fc.assert(
+    fc.property(name, (text) => {
+      const spellings = [text.toUpperCase(), text.toLowerCase(), text.normalize('NFD'), fold(text)];
+      for (const spelling of spellings) expect(fold(spelling)).toBe(fold(text));
+    }),
+    { numRuns: 2000 },
+  );
+});

@@ -1,0 +1,199 @@
+import { checkLocation } from '@/core/location';
+import { cases } from '@/testing/cases/identity.json';
+import { createMemoryRepository } from '@/testing/memoryRepository';
+import { nodeStamps, openFile } from '@/testing/nodeSql';
+
+let time;
+const stamps = { ...nodeStamps, now: () => new Date(time).toISOString() };
+
+async function inMemory() {
+  const repository = createMemoryRepository(stamps);
+  return { repository, failWrites: async (on) => void (repository.throwOnWrite = on) };
+}
+
+async function onSqlite() {
+  const { repository, sql } = await openFile(':memory:', stamps);
+  return { repository, failWrites: (on) => sql.execAsync(`PRAGMA query_only = ${on}`) };
+}
+
+describe.each([
+  ['in memory', inMemory],
+  ['on SQLite', onSqlite],
+])('the repository %s', (_, create) => {
+  let repository, failWrites;
+  beforeEach(async () => {
+    time = Date.UTC(2027, 0, 6);
+    ({ repository, failWrites } = await create());
+  });
+
+  const save = (barcode, location, quantity = 1, format = 'manual') =>
+    repository.upsert({ barcode, location, quantity, format });
+  const search = async (query, location = 'all') =>
+    (await repository.page(query, location, 0)).map((r) => r.barcode);
+  const everything = () => repository.page('', 'all', 0);
+
+  test('a recount overwrites, and says what it replaced', async () => {
+    const first = await save('A', 'Aisle 3', 12, 'qr');
+    expect(first.record.id).toMatch(/^[\da-f]{8}-[\da-f]{4}-4/);
+    time += 1000;
+    const second = await save('A', 'Aisle 3', 0);
+    const record = { ...first.record, quantity: 0, timesCounted: 2, updatedAt: stamps.now() };
+    expect(second).toEqual({ record, replaced: first.record });
+    expect(await everything()).toEqual([record]);
+    expect(await repository.summary('all')).toEqual({ records: 1, lastSavedAt: stamps.now() });
+  });
+
+  test.each(cases)('identity of $first and $second', async ({ first, second, oneRecord }) => {
+    await save(first[0], checkLocation(first[1] ?? '').value, 5);
+    await save(second[0], checkLocation(second[1] ?? '').value, 7);
+    const records = await everything();
+    expect(records).toHaveLength(oneRecord ? 1 : 2);
+    const merged = { barcode: first[0], location: first[1], quantity: 7, timesCounted: 2 };
+    expect(records[0]).toMatchObject(oneRecord ? merged : { timesCounted: 1 });
+  });
+
+  test('undo restores the earlier record exactly, or removes a new one', async () => {
+    const first = await save('A', null, 12);
+    time += 1000;
+    expect(await repository.undo(await save('A', null, 9))).toBe(true);
+    expect(await everything()).toEqual([first.record]);
+    expect(await repository.undo(first)).toBe(true);
+    expect(await everything()).toEqual([]);
+  });
+
+  test.each([
+    ['a recount', () => save('A', null, 9)],
+    ['an edit', (id) => repository.edit(id, { quantity: 3, location: null })],
+    ['a move', (id) => repository.edit(id, { quantity: 9, location: 'B' })],
+    ['a delete', (id) => repository.delete(id)],
+    ['a clear', () => repository.clearAll()],
+  ])('undo after %s changes nothing', async (_name, change) => {
+    await save('A', null, 12);
+    const receipt = await save('A', null, 9);
+    await change(receipt.record.id);
+    const before = await everything();
+    expect(await repository.undo(receipt)).toBe(false);
+    expect(await everything()).toEqual(before);
+  });
+
+  test('an edit sets updatedAt, not timesCounted, and may respell the location', async () => {
+    const { record } = await save('A', 'aisle 3', 12);
+    time += 1000;
+    const edit = { quantity: 4, location: 'Aisle 3' };
+    expect(await repository.edit(record.id, edit)).toEqual({ status: 'saved' });
+    expect(await repository.get(record.id)).toEqual({
+      ...record,
+      ...edit,
+      updatedAt: stamps.now(),
+    });
+    expect(await repository.edit('gone', edit)).toEqual({ status: 'missing' });
+  });
+
+  test('a move onto a record needs agreement to lose that very count, and never adds', async () => {
+    const { record } = await save('A', 'Aisle 3', 12);
+    const stale = (await save('A', 'Backroom', 3)).record;
+    const other = (await save('A', 'Backroom', 4)).record;
+    const edit = { quantity: 12, location: 'BACKROOM' };
+    for (const agreed of [undefined, stale]) {
+      expect(await repository.edit(record.id, edit, agreed)).toEqual({
+        status: 'occupied',
+        by: other,
+      });
+    }
+    expect(await everything()).toHaveLength(2);
+    await repository.edit(record.id, edit, other);
+    expect(await everything()).toEqual([{ ...record, ...edit }]);
+  });
+
+  test('pages of 50 hold each row once, newest first, even with equal times', async () => {
+    for (let n = 0; n < 120; n++) await save(`N${n}`, null);
+    const pages = await Promise.all([0, 50, 100].map((at) => repository.page('', 'all', at)));
+    expect(pages.map((page) => page.length)).toEqual([50, 50, 20]);
+    expect(pages.flat().map((r) => r.barcode)).toEqual(
+      [...Array(120).keys()].map((n) => `N${119 - n}`),
+    );
+    expect(await search('n0')).toEqual(['N0']);
+  });
+
+  test.each([
+    ['%', ['5%']],
+    ['_', ['a_b']],
+    ['\\', ['c\\d']],
+    ['GRÖSSE', ['Größe-42']],
+    ['склад', ['a_b']],
+    ['ΟΔΟΣ', ['c\\d']],
+    ["' OR 1 --", []],
+    ['0036000291452', ['036000291452']],
+    ['0 36000 29145 2', ['036000291452']],
+  ])('a search for %s', async (query, found) => {
+    await save('5%', null);
+    await save('a_b', 'СКЛАД 2');
+    await save('c\\d', 'οδόστρωμα');
+    await save('Größe-42', 'Aisle');
+    await save('036000291452', 'Aisle');
+    expect(await search(query)).toEqual(found);
+  });
+
+  test('locations are listed once, and filter in any spelling', async () => {
+    await save('A', 'Aisle 3');
+    await save('B', 'AISLE 3');
+    await save('C', null);
+    await save('D', 'No location');
+    expect(await repository.locations()).toEqual([null, 'Aisle 3', 'No location']);
+    expect(await search('', { only: 'aisle 3' })).toEqual(['B', 'A']);
+    expect(await search('', { only: null })).toEqual(['C']);
+    expect((await repository.summary({ only: 'Aisle 3' })).records).toBe(2);
+  });
+
+  test('export is by location, then barcode', async () => {
+    const sorted = [
+      ['Z', null],
+      ['0036000291452', 'aisle'],
+      ['01', 'Aisle'],
+      ['A', 'Back'],
+    ];
+    for (const pair of sorted.toReversed()) await save(...pair);
+    const exported = async (filter) => {
+      const rows = [];
+      await repository.exportRows(filter, (batch) => rows.push(...batch));
+      return rows.map((r) => [r.barcode, r.location]);
+    };
+    expect(await exported('all')).toEqual(sorted);
+    expect(await exported({ only: 'BACK' })).toEqual([['A', 'Back']]);
+  });
+
+  test('ten recent locations are kept, each once, latest first', async () => {
+    for (let n = 1; n <= 12; n++) await repository.rememberLocation(`Bay ${n}`);
+    await repository.rememberLocation('BAY 5');
+    const others = [12, 11, 10, 9, 8, 7, 6, 4, 3].map((n) => `Bay ${n}`);
+    expect(await repository.recentLocations()).toEqual(['BAY 5', ...others]);
+  });
+
+  test('clearing removes records and recent locations, and tells readers', async () => {
+    await save('A', 'Bay');
+    await repository.rememberLocation('Bay');
+    const told = jest.fn();
+    repository.revision.subscribe(told);
+    await repository.clearAll();
+    expect(await repository.summary('all')).toEqual({ records: 0, lastSavedAt: null });
+    expect(await repository.recentLocations()).toEqual([]);
+    expect(told).toHaveBeenCalledTimes(1);
+  });
+
+  test('a failed write rejects, changes nothing and can be retried', async () => {
+    const receipt = await save('A', null, 12);
+    const { id } = receipt.record;
+    await failWrites(true);
+    const results = await Promise.allSettled([
+      save('A', null, 9),
+      repository.undo(receipt),
+      repository.edit(id, { quantity: 1, location: 'B' }),
+      repository.delete(id),
+      repository.clearAll(),
+    ]);
+    expect(results.map((r) => r.status)).toEqual(Array(5).fill('rejected'));
+    expect(await everything()).toEqual([receipt.record]);
+    await failWrites(false);
+    expect((await save('A', null, 9)).record.timesCounted).toBe(2);
+  });
+});

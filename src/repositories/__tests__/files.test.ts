@@ -1,0 +1,102 @@
+import { execFileSync, spawnSync } from 'node:child_process';
+import { readdirSync, readFileSync } from 'node:fs';
+import { join } from 'node:path';
+
+import * as fc from 'fast-check';
+
+import { openDatabase } from '@/db/database';
+import { readValue } from '@/db/sql';
+import { createSqliteRepository } from '@/repositories/sqliteRepository';
+import { connectInNode, nodeStamps, openFile } from '@/testing/nodeSql';
+import { programArguments } from '@/testing/processes/command';
+import { createScratch } from '@/testing/scratch';
+import { variedCount, variedCounts, writeStockFile } from '@/testing/stockFile';
+
+let scratch, file;
+beforeEach(() => {
+  scratch = createScratch();
+  file = scratch.file();
+});
+afterEach(() => scratch.remove());
+
+test('a database at its page limit refuses a save, stays whole, and takes it later', async () => {
+  const { sql, repository } = await openFile(file);
+  await sql.execAsync('PRAGMA max_page_count = 12');
+  let saved = 0;
+  while (await repository.upsert(variedCount(saved)).catch(() => null)) saved++;
+  expect(saved).toBeGreaterThan(0);
+  expect((await repository.summary('all')).records).toBe(saved);
+  expect(await readValue(sql, 'PRAGMA integrity_check')).toBe('ok');
+  await sql.execAsync('PRAGMA max_page_count = 1000');
+  expect((await repository.upsert(variedCount(saved))).record.timesCounted).toBe(1);
+});
+
+const hasPrlimit = spawnSync('prlimit', ['--version']).status === 0;
+(hasPrlimit ? test : test.skip).each([0, 5000])(
+  'with %d bytes of room, save, undo, edit and clear fail whole and work on retry',
+  async (room) => {
+    await writeStockFile(file, variedCounts(500));
+    const output = execFileSync(process.execPath, programArguments('writeWithNoRoom', file, room));
+    const each = { attempt: 'rejected', whole: true, retried: true };
+    expect(JSON.parse(output)).toEqual({ save: each, undo: each, edit: each, clear: each });
+  },
+);
+
+test('clearing leaves no barcode or location readable in any file', async () => {
+  const { repository } = await openFile(file);
+  const counts = variedCounts(600);
+  for (const count of [...counts, ...counts.slice(0, 100)]) {
+    const { record } = await repository.upsert(count);
+    if (count.quantity % 5 === 0) await repository.delete(record.id);
+  }
+  await repository.rememberLocation('Backroom 1');
+  const onDisk = () =>
+    readdirSync(scratch.folder)
+      .map((name) => readFileSync(join(scratch.folder, name), 'latin1').toLowerCase())
+      .join();
+  const words = [...counts.map((c) => c.barcode.toLowerCase()), 'backroom'];
+  const readable = (text) => words.filter((word) => text.includes(word));
+
+  expect(readable(onDisk()).length).toBeGreaterThan(400);
+  await repository.clearAll();
+  expect(readable(onDisk())).toEqual([]);
+});
+
+test('overlapping calls act as if made one after another', async () => {
+  await writeStockFile(file, variedCounts(2500));
+  const delays = fc.sample(fc.nat(2), 500);
+  const slow = Object.entries(connectInNode(file)).map(([name, call]) => [
+    name,
+    (...args) => new Promise((go) => setTimeout(go, delays.pop())).then(() => call(...args)),
+  ]);
+  const repository = createSqliteRepository(
+    await openDatabase(Object.fromEntries(slow)),
+    nodeStamps,
+  );
+  const save = (quantity) =>
+    repository.upsert({ barcode: 'X', format: 'qr', location: null, quantity });
+  const exported = async () => {
+    const rows = [];
+    await repository.exportRows('all', (batch) => rows.push(...batch));
+    return [
+      new Set(rows.map((r) => r.barcode)).size,
+      rows.find((r) => r.barcode === 'X')?.quantity,
+    ];
+  };
+
+  const [, second, before, , , empty, last, after] = await Promise.all([
+    save(1),
+    save(2),
+    exported(),
+    save(3),
+    repository.clearAll(),
+    repository.summary('all'),
+    save(4),
+    exported(),
+  ]);
+  expect(second.replaced.quantity).toBe(1);
+  expect(before).toEqual([2501, 2]);
+  expect(empty.records).toBe(0);
+  expect(last.replaced).toBeNull();
+  expect(after).toEqual([1, 4]);
+});

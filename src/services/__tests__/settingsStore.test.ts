@@ -1,0 +1,36 @@
+import { loadSettings } from '@/services/settingsStore';
+import { createKeyValueStorage } from '@/testing/countingRig';
+import released from '@/testing/released/1.0.0.json';
+
+const DEFAULTS = {
+  lastLocation: null,
+  vibrateOnScan: true,
+  zoomedIn: false,
+  csvDelimiter: ',',
+  protectForSpreadsheets: true,
+};
+
+test('settings stored by 1.0.0 are read', async () => {
+  const settings = await loadSettings(createKeyValueStorage(released.storedSettings));
+  expect(settings.get()).toEqual(released.settings);
+});
+
+test('a location that spells null is still a location after a restart', async () => {
+  const storage = createKeyValueStorage();
+  await (await loadSettings(storage)).change({ lastLocation: 'null' });
+  expect((await loadSettings(storage)).get()).toEqual({ ...DEFAULTS, lastLocation: 'null' });
+});
+
+test('nonsense falls back to the defaults', async () => {
+  const nonsense = Object.keys(released.storedSettings).map((key) => [key, '{'.repeat(99)]);
+  expect((await loadSettings(createKeyValueStorage(Object.fromEntries(nonsense)))).get()).toEqual(
+    DEFAULTS,
+  );
+});
+
+test('storage that throws gives the defaults, and changes still hold until a restart', async () => {
+  const fail = () => Promise.reject(new Error('broken'));
+  const settings = await loadSettings({ multiGet: fail, setItem: fail, removeItem: fail });
+  expect(await settings.change({ lastLocation: 'Bay' })).toBe(false);
+  expect(settings.get()).toEqual({ ...DEFAULTS, lastLocation: 'Bay' });
+});
