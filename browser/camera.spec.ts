@@ -80,7 +80,7 @@ test('a double tap on Done saves once, and presses nothing behind it', async ({
   await expect(counter.sheet).toBeHidden();
   for (const down of [4, height / 2]) await page.mouse.click(x + 4, y + down);
   await expect(page.getByRole('dialog')).toBeHidden();
-  await expect(counter.text('1 counted')).toBeVisible();
+  await expect(counter.text('1 count')).toBeVisible();
 });
 
 test('Change Location keeps the entry, and Back closes one thing at a time', async ({

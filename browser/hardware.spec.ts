@@ -24,7 +24,7 @@ for (const [name, ending] of Object.entries({
     await expect(counter.field('Quantity')).toBeFocused();
     await expect(counter.field('Quantity')).toHaveAttribute('inputmode', 'none');
     await send(page, '12\n\n');
-    await expect(counter.text('1 counted')).toBeVisible();
+    await expect(counter.text('1 count')).toBeVisible();
     await counter.review();
     await expectRows(counter, [[EAN.text, 'Bay', 12]]);
   });
@@ -33,7 +33,7 @@ for (const [name, ending] of Object.entries({
 test('forty items typed without a pause all arrive', async ({ counter, page }) => {
   const counts = variedCounts(40);
   await page.keyboard.type(counts.map((c) => `${c.barcode}\n${c.quantity}\n`).join(''));
-  await expect(counter.text('40 counted')).toBeVisible();
+  await expect(counter.text('40 counts')).toBeVisible();
   await counter.review();
   await expectRows(counter, counts.map((c) => [c.barcode, 'Bay', c.quantity]).reverse());
 });
@@ -62,7 +62,7 @@ test('keys typed straight after Type Barcode reach the quantity', async ({ count
   await counter.tap('Type Barcode');
   await expect(counter.field('Barcode')).toBeFocused();
   await page.keyboard.type('ABC-001\n25\nABC-002\n7\n');
-  await expect(counter.text('2 counted')).toBeVisible();
+  await expect(counter.text('2 counts')).toBeVisible();
   await counter.review();
   await expectRows(counter, [
     ['ABC-002', 'Bay', 7],

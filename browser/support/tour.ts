@@ -79,6 +79,8 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await at('record-delete', 'Delete this record?');
   await counter.tap('Cancel');
   await counter.tap('Back');
+  await at('record-discard', 'Discard your changes?');
+  await counter.tap('Discard');
   await counter.field('Search').fill('no such thing');
   await at('review-no-matches', 'No matches');
   await counter.goTo('Share');

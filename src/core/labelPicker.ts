@@ -4,7 +4,7 @@ import type { Checked } from './problem';
 import { readScan, scanPayload, type Placement, type ScanEvent } from './scan';
 
 /** How long sightings are gathered before one code is chosen. */
-const MOMENT_MS = 120;
+export const MOMENT_MS = 120;
 /** A chosen code is ignored until it has been out of view for this long. */
 const REPEAT_MS = 1500;
 /** Identical events are throttled, so a code in plain view can go unreported for this long. */

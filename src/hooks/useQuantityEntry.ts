@@ -17,16 +17,20 @@ export function useQuantityEntry(): Omit<QuantityEntryProps, 'onChangeLocation'>
   const entry = useWatched(session.state, (state) => state.entry);
   const fieldRef = useHeldFocus(inFront);
   const reported = useRef('');
+  const closing = useRef(false);
 
   // The field stays until the sheet goes, to pass on any keys that come in between.
   const [shown, setShown] = useState(entry);
   if (entry && entry !== shown) setShown(entry);
 
-  useEffect(() => navigation.addListener('beforeRemove', session.cancel), [navigation, session]);
+  // A sheet that goes without having closed itself was dismissed with Back.
+  useEffect(() => () => void (closing.current || session.cancel()), [session]);
 
   useEffect(() => {
     const now = session.state.get();
-    if (inFront && now.active && !now.entry) navigation.goBack();
+    if (!inFront || !now.active || now.entry || closing.current) return;
+    closing.current = true;
+    navigation.goBack();
   }, [entry, inFront, navigation, session]);
 
   useLayoutEffect(() => {

@@ -40,8 +40,8 @@ export function useScanner(): Omit<ScannerProps, Exits> {
   }, [counting, inFront]);
 
   useEffect(() => {
-    if (inFront && hasEntry) navigation.navigate('quantity');
-  }, [inFront, hasEntry, navigation]);
+    if (inFront && session.state.get().entry) navigation.navigate('quantity');
+  }, [inFront, hasEntry, navigation, session]);
 
   // One callback for the camera's whole life: the browser keeps the first one it is given.
   const onScan = useCallback(

@@ -138,7 +138,7 @@ export const strings = {
     zoom: (level: string): string => `Zoom ${level}`,
     saved: 'Saved',
     savedAloud: ({ barcode, quantity }: CountRecord): string => `Saved ${quantity} of ${barcode}`,
-    tally: (saves: number): string => `${number(saves)} counted`,
+    tally: (saves: number): string => `${number(saves)} ${saves === 1 ? 'count' : 'counts'}`,
     was: (quantity: number): string => `was ${quantity}`,
     undo: 'Undo',
     undone: (restored: CountRecord | null): string =>

@@ -18,6 +18,7 @@ const light = {
   onCaution: '#3A2700',
   success: '#17753F',
   onSuccess: '#FFFFFF',
+  knob: '#FFFFFF',
 };
 
 export type Palette = typeof light;

@@ -14,7 +14,7 @@ export interface SessionState {
   lastSave: LastSave | null;
   /** Shown on the Scanner. Trouble with an entry is on the entry. */
   trouble: Trouble | null;
-  /** Saves since the Scanner was opened. */
+  /** Saves since the Scanner was opened, less those undone. */
   saves: number;
 }
 
@@ -165,7 +165,10 @@ export function createCountSession(parts: SessionParts): CountSession {
       undoing = true;
       const undone = await repository.undo(lastSave).catch(() => null);
       undoing = false;
-      if (undone) return update({ lastSave: { ...lastSave, undone }, trouble: null });
+      if (undone) {
+        const saves = Math.max(0, state.get().saves - 1);
+        return update({ lastSave: { ...lastSave, undone }, trouble: null, saves });
+      }
       if (undone === false) update({ lastSave: null });
       warn({ kind: undone === null ? 'undo-failed' : 'undo-too-late' });
     },

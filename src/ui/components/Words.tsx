@@ -11,7 +11,10 @@ export interface WordsProps extends TextProps {
 /** All text, on the type scale and with digits that line up. */
 export function Words({ size = 'body', tone = 'ink', style, ...rest }: WordsProps): ReactNode {
   const color = usePalette()[tone];
-  return <Text {...rest} style={[styles.base, styles[size], { color }, style]} />;
+  const level = rest.role === 'heading' ? 1 : undefined;
+  return (
+    <Text aria-level={level} {...rest} style={[styles.base, styles[size], { color }, style]} />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -66,7 +66,12 @@ export function Scanner(props: ScannerProps): ReactNode {
       <View
         style={[styles.overlay, { paddingTop: top + space.md, paddingBottom: bottom + space.md }]}
       >
-        <View role="heading" aria-label={strings.scanner.title} style={styles.heading} />
+        <View
+          role="heading"
+          aria-level={1}
+          aria-label={strings.scanner.title}
+          style={styles.heading}
+        />
         <KeyCatcher {...props.keyCatcher} />
         <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
           <View style={[layout.row, styles.spread]}>

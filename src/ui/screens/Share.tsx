@@ -97,7 +97,7 @@ export function Share(props: ShareProps): ReactNode {
             value={protect}
             onValueChange={props.onProtect}
             trackColor={{ false: palette.fieldLine, true: palette.accent }}
-            {...thumb(palette.card)}
+            {...thumb(palette.knob)}
           />
         </View>
       </Card>
