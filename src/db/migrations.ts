@@ -19,6 +19,14 @@ export const MIGRATIONS: readonly string[] = [
    CREATE UNIQUE INDEX records_identity ON records (location_key, barcode_key);
    CREATE INDEX records_recency ON records (updated_at);
 
+   -- count(*) reads a whole index, and the home tab needs the total at every launch.
+   CREATE TABLE totals (records INTEGER NOT NULL) STRICT;
+   INSERT INTO totals VALUES (0);
+   CREATE TRIGGER record_added AFTER INSERT ON records
+     BEGIN UPDATE totals SET records = records + 1; END;
+   CREATE TRIGGER record_removed AFTER DELETE ON records
+     BEGIN UPDATE totals SET records = records - 1; END;
+
    CREATE TABLE recent_locations (
      seq          INTEGER PRIMARY KEY,
      location_key TEXT NOT NULL UNIQUE,

@@ -63,10 +63,10 @@ export function selectPage(
 
 export async function selectSummary(sql: Sql, location: LocationFilter): Promise<Summary> {
   const [clause, bindings] = within(location);
-  // Without a WHERE, and in separate statements, SQLite answers both without reading rows.
-  const from = location === 'all' ? 'FROM records' : `FROM records WHERE ${clause}`;
+  const from = `FROM records WHERE ${clause}`;
+  const total = location === 'all' ? 'SELECT records FROM totals' : `SELECT count(*) ${from}`;
   return {
-    records: await readValue(sql, `SELECT count(*) ${from}`, bindings),
+    records: await readValue(sql, total, bindings),
     lastSavedAt: await readValue(sql, `SELECT max(updated_at) ${from}`, bindings),
   };
 }
@@ -128,10 +128,9 @@ export async function upsertRecord(sql: Sql, record: CountRecord): Promise<void>
   );
 }
 
-/** Any other record of this barcode at the new location goes, in the same statement. */
 export async function updateRecord(sql: Sql, record: CountRecord): Promise<void> {
   await sql.runAsync(
-    `UPDATE OR REPLACE records SET quantity = ?, location = ?, location_key = ?, updated_at = ?
+    `UPDATE records SET quantity = ?, location = ?, location_key = ?, updated_at = ?
      WHERE id = ?`,
     [record.quantity, record.location, locationKey(record.location), record.updatedAt, record.id],
   );
@@ -139,4 +138,15 @@ export async function updateRecord(sql: Sql, record: CountRecord): Promise<void>
 
 export async function deleteRecord(sql: Sql, id: string): Promise<void> {
   await sql.runAsync('DELETE FROM records WHERE id = ?', [id]);
+}
+
+/** Needs a transaction around it. With the trigger in place, SQLite would delete row by row. */
+export async function deleteAllRecords(sql: Sql): Promise<void> {
+  const trigger = await readValue<string>(
+    sql,
+    "SELECT sql FROM sqlite_schema WHERE name = 'record_removed'",
+  );
+  await sql.execAsync(
+    `DROP TRIGGER record_removed; DELETE FROM records; UPDATE totals SET records = 0; ${trigger}`,
+  );
 }

@@ -7,6 +7,7 @@ import { emptyLog, inTransaction, type Sql } from '@/db/sql';
 
 import type { CountRepository, EditOutcome } from './countRepository';
 import {
+  deleteAllRecords,
   deleteRecord,
   selectByIdentity,
   selectById,
@@ -21,9 +22,10 @@ import {
 async function wipe(sql: Sql): Promise<void> {
   // With the log emptied first, the steps after the commit need next to no free space.
   await emptyLog(sql);
-  await inTransaction(sql, () =>
-    sql.execAsync('DELETE FROM records; DELETE FROM recent_locations'),
-  );
+  await inTransaction(sql, async () => {
+    await deleteAllRecords(sql);
+    await sql.execAsync('DELETE FROM recent_locations');
+  });
   try {
     await emptyLog(sql);
     await sql.execAsync('VACUUM');
@@ -69,11 +71,15 @@ export function createSqliteRepository(database: Database, stamps: Stamps): Coun
       write<EditOutcome>(async (sql) => {
         const record = await selectById(sql, id);
         if (!record) return { status: 'missing' };
-        const other = await selectByIdentity(sql, record.barcode, edit.location);
-        if (other && other.id !== id && !(replacing && isUnchanged(other, replacing))) {
+        const there = await selectByIdentity(sql, record.barcode, edit.location);
+        const other = there?.id === id ? null : there;
+        if (other && !(replacing && isUnchanged(other, replacing))) {
           return { status: 'occupied', by: other };
         }
-        await updateRecord(sql, { ...record, ...edit, updatedAt: stamps.now() });
+        await inTransaction(sql, async () => {
+          if (other) await deleteRecord(sql, other.id);
+          await updateRecord(sql, { ...record, ...edit, updatedAt: stamps.now() });
+        });
         return { status: 'saved' };
       }),
 

@@ -178,6 +178,10 @@ describe.each([
     expect(await repository.summary('all')).toEqual({ records: 0, lastSavedAt: null });
     expect(await repository.recentLocations()).toEqual([]);
     expect(told).toHaveBeenCalledTimes(1);
+
+    await save('A', null);
+    await repository.undo(await save('B', null));
+    expect((await repository.summary('all')).records).toBe(1);
   });
 
   test('a failed write rejects, changes nothing and can be retried', async () => {

@@ -126,7 +126,8 @@ test('any run of counting leaves exactly what a simple map holds', async () => {
         await steps[name](model, world, input);
         await world.rig.settle();
         const rows = await world.repository.page('', 'all', 0);
-        expect(rows).toHaveLength(model.records.size);
+        const { records } = await world.repository.summary('all');
+        expect([rows.length, records]).toEqual([model.records.size, model.records.size]);
         expect(new Map(rows.map((r) => [keyOf(r.barcode, r.location), essence(r)]))).toEqual(
           model.records,
         );
