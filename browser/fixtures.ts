@@ -15,6 +15,7 @@ export const test = base.extend({
   viewport: PHONE,
   permissions: ['camera'],
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads dependencies from the pattern
     async ({}, provide) => {
       const server = await serve(process.env.WEB_BUILD);
       await provide(server);

@@ -117,3 +117,13 @@ for (const [url, action, landing] of [
     await expect(page.getByRole('heading').first()).toBeAttached();
   });
 }
+
+test('a reload while the database is busy still opens it', async ({ counter, page }) => {
+  await counter.open(await databaseOf(variedCounts(50_000)));
+  for (const busyFor of [250, 400, 550]) {
+    await expect(counter.text('50,000 records')).toBeVisible();
+    await page.waitForTimeout(busyFor);
+    await page.reload();
+  }
+  await expect(counter.text('50,000 records')).toBeVisible();
+});

@@ -5,6 +5,8 @@ export type StorageFault =
   | 'newer'
   /** Another browser tab holds the file. */
   | 'in-use'
+  /** A browser gives no storage to a page on plain HTTP. */
+  | 'insecure'
   /** The records are gone, but not every trace of them. */
   | 'traces-remain'
   | 'unavailable';

@@ -8,7 +8,7 @@ import { CLEAR_WORD, type CountRecord } from '@/core/record';
 import { MAX_SEARCH_LENGTH } from '@/core/search';
 import type { StorageFault } from '@/core/storageError';
 
-const number = (n: number): string => n.toLocaleString('en-US');
+const number = new Intl.NumberFormat('en-US').format;
 const records = (n: number): string => `${number(n)} ${n === 1 ? 'record' : 'records'}`;
 const place = (location: Location): string => location ?? 'No location';
 const quoted = (text: string): string => `“${text.length > 20 ? `${text.slice(0, 20)}…` : text}”`;
@@ -70,6 +70,7 @@ const OPENING_FAULTS: Partial<Record<StorageFault, string>> = {
     'The file that holds them is damaged. It has been left untouched. Do not reinstall the app if you need it recovered.',
   newer:
     'They were saved by a newer version of this app, and have been left untouched. Update the app to open them.',
+  insecure: 'A browser stores counts only for an address on localhost or HTTPS.',
   'in-use': 'The app is already open in another tab. Close that tab, then try again.',
 };
 
