@@ -12,8 +12,8 @@ import { useHeldFocus } from './useHeldFocus';
  */
 export function useKeyCatcher(listening: boolean): KeyCatcherProps {
   const { keys } = useStocktake().counting;
-  const fieldRef = useHeldFocus(listening);
   const [generation, setGeneration] = useState(0);
+  const { fieldRef, onBlur } = useHeldFocus(listening, generation);
   const seen = useRef('');
 
   return {
@@ -28,7 +28,7 @@ export function useKeyCatcher(listening: boolean): KeyCatcherProps {
     },
     onEnter: keys.enter,
     onBlur() {
-      if (seen.current === '') return;
+      if (listening || seen.current === '') return onBlur();
       seen.current = '';
       setGeneration((n) => n + 1);
     },

@@ -15,7 +15,7 @@ export function useQuantityEntry(): Omit<QuantityEntryProps, 'onChangeLocation'>
   const navigation = useNavigation();
   const inFront = useIsFocused();
   const entry = useWatched(session.state, (state) => state.entry);
-  const fieldRef = useHeldFocus(inFront);
+  const focus = useHeldFocus(inFront);
   const reported = useRef('');
   const closing = useRef(false);
 
@@ -55,7 +55,7 @@ export function useQuantityEntry(): Omit<QuantityEntryProps, 'onChangeLocation'>
 
   return {
     entry: shown,
-    fieldRef,
+    ...focus,
     onType,
     onEnter: keys.enter,
     onEdit: edit,

@@ -18,9 +18,8 @@ type Exits = 'onClose' | 'onTypeBarcode' | 'onChangeLocation';
 export function useScanner(): Omit<ScannerProps, Exits> {
   const { counting } = useStocktake();
   const { session } = counting;
-  const navigation = useNavigation<{ navigate(route: 'quantity'): void }>();
+  const navigation = useNavigation<{ navigate(route: 'quantity'): void; isFocused(): boolean }>();
   const inFront = useIsFocused();
-  const hasEntry = useWatched(session.state, (state) => state.entry !== null);
   const [location] = useSetting('lastLocation');
   const [vibration, onVibration] = useSetting('vibrateOnScan');
   const [zoomedIn, onZoom] = useSetting('zoomedIn');
@@ -40,8 +39,13 @@ export function useScanner(): Omit<ScannerProps, Exits> {
   }, [counting, inFront]);
 
   useEffect(() => {
-    if (inFront && session.state.get().entry) navigation.navigate('quantity');
-  }, [inFront, hasEntry, navigation, session]);
+    if (!inFront) return;
+    function raiseSheet(): void {
+      if (session.state.get().entry && navigation.isFocused()) navigation.navigate('quantity');
+    }
+    raiseSheet();
+    return session.state.subscribe(raiseSheet);
+  }, [inFront, navigation, session]);
 
   // One callback for the camera's whole life: the browser keeps the first one it is given.
   const onScan = useCallback(
@@ -56,14 +60,9 @@ export function useScanner(): Omit<ScannerProps, Exits> {
     onScan,
     onFrame: useCallback((box: Box) => void (frame.current = box), []),
     location,
-    torch,
-    onTorch,
+    toggles: { torch, onTorch, zoomedIn, onZoom, vibration, onVibration },
     zoom: zoomedIn ? ZOOM.close : ZOOM.normal,
-    zoomedIn,
-    onZoom,
-    vibration,
-    onVibration,
-    partialCode: useWatched(counting.keys.partialCode, (code) => code),
+    partialCode: counting.keys.partialCode,
     trouble: useWatched(session.state, (state) => state.trouble),
     lastSave: useWatched(session.state, (state) => state.lastSave),
     saves: useWatched(session.state, (state) => state.saves),

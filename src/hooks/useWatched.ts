@@ -1,4 +1,4 @@
-import { useSyncExternalStore } from 'react';
+import { useCallback, useSyncExternalStore } from 'react';
 
 import type { Settings } from '@/core/settings';
 import type { Watchable } from '@/core/store';
@@ -14,5 +14,9 @@ export function useSetting<Name extends keyof Settings>(
 ): [Settings[Name], (value: Settings[Name]) => void] {
   const { settings } = useStocktake();
   const value = useWatched(settings, (all) => all[name]);
-  return [value, (next) => void settings.change({ [name]: next })];
+  const change = useCallback(
+    (next: Settings[Name]) => void settings.change({ [name]: next }),
+    [settings, name],
+  );
+  return [value, change];
 }

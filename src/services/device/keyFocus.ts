@@ -11,3 +11,8 @@ export function holdKeyFocus(field: TextInput): () => void {
   });
   return () => subscription.remove();
 }
+
+/** On a phone, a scanner's Tab suffix moves the focus, and cannot be stopped beforehand. */
+export function regainKeyFocus(field: TextInput): void {
+  field.focus();
+}

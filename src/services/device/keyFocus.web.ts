@@ -35,3 +35,6 @@ export function holdKeyFocus(field: TextInput): () => void {
   field.focus();
   return () => released.abort();
 }
+
+/** Here the focus leaves only for a person's Tab, and the next key typed brings it back. */
+export function regainKeyFocus(): void {}

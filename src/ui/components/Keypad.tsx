@@ -14,7 +14,7 @@ const DIGIT_ROWS = ['123', '456', '789'];
 const KEY_SHARE_OF_SCREEN = 0.08;
 const TALLEST_KEY = 68;
 
-/** A digit at 26 points stays inside its key up to this text size. */
+/** Text stays inside its key up to this size. */
 const LARGEST_KEY_TEXT = 1.6;
 
 interface KeypadProps {
@@ -25,40 +25,34 @@ interface KeypadProps {
 }
 
 export const Keypad = memo(function Keypad({ onEdit, onDone, ready }: KeypadProps): ReactNode {
-  const palette = usePalette();
+  const { accent, ink, well } = usePalette();
   const { height } = useWindowDimensions();
   const minHeight = Math.min(Math.max(target.key, height * KEY_SHARE_OF_SCREEN), TALLEST_KEY);
-  const key = [styles.key, { minHeight, backgroundColor: palette.well }];
-
-  const digitKey = (digit: string): ReactNode => (
-    <Touchable key={digit} onPress={() => onEdit((typed) => typed + digit)} style={key}>
-      <Words size="key" maxFontSizeMultiplier={LARGEST_KEY_TEXT}>
-        {digit}
-      </Words>
-    </Touchable>
-  );
+  const row = [styles.row, { minHeight }];
 
   return (
     <View style={layout.stack}>
       {DIGIT_ROWS.map((digits) => (
-        <View key={digits} style={styles.row}>
-          {[...digits].map(digitKey)}
+        <View key={digits} style={row}>
+          {[...digits].map((digit) => (
+            <DigitKey key={digit} digit={digit} ground={well} onEdit={onEdit} />
+          ))}
         </View>
       ))}
-      <View style={styles.row}>
+      <View style={row}>
         <Touchable
           aria-label={strings.entry.backspace}
           onPress={() => onEdit((typed) => typed.slice(0, -1))}
           onLongPress={() => onEdit(() => '')}
-          style={key}
+          style={[styles.key, { backgroundColor: well }]}
         >
-          <Icon name="backspace" color={palette.ink} />
+          <Icon name="backspace" color={ink} />
         </Touchable>
-        {digitKey('0')}
+        <DigitKey digit="0" ground={well} onEdit={onEdit} />
         <Touchable
           disabled={!ready}
           onPress={onDone}
-          style={[key, { backgroundColor: palette.accent }]}
+          style={[styles.key, { backgroundColor: accent }]}
         >
           <Words size="title" tone="onAccent" maxFontSizeMultiplier={LARGEST_KEY_TEXT}>
             {strings.entry.done}
@@ -66,6 +60,24 @@ export const Keypad = memo(function Keypad({ onEdit, onDone, ready }: KeypadProp
         </Touchable>
       </View>
     </View>
+  );
+});
+
+interface DigitKeyProps extends Pick<KeypadProps, 'onEdit'> {
+  digit: string;
+  ground: string;
+}
+
+const DigitKey = memo(function DigitKey({ digit, ground, onEdit }: DigitKeyProps): ReactNode {
+  return (
+    <Touchable
+      onPress={() => onEdit((typed) => typed + digit)}
+      style={[styles.key, { backgroundColor: ground }]}
+    >
+      <Words size="key" maxFontSizeMultiplier={LARGEST_KEY_TEXT}>
+        {digit}
+      </Words>
+    </Touchable>
   );
 });
 

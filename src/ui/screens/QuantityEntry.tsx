@@ -1,4 +1,4 @@
-import { useRef, type ReactNode } from 'react';
+import { useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
 import { looksMistyped } from '@/core/barcode';
@@ -15,9 +15,10 @@ import { layout, space, target, typeScale } from '@/ui/theme';
 
 export interface QuantityEntryProps {
   entry: Entry;
-  fieldRef(field: TextInput | null): void;
+  fieldRef: Ref<TextInput>;
   onType(text: string): void;
   onEnter(): void;
+  onBlur(): void;
   onEdit(change: (typed: string) => string): void;
   onDone(): void;
   onCancel(): void;
@@ -73,6 +74,7 @@ export function QuantityEntry({ entry, fieldRef, ...on }: QuantityEntryProps): R
           value={entry.typed}
           onChangeText={on.onType}
           onSubmitEditing={() => on.onEnter()}
+          onBlur={on.onBlur}
           autoFocus
           inputMode="none"
           maxFontSizeMultiplier={LARGEST_FIGURE}

@@ -1,6 +1,6 @@
 import type { BarcodeScanningResult } from 'expo-camera';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -8,11 +8,13 @@ import { MAX_BARCODE_LENGTH } from '@/core/barcode';
 import type { LastSave, Trouble } from '@/core/entry';
 import type { Location } from '@/core/location';
 import type { Box } from '@/core/scan';
+import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
 import { Button } from '@/ui/components/Button';
 import { CameraButton, CameraCaption } from '@/ui/components/CameraControls';
 import { CameraNotice, type CameraState } from '@/ui/components/CameraNotice';
 import { CameraPreview } from '@/ui/components/CameraPreview';
+import { CameraToggles, type Toggles } from '@/ui/components/CameraToggles';
 import { KeyCatcher, type KeyCatcherProps } from '@/ui/components/KeyCatcher';
 import { LastSaveLine } from '@/ui/components/LastSaveLine';
 import { Message } from '@/ui/components/Message';
@@ -24,20 +26,15 @@ export interface ScannerProps {
   camera: { state: CameraState; onAction(): void; onFailure(): void };
   keyCatcher: KeyCatcherProps;
   location: Location;
-  torch: boolean;
+  toggles: Toggles;
   zoom: number;
-  zoomedIn: boolean;
-  vibration: boolean;
   /** What a hardware scanner has typed so far. */
-  partialCode: string;
+  partialCode: Watchable<string>;
   trouble: Trouble | null;
   lastSave: LastSave | null;
   saves: number;
   onScan(result: BarcodeScanningResult): void;
   onFrame(box: Box): void;
-  onTorch(on: boolean): void;
-  onZoom(on: boolean): void;
-  onVibration(on: boolean): void;
   onUndo(): void;
   onCountAgain(): void;
   onTypeBarcode(): void;
@@ -46,18 +43,16 @@ export interface ScannerProps {
 }
 
 export function Scanner(props: ScannerProps): ReactNode {
-  const { camera, torch, zoomedIn, vibration, trouble, lastSave } = props;
+  const { camera, toggles, trouble, lastSave } = props;
   const { top, bottom } = useSafeAreaInsets();
   const running = camera.state === 'running';
-  const caption = props.partialCode.slice(-MAX_BARCODE_LENGTH) || (running && strings.scanner.aim);
-  const zoomLevel = strings.scanner.zoomLevel(zoomedIn);
 
   return (
     <View style={styles.screen}>
       <StatusBar style="light" />
       {running && (
         <CameraPreview
-          torch={torch}
+          torch={toggles.torch}
           zoom={props.zoom}
           onScan={props.onScan}
           onFailure={camera.onFailure}
@@ -89,34 +84,12 @@ export function Scanner(props: ScannerProps): ReactNode {
             {camera.state !== 'running' && camera.state !== 'checking' && (
               <CameraNotice state={camera.state} onAction={camera.onAction} />
             )}
-            {caption && !trouble && <CameraCaption text={caption} />}
+            <Guidance partialCode={props.partialCode} aiming={running && !trouble} />
             <Message text={trouble && strings.explain(trouble)} occasion={trouble} />
             <SavedToast record={lastSave?.undone ? undefined : lastSave?.record} />
           </View>
 
-          <View style={styles.toggles}>
-            {running && (
-              <>
-                <CameraButton
-                  name={strings.scanner.torch}
-                  icon="torch"
-                  on={torch}
-                  onPress={() => props.onTorch(!torch)}
-                />
-                <CameraButton
-                  name={strings.scanner.zoom(zoomLevel)}
-                  text={zoomLevel}
-                  onPress={() => props.onZoom(!zoomedIn)}
-                />
-              </>
-            )}
-            <CameraButton
-              name={strings.scanner.vibration}
-              icon="vibration"
-              on={vibration}
-              onPress={() => props.onVibration(!vibration)}
-            />
-          </View>
+          <CameraToggles {...toggles} hasCamera={running} />
           {lastSave && (
             <LastSaveLine
               lastSave={lastSave}
@@ -143,6 +116,17 @@ export function Scanner(props: ScannerProps): ReactNode {
   );
 }
 
+interface GuidanceProps extends Pick<ScannerProps, 'partialCode'> {
+  aiming: boolean;
+}
+
+/** Watches the code itself, so that a key redraws this line and nothing else. */
+function Guidance({ partialCode, aiming }: GuidanceProps): ReactNode {
+  const code = useSyncExternalStore(partialCode.subscribe, partialCode.get);
+  const text = code.slice(-MAX_BARCODE_LENGTH) || (aiming && strings.scanner.aim);
+  return text ? <CameraCaption text={text} /> : null;
+}
+
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: overCamera.ground },
   overlay: { flex: 1, gap: space.md },
@@ -150,7 +134,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.md },
   spread: { justifyContent: 'space-between' },
   stage: { flexGrow: 1, justifyContent: 'center', gap: space.sm },
-  toggles: { flexDirection: 'row', justifyContent: 'center', gap: space.lg },
   footer: { ...layout.row, paddingHorizontal: space.md },
   type: { flex: 1, minHeight: target.key },
   tally: { width: '36%' },
