@@ -147,3 +147,38 @@ test('permission given while away is picked up, and an entry outlasts the absenc
   await comeBack();
   await expect(counter.field('Quantity')).toHaveValue('8');
 });
+
+test('a known item vibrates differently, and what happens is announced', async ({
+  counter,
+  page,
+}) => {
+  await page.evaluate(() => {
+    window.pulses = [];
+    navigator.vibrate = (pattern) => window.pulses.push(String(pattern));
+  });
+  await counter.scan(EAN);
+  await counter.press('1');
+  const toast = page.getByRole('status').filter({ hasText: 'Saved' });
+  await Promise.all([toast.waitFor(), counter.tap('Done')]);
+  await counter.tap('Count again');
+  await counter.tap('Done');
+  await expect(page.getByRole('alert')).toHaveText([/^Existing: 1/, 'Enter a whole number']);
+  expect(new Set(await page.evaluate(() => window.pulses)).size).toBe(3);
+});
+
+test('the screen stays awake only on the Scanner', async ({ counter, page }) => {
+  await page.addInitScript(() => {
+    window.locks = 0;
+    navigator.wakeLock.request = async () => {
+      window.locks += 1;
+      return { release: async () => void (window.locks -= 1) };
+    };
+  });
+  const locks = () => page.evaluate(() => window.locks);
+  await counter.open();
+  expect(await locks()).toBe(0);
+  await counter.start();
+  await expect.poll(locks).toBe(1);
+  await counter.tap('Close');
+  await expect.poll(locks).toBe(0);
+});
