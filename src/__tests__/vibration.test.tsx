@@ -3,15 +3,10 @@ import { Platform, Vibration } from 'react-native';
 
 import { vibrate } from '@/services/device/vibration';
 
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(async () => {}),
-  notificationAsync: jest.fn(() => Promise.reject(new Error('No haptics'))),
-}));
-
 test('Android uses haptics, and plain vibration where they fail', async () => {
   const platform = jest.replaceProperty(Platform, 'OS', 'android');
   const plain = jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
+  Haptics.notificationAsync.mockRejectedValueOnce(new Error('No haptics'));
   vibrate('new-item');
   vibrate('known-item');
   await Promise.resolve();

@@ -12,6 +12,11 @@ jest.mock('expo-keep-awake', () => jest.requireActual('./nativeModules').keepAwa
 jest.mock('expo-file-system', () => jest.requireActual('./nativeModules').fileSystem);
 jest.mock('expo-sharing', () => jest.requireActual('./nativeModules').sharing);
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  impactAsync: jest.fn(async () => {}),
+  notificationAsync: jest.fn(async () => {}),
+}));
 jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
