@@ -3,7 +3,7 @@ import type { TextInput } from 'react-native';
 export const FIELD_MAY_MISS_CHANGES: boolean = false;
 
 /** A Tab this soon after another key is a scanner's suffix, not a person moving on. */
-const SUFFIX_MS = 150;
+const SUFFIX_MS = 500;
 
 let lastKeyAt = -Infinity;
 
