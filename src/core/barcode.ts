@@ -1,4 +1,6 @@
-import { hasWrongCheckDigit, isValidGtin, withoutEanPadding } from './gtin';
+import { gs1ProductNumber } from './gs1';
+import { hasWrongCheckDigit, isCaseNumber, isValidGtin, shortestGtin } from './gtin';
+import { looksLikeOtherLayout } from './keyboardLayout';
 import { accept, refuse, type Checked } from './problem';
 import { longerThan, printable } from './text';
 
@@ -8,29 +10,46 @@ export const MAX_BARCODE_LENGTH = 64;
 export interface Label {
   barcode: string;
   format: string;
+  /** The label held more, and `barcode` is the product number in it. */
+  fromGs1?: true;
 }
 
-const TYPED_FORMAT = 'manual';
+/** What is worth telling the Counter about a label. None of it blocks a count. */
+export type LabelNote = 'check-digit' | 'case' | 'gs1' | 'web-link';
 
-/** Some readers put this symbology identifier in front of a GS1-128 payload. */
-const GS1_128_MARK = /^\]C1/;
+export const TYPED_FORMAT = 'manual';
+
+/** Readers can be set to name the symbology before the payload: ]E0, ]C1, ]d2. */
+const SYMBOLOGY_PREFIX = /^(\][A-Za-z]\d\s*)+(?=.)/;
 
 /** The digit groups printed under an EAN-13 and a UPC-A. */
 const PRINTED_GROUPS = /^(\d \d{6} \d{6}|\d \d{5} \d{5} \d)$/;
 
 const HYPHENATED_ISBN = /^97[89]-[\d-]+$/;
 
+/** The part of a label's text that names the item. */
+function itemNamedBy(text: string): Omit<Label, 'format'> {
+  const payload = text.replace(SYMBOLOGY_PREFIX, '');
+  const product = gs1ProductNumber(payload);
+  return product ? { barcode: product, fromGs1: true } : { barcode: payload };
+}
+
 /** What makes two barcodes the same item. Stored, so a change to it needs a migration. */
-export function barcodeKey(barcode: string): string {
-  return withoutEanPadding(barcode);
+export function barcodeKey(text: string): string {
+  const { barcode } = itemNamedBy(text);
+  return shortestGtin(barcode) ?? barcode;
+}
+
+export function sameItem(a: Label, b: Label): boolean {
+  return barcodeKey(a.barcode) === barcodeKey(b.barcode);
 }
 
 /** The rules that hold for a barcode from any source. */
-export function checkBarcode(text: string): Checked<string> {
-  const barcode = printable(printable(text).replace(GS1_128_MARK, ''));
-  if (barcode === '') return refuse({ kind: 'barcode-empty' });
-  if (longerThan(barcode, MAX_BARCODE_LENGTH)) return refuse({ kind: 'barcode-too-long' });
-  return accept(barcode);
+export function checkLabel(text: string, format: string): Checked<Label> {
+  const item = itemNamedBy(printable(text));
+  if (item.barcode === '') return refuse({ kind: 'barcode-empty' });
+  if (longerThan(item.barcode, MAX_BARCODE_LENGTH)) return refuse({ kind: 'barcode-too-long' });
+  return accept({ ...item, format });
 }
 
 /** People copy a retail code with its printed gaps. In any other code a space is part of it. */
@@ -41,15 +60,22 @@ export function joinDigitGroups(text: string): string {
 
 /** Text from the Barcode field or a hardware scanner. */
 export function checkTypedLabel(text: string): Checked<Label> {
-  const checked = checkBarcode(text);
+  const checked = checkLabel(text, TYPED_FORMAT);
   if (!checked.ok) return checked;
-  const barcode = joinDigitGroups(checked.value);
+  const barcode = joinDigitGroups(checked.value.barcode);
+  if (looksLikeOtherLayout(barcode)) return refuse({ kind: 'keyboard-layout' });
   const character = /[^ -~]/u.exec(barcode)?.[0];
   if (character) return refuse({ kind: 'barcode-character', character });
-  return accept({ barcode, format: TYPED_FORMAT });
+  return accept({ ...checked.value, barcode });
 }
 
-/** Check digits are not enforced, but a typed one that is wrong is worth a note. */
-export function looksMistyped({ barcode, format }: Label): boolean {
-  return format === TYPED_FORMAT && hasWrongCheckDigit(barcode);
+export function isWebLink(barcode: string): boolean {
+  return /^(https?:\/\/|www\.)/i.test(barcode);
+}
+
+export function noteOn({ barcode, format, fromGs1 }: Label): LabelNote | null {
+  if (format === TYPED_FORMAT && hasWrongCheckDigit(barcode)) return 'check-digit';
+  if (isCaseNumber(barcode)) return 'case';
+  if (fromGs1) return 'gs1';
+  return isWebLink(barcodeKey(barcode)) ? 'web-link' : null;
 }

@@ -2,7 +2,8 @@
 const GTIN = /^(\d{8}|\d{12,14})$/;
 
 export function checkDigit(body: string): number {
-  const sum = [...body].reverse().reduce((total, d, i) => total + Number(d) * (i % 2 ? 1 : 3), 0);
+  let sum = 0;
+  for (let i = 0; i < body.length; i++) sum += Number(body[body.length - 1 - i]) * (i % 2 ? 1 : 3);
   return (10 - (sum % 10)) % 10;
 }
 
@@ -32,14 +33,38 @@ export function compressUpcA(upcA: string): string | undefined {
     .find((upcE) => expandUpcE(upcE) === upcA);
 }
 
+/**
+ * Half of all UPC-E codes add up as an EAN-8 too. GS1 issues no EAN-8 that starts with 0, and no
+ * UPC-E that starts with 1, so the first digit settles it.
+ */
+function isUpcE(text: string): boolean {
+  return /^[01]\d{7}$/.test(text) && addsUp(expandUpcE(text)) && (text[0] === '0' || !addsUp(text));
+}
+
 export function isValidGtin(text: string): boolean {
-  return (
-    GTIN.test(text) && (addsUp(text) || (/^[01]\d{7}$/.test(text) && addsUp(expandUpcE(text))))
-  );
+  return GTIN.test(text) && (addsUp(text) || isUpcE(text));
 }
 
 export function hasWrongCheckDigit(text: string): boolean {
   return GTIN.test(text) && !isValidGtin(text);
+}
+
+/**
+ * The one spelling of a product number: its shortest retail form, with a UPC-E written out.
+ * Null if the text is not a product number.
+ */
+export function shortestGtin(text: string): string | null {
+  if (!isValidGtin(text)) return null;
+  const full = (isUpcE(text) ? expandUpcE(text) : text).padStart(14, '0');
+  const form = [8, 12, 13]
+    .map((length) => full.slice(-length))
+    .find((digits) => digits.padStart(14, '0') === full && !isUpcE(digits));
+  return form ?? full;
+}
+
+/** The first of 14 digits says how a product is packed. 9 marks goods sold by measure. */
+export function isCaseNumber(text: string): boolean {
+  return /^[1-8]\d{13}$/.test(text) && addsUp(text);
 }
 
 /** A valid EAN-13 that starts with 0 is a UPC-A. Any other text comes back unchanged. */

@@ -1,33 +1,30 @@
 import { barcodeKey, type Label } from './barcode';
 import type { Clock } from './clock';
+import type { Placement } from './placement';
 import type { Checked } from './problem';
-import { readScan, scanPayload, type Placement, type ScanEvent } from './scan';
+import { formatName, readScan, scanPayload, type ScanEvent } from './scan';
+import { isAgreedOn, rank, worth, type Track } from './sightings';
+import { createStore, type Watchable } from './store';
 
-/** How long sightings are gathered before one code is chosen. */
-export const MOMENT_MS = 120;
-/** A chosen code is ignored until it has been out of view for this long. */
-const REPEAT_MS = 1500;
-/** Identical events are throttled, so a code in plain view can go unreported for this long. */
-const IN_VIEW_MS = 800;
+/** Reads this close together are of one picture. */
+const SAME_PICTURE_MS = 8;
+/** A link or a refused code waits this long for the item's own code to turn up beside it. */
+const MOMENT_MS = 120;
 /** Bounds can be wrong, so a code outside the frame counts once it has stayed this long. */
 const STEADY_MS = 600;
+/** Identical events are throttled, so a code in plain view can go unreported for this long. */
+const IN_VIEW_MS = 800;
+/** A chosen code is ignored until it has been out of view for this long. */
+const REPEAT_MS = 1500;
+/** A hard label on a slow camera gives few reads, so they may agree across this long a gap. */
+const MEMORY_MS = 3000;
+const LOGGED_READS = 48;
 
-const PLACEMENT_RANK: Record<Placement, number> = { inside: 2, unknown: 1, outside: 0 };
-const WEB_LINK = /^(https?:\/\/|www\.)/i;
-
-/** One code's stay in view. */
-interface Track {
-  reading: Checked<Label>;
-  placement: Placement;
-  firstSeen: number;
-  lastSeen: number;
-  /** Sightings in the present moment. */
-  votes: number;
-  /** When this code was chosen, while that still holds it back. */
-  chosenAt?: number;
-}
+/** Why a code in view opens nothing. */
+export type AimHint = { kind: 'just-read' | 'same-pack'; label: Label } | { kind: 'outside' };
 
 export interface LabelPicker {
+  hint: Watchable<AimHint | null>;
   see(event: ScanEvent, placement: Placement): void;
   /** Stops choosing, but keeps watching. `counting` is the barcode on the sheet, if any. */
   pause(counting?: string): void;
@@ -36,23 +33,24 @@ export interface LabelPicker {
   forget(): void;
 }
 
-/** A product code, then a web link, then a code that is refused; each inside the frame first. */
-function rank({ reading, placement }: Track): number {
-  const kind = !reading.ok ? 0 : WEB_LINK.test(reading.value.barcode) ? 1 : 2;
-  return kind * 3 + PLACEMENT_RANK[placement];
+const isHeld = (track: Track): boolean => track.chosenAt !== undefined || !!track.onChosenPack;
+
+/** Whether `other`, which is in view, is what the Counter is aiming at rather than `track`. */
+function outranks(other: Track, track: Track): boolean {
+  if (rank(other) !== rank(track)) return rank(other) > rank(track);
+  const wasPassedOver = track.firstSeen <= (other.chosenAt ?? -Infinity) + MOMENT_MS;
+  return other !== track && wasPassedOver;
 }
 
-function isAimedAt(track: Track): boolean {
-  return track.placement !== 'outside' || track.lastSeen - track.firstSeen >= STEADY_MS;
+function hasWaited(track: Track, now: number): boolean {
+  if (track.placement === 'outside') return track.lastSeen - track.firstSeen >= STEADY_MS;
+  return worth(track) === 2 || now - track.firstSeen >= MOMENT_MS;
 }
 
-/** Whether a code that was already chosen, and is still in view, explains `rival` away. */
-function overshadows(chosen: Track, rival: Track, now: number): boolean {
-  if (chosen.chosenAt === undefined || now - chosen.lastSeen > IN_VIEW_MS) return false;
-  if (rank(chosen) !== rank(rival)) return rank(chosen) > rank(rival);
-  const wasPassedOver = rival.firstSeen <= chosen.chosenAt;
-  const isStrayRead = rival.firstSeen === rival.lastSeen || rival.votes < chosen.votes;
-  return wasPassedOver || (rival.lastSeen - chosen.lastSeen <= MOMENT_MS && isStrayRead);
+function hintFor(track: Track | undefined): AimHint | null {
+  if (!track?.reading.ok) return null;
+  if (!isHeld(track)) return track.placement === 'outside' ? { kind: 'outside' } : null;
+  return { kind: track.onChosenPack ? 'same-pack' : 'just-read', label: track.reading.value };
 }
 
 /** Turns a stream of camera events into one choice per label shown. */
@@ -61,64 +59,89 @@ export function createLabelPicker(
   onChoice: (reading: Checked<Label>) => void,
 ): LabelPicker {
   const tracks = new Map<string, Track>();
+  const hint = createStore<AimHint | null>(null);
+  let log: Track[] = [];
   let paused = false;
   let onSheet: string | undefined;
-  let cancelMoment: (() => void) | undefined;
+  let cancelExpiry: (() => void) | undefined;
 
-  function endMoment(): void {
-    cancelMoment?.();
-    cancelMoment = undefined;
-    tracks.forEach((track) => (track.votes = 0));
+  /** Best first. */
+  function inView(): Track[] {
+    return [...tracks.values()]
+      .filter((track) => clock.now() - track.lastSeen < IN_VIEW_MS)
+      .sort((a, b) => rank(b) - rank(a) || Number(isHeld(b)) - Number(isHeld(a)));
   }
 
-  function choose(): void {
-    const now = clock.now();
-    const all = [...tracks.values()];
-    const candidates = all
-      .filter((track) => track.votes > 0 && track.chosenAt === undefined)
-      .filter((track) => !all.some((other) => overshadows(other, track, now)))
-      .sort((a, b) => rank(b) - rank(a) || b.votes - a.votes || b.lastSeen - a.lastSeen);
-    const best = candidates.some(isAimedAt) ? candidates[0] : undefined;
-    endMoment();
-    if (!best) return;
-    best.chosenAt = now;
-    onChoice(best.reading);
+  function drop(isGone: (track: Track, key: string) => boolean): void {
+    tracks.forEach((track, key) => isGone(track, key) && tracks.delete(key));
+    const alive = new Set(tracks.values());
+    log = log.filter((track) => alive.has(track)).slice(-LOGGED_READS);
+  }
+
+  function updateHint(): void {
+    cancelExpiry?.();
+    const next = paused ? null : hintFor(inView()[0]);
+    if (JSON.stringify(next) !== JSON.stringify(hint.get())) hint.set(next);
+    if (next) cancelExpiry = clock.after(IN_VIEW_MS, updateHint);
+  }
+
+  function consider(track: Track): void {
+    const seen = inView();
+    if (paused || isHeld(track) || !seen.includes(track) || !hasWaited(track, clock.now())) return;
+    if (seen.some((other) => outranks(other, track)) || !isAgreedOn(track, log, seen)) return;
+    track.chosenAt = clock.now();
+    onChoice(track.reading);
   }
 
   return {
+    hint,
     see(event, placement) {
       const reading = readScan(event);
-      if (!reading) return;
+      if (!reading || placement === 'off-screen') return;
       const now = clock.now();
-      tracks.forEach((track, key) => {
-        const limit = track.chosenAt === undefined ? IN_VIEW_MS : REPEAT_MS;
-        if (now - track.lastSeen >= limit) tracks.delete(key);
-      });
+      drop((track) => now - track.lastSeen >= MEMORY_MS);
 
       const key = reading.ok ? barcodeKey(reading.value.barcode) : scanPayload(event);
-      const earlier = tracks.get(key) ?? { firstSeen: now, votes: 0 };
-      const track: Track = { ...earlier, reading, placement, lastSeen: now };
-      tracks.set(key, track);
-      if (key === onSheet) track.chosenAt ??= now;
-      if (paused) return;
+      const read = { reading, format: formatName(event.type), placement, lastSeen: now };
+      const track: Track = tracks.get(key) ?? { ...read, firstSeen: now, reads: 0 };
+      if (now - track.lastSeen >= IN_VIEW_MS) track.firstSeen = now;
+      if (now - track.lastSeen >= REPEAT_MS && isHeld(track)) {
+        Object.assign(track, { chosenAt: undefined, onChosenPack: false, reads: 0 });
+      }
+      tracks.set(key, Object.assign(track, read, { reads: track.reads + 1 }));
+      log.push(track);
 
-      // Only a new code starts a moment, but a chosen one votes in it, so its misreads lose.
-      if (track.chosenAt === undefined) cancelMoment ??= clock.after(MOMENT_MS, choose);
-      if (cancelMoment) track.votes += 1;
+      if (key === onSheet) track.chosenAt ??= now;
+      if (paused && !isHeld(track)) {
+        track.onChosenPack = inView().some(
+          (t) => t.chosenAt !== undefined && worth(t) > worth(track),
+        );
+      }
+
+      // A code that needs one read waits for the rest of its picture, which may hold a better one.
+      if (track.reads > 1) consider(track);
+      else clock.after(worth(track) === 2 ? SAME_PICTURE_MS : MOMENT_MS, () => consider(track));
+      updateHint();
     },
     pause(counting) {
       paused = true;
       onSheet = counting === undefined ? undefined : barcodeKey(counting);
       const track = onSheet === undefined ? undefined : tracks.get(onSheet);
-      if (track) track.chosenAt ??= clock.now();
-      endMoment();
+      if (track) {
+        track.chosenAt ??= clock.now();
+        track.onChosenPack = false;
+      }
+      updateHint();
     },
     resume() {
+      if (paused) tracks.forEach((track) => (track.reads = 0));
       paused = false;
       onSheet = undefined;
+      updateHint();
     },
     forget() {
-      tracks.forEach((_, key) => key === onSheet || tracks.delete(key));
+      drop((_, key) => key !== onSheet);
+      updateHint();
     },
   };
 }

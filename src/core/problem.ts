@@ -4,6 +4,7 @@ export type Problem =
   | { kind: 'barcode-too-long' }
   | { kind: 'barcode-character'; character: string }
   | { kind: 'barcode-unfinished'; typed: string }
+  | { kind: 'keyboard-layout' }
   | { kind: 'location-too-long' }
   | { kind: 'search-too-long' }
   | { kind: 'quantity-blank' }

@@ -33,6 +33,8 @@ function explain(trouble: Trouble): string {
       return `${characterName(trouble.character)} cannot be typed in a barcode. Use A–Z, 0–9 and plain symbols.`;
     case 'barcode-unfinished':
       return `${quoted(trouble.typed)} did not end with Enter. Scan it again.`;
+    case 'keyboard-layout':
+      return 'Digits arrived as symbols: the scanner and the phone use different keyboard layouts. Set both to the same one.';
     case 'location-too-long':
       return `That name is too long. A location has at most ${MAX_LOCATION_LENGTH} characters.`;
     case 'search-too-long':
@@ -61,7 +63,9 @@ const FORMAT_NAMES: Record<string, string> = {
   upce: 'UPC-E',
   code128: 'Code 128',
   code39: 'Code 39',
+  itf14: 'ITF-14',
   qr: 'QR',
+  datamatrix: 'Data Matrix',
   manual: 'Manual',
 };
 

@@ -1,7 +1,7 @@
 import type { BarcodeScanningResult } from 'expo-camera';
 import { Linking, Platform } from 'react-native';
 
-import type { Box } from '@/core/scan';
+import type { Box } from '@/core/placement';
 
 /**
  * expo-camera takes zoom as a share of the lens's maximum, which it does not tell: linear on

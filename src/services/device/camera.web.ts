@@ -2,7 +2,7 @@ import { prepareZXingModule } from 'barcode-detector';
 import { Asset } from 'expo-asset';
 import decoderWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 
-import type { Box } from '@/core/scan';
+import type { Box } from '@/core/placement';
 
 /** expo-camera ignores a zoom of exactly 0 here, and so would never zoom back out. */
 export const ZOOM = { normal: Number.EPSILON, close: 0.15 };

@@ -1,7 +1,7 @@
 import { memo, useRef, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Box } from '@/core/scan';
+import type { Box } from '@/core/placement';
 import { corner, overCamera, space } from '@/ui/theme';
 
 /** One bracket, mirrored into each corner. */

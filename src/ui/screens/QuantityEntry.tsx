@@ -1,7 +1,7 @@
 import { useRef, type ReactNode, type Ref } from 'react';
 import { ScrollView, StyleSheet, View, type TextInput } from 'react-native';
 
-import { looksMistyped } from '@/core/barcode';
+import { noteOn } from '@/core/barcode';
 import type { Entry } from '@/core/entry';
 import { strings } from '@/i18n/strings';
 import { Button } from '@/ui/components/Button';
@@ -54,7 +54,7 @@ export function QuantityEntry({ entry, fieldRef, ...on }: QuantityEntryProps): R
           <LocationPill location={entry.location} />
           <Button title={strings.action.changeLocation} look="link" onPress={on.onChangeLocation} />
         </View>
-        <Message look="caution" text={looksMistyped(label) ? strings.entry.checkDigit : null} />
+        <Message look="caution" text={noteOn(label) === 'check-digit' ? strings.entry.checkDigit : null} />
         <EarlierCount entry={entry} onRetry={on.onRetryLookup} />
         <Message text={trouble && strings.explain(trouble)} occasion={trouble} />
       </ScrollView>

@@ -7,7 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { MAX_BARCODE_LENGTH } from '@/core/barcode';
 import type { LastSave, Trouble } from '@/core/entry';
 import type { Location } from '@/core/location';
-import type { Box } from '@/core/scan';
+import type { Box } from '@/core/placement';
 import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
 import { Button } from '@/ui/components/Button';

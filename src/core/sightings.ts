@@ -1,0 +1,62 @@
+import { isWebLink, type Label } from './barcode';
+import type { Placement } from './placement';
+import type { Checked } from './problem';
+
+/** One code's stay in view. */
+export interface Track {
+  reading: Checked<Label>;
+  /** As the camera's decoder names it. */
+  format: string;
+  placement: Exclude<Placement, 'off-screen'>;
+  firstSeen: number;
+  lastSeen: number;
+  /** Since scanning last resumed. */
+  reads: number;
+  /** When this code was chosen. It is then ignored until it leaves the view. */
+  chosenAt?: number;
+  /** A lesser code on the pack of a chosen one, such as its web link. It is ignored likewise. */
+  onChosenPack?: boolean;
+}
+
+/** 2D codes correct their own errors. Code 39 has no check character at all. */
+const AGREEING_READS: Record<string, number> = { qr: 1, datamatrix: 1, code39: 3 };
+const USUAL_AGREEING_READS = 2;
+
+/** A contested code must win most of this many reads. */
+const CONTEST_READS = 6;
+
+const PLACEMENT_RANK = { inside: 2, unknown: 1, outside: 0 };
+
+/** An item's code is worth most, then a web link, then a code that is refused. */
+export function worth({ reading }: Track): 0 | 1 | 2 {
+  return !reading.ok ? 0 : isWebLink(reading.value.barcode) ? 1 : 2;
+}
+
+/** By worth, and then inside the frame first. */
+export function rank(track: Track): number {
+  return worth(track) * 3 + PLACEMENT_RANK[track.placement];
+}
+
+const readsNeeded = ({ format }: Track): number => AGREEING_READS[format] ?? USUAL_AGREEING_READS;
+
+/**
+ * Whether enough reads agree on a code. Another 1D code in the same place is a rival, since either
+ * may be a misread of the other: one that has been seen lately costs a further read, and one that
+ * is still in view must be outvoted. `log` has the track of each recent read, in order.
+ */
+export function isAgreedOn(track: Track, log: Track[], inView: Track[]): boolean {
+  const needed = readsNeeded(track);
+  if (needed === 1) return true;
+  const isRival = (other: Track): boolean =>
+    other !== track && readsNeeded(other) > 1 && rank(other) >= rank(track);
+  if (track.reads < needed + Number(log.some(isRival))) return false;
+
+  const contest = log
+    .filter((read) => read === track || (isRival(read) && inView.includes(read)))
+    .slice(-CONTEST_READS);
+  const against = contest.filter(isRival);
+  const lead = contest.length - 2 * against.length;
+  // Two real labels can tie for ever. Either will do, unless one has just been counted.
+  const winsTies = track.reads >= CONTEST_READS && against.every((t) => t.chosenAt === undefined);
+  return lead > 0 || (lead === 0 && winsTies);
+}
