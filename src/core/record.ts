@@ -1,8 +1,12 @@
-import type { Label } from './barcode';
+import { barcodeKey, MAX_BARCODE_LENGTH } from './barcode';
 import type { Location } from './location';
+import { MAX_QUANTITY } from './quantity';
+import { longerThan, printable } from './text';
 
 /** One quantity, as the Counter confirmed it. */
-export interface Count extends Label {
+export interface Count {
+  barcode: string;
+  format: string;
   location: Location;
   quantity: number;
 }
@@ -14,49 +18,75 @@ export interface CountRecord extends Count {
   timesCounted: number;
 }
 
-/** What a save wrote and what it overwrote: all that is needed to take it back. */
-export interface SaveReceipt {
-  record: CountRecord;
-  replaced: CountRecord | null;
+export interface StoredRecord extends CountRecord {
+  /** Rises with every write, whatever the clock says. It orders records, and names a version. */
+  seq: number;
+  /** Tells apart records that were stored separately before they had one identity. Usually 0. */
+  twin: number;
 }
 
 export type RecordEdit = Pick<Count, 'quantity' | 'location'>;
 
 export type ExportRow = Count & Pick<CountRecord, 'updatedAt'>;
 
-export interface Summary {
-  records: number;
-  lastSavedAt: string | null;
+/** What one location holds. */
+export interface Tally {
+  items: number;
+  units: number;
 }
 
-/** Where new records get their id and their time. */
-export interface Stamps {
-  uuid(): string;
-  now(): string;
+export interface Summary {
+  records: number;
+  /** When the oldest and the newest of those counts were made. */
+  span: { first: string; last: string } | null;
+}
+
+/** Where and when a count is written. `id` is used only if its record is new. */
+export interface Writing {
+  id: string;
+  at: string;
+  seq: number;
 }
 
 /** A recount replaces the quantity, and keeps the spellings and format of the first count. */
 export function applyCount(
-  existing: CountRecord | null,
-  count: Count,
-  stamps: Stamps,
-): CountRecord {
-  const now = stamps.now();
-  if (!existing) {
-    return { ...count, id: stamps.uuid(), createdAt: now, updatedAt: now, timesCounted: 1 };
-  }
-  return {
-    ...existing,
-    quantity: count.quantity,
-    updatedAt: now,
-    timesCounted: existing.timesCounted + 1,
-  };
+  existing: StoredRecord | undefined,
+  { barcode, format, location, quantity }: Count,
+  { id, at, seq }: Writing,
+): StoredRecord {
+  const first = { id, barcode, format, location, createdAt: at, twin: 0, timesCounted: 0 };
+  const base = existing ?? first;
+  return { ...base, quantity, seq, updatedAt: at, timesCounted: base.timesCounted + 1 };
 }
 
-/** Whether nothing has happened to a record since `earlier` was read. */
-export function isUnchanged(current: CountRecord | null, earlier: CountRecord): boolean {
-  const fields = ['id', 'quantity', 'location', 'updatedAt', 'timesCounted'] as const;
-  return current !== null && fields.every((field) => current[field] === earlier[field]);
+/** The records of one item in one place, led by the one that a count of `barcode` overwrites. */
+export function inOverwriteOrder(records: StoredRecord[], barcode: string): StoredRecord[] {
+  const isExact = (record: StoredRecord): number => Number(record.barcode === barcode);
+  return [...records].sort((a, b) => isExact(b) - isExact(a) || b.seq - a.seq);
+}
+
+export function isOfItem(record: Pick<Count, 'barcode'>, key: string): boolean {
+  return barcodeKey(record.barcode) === key;
+}
+
+const isText = (value: unknown): value is string =>
+  typeof value === 'string' && value !== '' && printable(value) === value;
+
+export const isInstant = (value: unknown): boolean =>
+  typeof value === 'string' && value.endsWith('Z') && !Number.isNaN(Date.parse(value));
+
+/** Whether a row from a file that may be damaged holds values that the app could have written. */
+export function isWellFormed(row: ExportRow): boolean {
+  return (
+    isText(row.barcode) &&
+    !longerThan(row.barcode, MAX_BARCODE_LENGTH) &&
+    (row.location === null || isText(row.location)) &&
+    /^[a-z0-9]+$/.test(row.format) &&
+    Number.isInteger(row.quantity) &&
+    row.quantity >= 0 &&
+    row.quantity <= MAX_QUANTITY &&
+    isInstant(row.updatedAt)
+  );
 }
 
 export const CLEAR_WORD = 'CLEAR';

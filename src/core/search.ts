@@ -15,12 +15,22 @@ export function checkSearch(text: string): Checked<string> {
   return longerThan(query, MAX_SEARCH_LENGTH) ? refuse({ kind: 'search-too-long' }) : accept(query);
 }
 
-/**
- * A record matches if its folded barcode or location contains `part`, or if its barcode is
- * `wholeBarcodeKey`, which finds a retail code however it was spelled.
- */
-export function searchTerms(query: string): { part: string; wholeBarcodeKey: string } {
-  return { part: fold(query), wholeBarcodeKey: barcodeKey(joinDigitGroups(query)) };
+export interface SearchTerms {
+  /** Found anywhere in a folded barcode or location. */
+  part: string;
+  /** Found anywhere in a folded barcode: the search without the gaps printed between digits. */
+  joinedPart: string;
+  /** Finds a product however it was spelled. */
+  wholeBarcodeKey: string;
+}
+
+export function searchTerms(query: string): SearchTerms {
+  const part = fold(query);
+  return {
+    part,
+    joinedPart: /^\d[\d ]*$|^97[89]-[\d-]*$/.test(part) ? part.replace(/\D/g, '') : part,
+    wholeBarcodeKey: barcodeKey(joinDigitGroups(query)),
+  };
 }
 
 /** The rows loaded so far for one search. */

@@ -1,33 +1,85 @@
 export type Bindings = (string | number | null)[];
 
+interface Statement {
+  executeAsync<Row>(bindings: Bindings): Promise<{ getAllAsync(): Promise<Row[]> }>;
+  finalizeAsync(): Promise<void>;
+}
+
 /** The part of expo-sqlite that the app uses. Tests supply it on real SQLite in Node. */
-export interface Sql {
+export interface Connection {
   execAsync(source: string): Promise<void>;
-  runAsync(source: string, bindings: Bindings): Promise<unknown>;
-  getAllAsync<Row>(source: string, bindings: Bindings): Promise<Row[]>;
+  prepareAsync(source: string): Promise<Statement>;
   closeAsync(): Promise<void>;
+}
+
+export interface Sql {
+  /** Any number of statements, with no bindings. */
+  script(source: string): Promise<void>;
+  /** One statement, run to its end. A write gives no rows. */
+  query<Row>(source: string, bindings?: Bindings): Promise<Row[]>;
+  close(): Promise<void>;
+}
+
+/**
+ * Prepares each statement once: every call crosses to another thread, and expo-sqlite's own
+ * shortcuts add two to each statement. They also hide SQLite's error in a browser.
+ */
+export function withPreparedStatements(connection: Connection): Sql {
+  const prepared = new Map<string, Statement>();
+  return {
+    script: (source) => connection.execAsync(source),
+    async query<Row>(source: string, bindings: Bindings = []) {
+      const statement = prepared.get(source) ?? (await connection.prepareAsync(source));
+      prepared.delete(source);
+      try {
+        const rows = await (await statement.executeAsync<Row>(bindings)).getAllAsync();
+        // Some pragmas do their work while they are being prepared.
+        if (!source.startsWith('PRAGMA')) prepared.set(source, statement);
+        return rows;
+      } finally {
+        // Finalizing a statement that failed only repeats its error.
+        if (!prepared.has(source)) await statement.finalizeAsync().catch(() => {});
+      }
+    },
+    async close() {
+      for (const statement of prepared.values()) await statement.finalizeAsync();
+      prepared.clear();
+      await connection.closeAsync();
+    },
+  };
 }
 
 /** The first column of the first row. */
 export async function readValue<T>(sql: Sql, source: string, bindings: Bindings = []): Promise<T> {
-  const [row] = await sql.getAllAsync<Record<string, T>>(source, bindings);
+  const [row] = await sql.query<Record<string, T>>(source, bindings);
   return Object.values(row ?? {})[0] as T;
 }
 
-export async function inTransaction(sql: Sql, work: () => Promise<unknown>): Promise<void> {
-  await sql.execAsync('BEGIN IMMEDIATE');
+export async function inTransaction<T>(
+  sql: Sql,
+  work: () => Promise<T>,
+  ending: 'COMMIT' | 'ROLLBACK' = 'COMMIT',
+): Promise<T> {
+  await sql.script('BEGIN IMMEDIATE');
   try {
-    await work();
-    await sql.execAsync('COMMIT');
+    const result = await work();
+    await sql.script(ending);
+    return result;
   } catch (error) {
     // SQLite has already rolled back after some errors, a full disk among them.
-    await sql.execAsync('ROLLBACK').catch(() => {});
+    await sql.script('ROLLBACK').catch(() => {});
     throw error;
   }
+}
+
+/** For work that visits the whole file out of order, which the usual 2 MB of cache makes slow. */
+export async function withLargeCache<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
+  await sql.script('PRAGMA cache_size = -32000');
+  return work().finally(() => sql.script('PRAGMA cache_size = -2000').catch(() => {}));
 }
 
 /** Moves the write-ahead log into the main file and empties it. */
 export async function emptyLog(sql: Sql): Promise<void> {
   const busy = await readValue<number>(sql, 'PRAGMA wal_checkpoint(TRUNCATE)');
-  if (busy) throw new Error('The write-ahead log is in use');
+  if (busy) throw new Error('The write-ahead log is locked');
 }

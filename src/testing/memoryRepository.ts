@@ -1,4 +1,5 @@
 import { barcodeKey } from '@/core/barcode';
+import { MAX_RECENT_COUNTS, type RecentCount } from '@/core/journal';
 import {
   locationKey,
   MAX_RECENT_LOCATIONS,
@@ -6,117 +7,142 @@ import {
   type Location,
   type LocationFilter,
 } from '@/core/location';
-import { applyCount, isUnchanged, type CountRecord, type Stamps } from '@/core/record';
+import { isOfItem, type StoredRecord } from '@/core/record';
 import { PAGE_SIZE, searchTerms } from '@/core/search';
-import { createStore } from '@/core/store';
+import { StorageError } from '@/core/storageError';
 import { fold } from '@/core/text';
-import type { CountRepository, EditOutcome } from '@/repositories/countRepository';
+import type { CountRepository } from '@/repositories/countRepository';
+import { createRepository } from '@/repositories/createRepository';
+import type { IdsAndTime } from '@/repositories/saves';
+import type { Place, Tables, TableStore } from '@/repositories/tables';
 
 export interface MemoryRepository extends CountRepository {
   throwOnWrite: boolean;
+  /** Awaited before each piece of work, to delay or fail it. */
+  beforeWork(kind: 'read' | 'write'): Promise<void>;
 }
+
+interface Contents {
+  /** Last written first. */
+  records: StoredRecord[];
+  lines: RecentCount[];
+  recent: string[];
+  clearing: boolean;
+}
+
+const EMPTY: Contents = { records: [], lines: [], recent: [], clearing: false };
 
 /** SQLite's order for text. */
-function byBytes(a: string, b: string): number {
-  return Buffer.compare(Buffer.from(a), Buffer.from(b));
-}
+const byBytes = (a: string, b: string): number => Buffer.compare(Buffer.from(a), Buffer.from(b));
+const byLocation = (a: StoredRecord, b: StoredRecord): number =>
+  byBytes(locationKey(a.location), locationKey(b.location));
 
-/** The stand-in for tests. It passes the same contract suite as the SQLite repository. */
-export function createMemoryRepository(stamps: Stamps): MemoryRepository {
-  const records = new Map<string, CountRecord>();
-  const revision = createStore(0);
-  let recent: string[] = [];
+/** Replaces each part of `held` rather than changing it, so that a shallow copy is a snapshot. */
+function memoryTables(held: Contents): Tables {
+  const within = (filter: LocationFilter): StoredRecord[] =>
+    held.records.filter((r) => filter === 'all' || sameLocation(r.location, filter.only));
+  const get = (id: string): StoredRecord | null => held.records.find((r) => r.id === id) ?? null;
+  const change = async (parts: Partial<Contents>): Promise<void> => void Object.assign(held, parts);
 
-  const within = (filter: LocationFilter): CountRecord[] =>
-    [...records.values()].filter((r) => filter === 'all' || sameLocation(r.location, filter.only));
-
-  const newestFirst = (filter: LocationFilter): CountRecord[] =>
-    within(filter)
-      .reverse()
-      .sort((a, b) => byBytes(b.updatedAt, a.updatedAt));
-
-  const byLocation = (a: CountRecord, b: CountRecord): number =>
-    byBytes(locationKey(a.location), locationKey(b.location));
-
-  const find = (barcode: string, only: Location): CountRecord | null =>
-    within({ only }).find((r) => barcodeKey(r.barcode) === barcodeKey(barcode)) ?? null;
-
-  async function write<T>(change: () => T): Promise<T> {
-    if (repository.throwOnWrite) throw new Error('database or disk is full');
-    const result = change();
-    revision.set(revision.get() + 1);
-    return result;
+  function place(only: Location): Place | null {
+    const records = within({ only });
+    const units = records.reduce((sum, r) => sum + r.quantity, 0);
+    return records[0] ? { name: records[0].location, items: records.length, units } : null;
   }
 
-  const repository: MemoryRepository = {
-    throwOnWrite: false,
-    revision,
-    find: async (barcode, location) => find(barcode, location),
-    get: async (id) => records.get(id) ?? null,
+  return {
+    get: async (id) => get(id),
+    place: async (location) => place(location),
+    slot: async (barcode, only) => ({
+      records: within({ only }).filter((r) => isOfItem(r, barcodeKey(barcode))),
+      place: place(only),
+      nextSeq: (held.records[0]?.seq ?? 0) + 1,
+      nextLineId: (held.lines[0]?.id ?? 0) + 1,
+    }),
+    put(record, over) {
+      const others = held.records.filter((r) => r.seq !== over?.seq);
+      return change({ records: [record, ...others].sort((a, b) => b.seq - a.seq) });
+    },
+    remove: ({ seq }) => change({ records: held.records.filter((r) => r.seq !== seq) }),
     async summary(location) {
-      const all = newestFirst(location);
-      return { records: all.length, lastSavedAt: all[0]?.updatedAt ?? null };
+      const times = within(location)
+        .map((r) => r.updatedAt)
+        .sort();
+      const [first, last = first] = [times[0], times.at(-1)];
+      return { records: times.length, span: first && last ? { first, last } : null };
     },
     async page(query, location, offset) {
-      const { part, wholeBarcodeKey } = searchTerms(query);
-      const matches = (r: CountRecord): boolean =>
-        fold(r.barcode).includes(part) ||
+      const { part, joinedPart, wholeBarcodeKey } = searchTerms(query);
+      const matches = (r: StoredRecord): boolean =>
+        [part, joinedPart].some((term) => fold(r.barcode).includes(term)) ||
         locationKey(r.location).includes(part) ||
-        barcodeKey(r.barcode) === wholeBarcodeKey;
-      return newestFirst(location)
+        isOfItem(r, wholeBarcodeKey);
+      return within(location)
         .filter(matches)
         .slice(offset, offset + PAGE_SIZE);
     },
-    locations: async () =>
-      within('all')
-        .sort(byLocation)
-        .map((r) => r.location)
-        .filter((name, i, all) => i === 0 || !sameLocation(name, all[i - 1] ?? null)),
+    locations: async () => [
+      ...new Set(
+        within('all')
+          .sort(byLocation)
+          .map((r) => r.location),
+      ),
+    ],
     async exportRows(filter, take) {
       const rows = within(filter)
         .sort((a, b) => byLocation(a, b) || byBytes(a.barcode, b.barcode))
-        .map(({ id, createdAt, timesCounted, ...row }) => row);
+        .map(({ id, createdAt, timesCounted, seq, twin, ...row }) => row);
       if (rows.length > 0) take(rows);
     },
-    upsert: (count) =>
-      write(() => {
-        const replaced = find(count.barcode, count.location);
-        const record = applyCount(replaced, count, stamps);
-        records.set(record.id, record);
-        return { record, replaced };
+    lines: async (limit) =>
+      held.lines.slice(0, limit).map((line) => ({ ...line, record: get(line.record.id)! })),
+    addLine: (line) =>
+      change({
+        lines: [line, ...held.lines].sort((a, b) => b.id - a.id).slice(0, MAX_RECENT_COUNTS),
       }),
-    undo: ({ record, replaced }) =>
-      write(() => {
-        if (!isUnchanged(records.get(record.id) ?? null, record)) return false;
-        if (replaced) records.set(record.id, replaced);
-        else records.delete(record.id);
-        return true;
-      }),
-    edit: (id, edit, replacing) =>
-      write<EditOutcome>(() => {
-        const record = records.get(id);
-        if (!record) return { status: 'missing' };
-        const other = find(record.barcode, edit.location);
-        if (other && other !== record) {
-          if (!replacing || !isUnchanged(other, replacing))
-            return { status: 'occupied', by: other };
-          records.delete(other.id);
-        }
-        records.set(id, { ...record, ...edit, updatedAt: stamps.now() });
-        return { status: 'saved' };
-      }),
-    delete: (id) => write(() => void records.delete(id)),
-    clearAll: () =>
-      write(() => {
-        records.clear();
-        recent = [];
-      }),
-    recentLocations: async () => recent,
-    rememberLocation: (name) =>
-      write(() => {
-        const others = recent.filter((other) => !sameLocation(other, name));
-        recent = [name, ...others].slice(0, MAX_RECENT_LOCATIONS);
-      }),
+    removeLine: ({ id }) => change({ lines: held.lines.filter((line) => line.id !== id) }),
+    removeLinesOf: ({ id }) => change({ lines: held.lines.filter((l) => l.record.id !== id) }),
+    recentLocations: async () => held.recent,
+    putRecentLocation(name) {
+      const others = held.recent.filter((other) => !sameLocation(other, name));
+      return change({ recent: [name, ...others].slice(0, MAX_RECENT_LOCATIONS) });
+    },
+    removeEverything: () => change({ ...EMPTY, clearing: true }),
+    isClearUnfinished: async () => held.clearing,
+    markClearFinished: () => change({ clearing: false }),
+  };
+}
+
+/** The stand-in for tests. It passes the same contract suite as the repository on SQLite. */
+export function createMemoryRepository(source: IdsAndTime): MemoryRepository {
+  let contents = EMPTY;
+  let lastTurn: Promise<unknown> = Promise.resolve();
+
+  const runner =
+    (kind: 'read' | 'write', keeps: boolean): TableStore['read'] =>
+    (work) => {
+      const turn = lastTurn.then(async () => {
+        await repository.beforeWork(kind);
+        if (kind === 'write' && repository.throwOnWrite) throw new StorageError('full');
+        const draft = { ...contents };
+        const result = await work(memoryTables(draft));
+        if (keeps) contents = draft;
+        return result;
+      });
+      lastTurn = turn.catch(() => {});
+      return turn;
+    };
+
+  const store: TableStore = {
+    read: runner('read', false),
+    write: runner('write', true),
+    rehearse: runner('write', false),
+    wipeDeleted: () => store.write(async () => {}),
+  };
+  const repository: MemoryRepository = {
+    ...createRepository(store, source),
+    throwOnWrite: false,
+    beforeWork: async () => {},
   };
   return repository;
 }

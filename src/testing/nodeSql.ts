@@ -2,25 +2,49 @@ import { randomUUID } from 'node:crypto';
 
 import BetterSqlite from 'better-sqlite3';
 
-import type { Stamps } from '@/core/record';
 import { openDatabase, type Database } from '@/db/database';
-import type { Bindings, Sql } from '@/db/sql';
+import { withPreparedStatements, type Bindings, type Connection, type Sql } from '@/db/sql';
 import type { CountRepository } from '@/repositories/countRepository';
-import { createSqliteRepository } from '@/repositories/sqliteRepository';
+import { createRepository } from '@/repositories/createRepository';
+import type { IdsAndTime } from '@/repositories/saves';
+import { createSqliteStore } from '@/repositories/sqlite/sqliteStore';
 
-/** Real SQLite behind the app's SQL type. Like expo-sqlite, it prepares each statement anew. */
-export function connectInNode(file: string): Sql {
-  const connection = new BetterSqlite(file, { timeout: 0 });
+/**
+ * Real SQLite behind the part of expo-sqlite that the app uses. `before` is awaited ahead of each
+ * statement, to delay or fail it. Like iOS, better-sqlite3 binds every number as a REAL.
+ */
+export function connectInNode(
+  file: string,
+  before?: (source: string, bindings: Bindings) => Promise<void>,
+): Connection {
+  // Unlike expo-sqlite, better-sqlite3 is otherwise in SQLite's defensive mode.
+  const connection = new BetterSqlite(file, { timeout: 0 }).unsafeMode();
   return {
-    execAsync: async (source) => void connection.exec(source),
-    runAsync: async (source, bindings) => connection.prepare(source).run(bindings),
-    getAllAsync: async <Row>(source: string, bindings: Bindings) =>
-      connection.prepare<[Bindings], Row>(source).all(bindings),
+    async execAsync(source) {
+      if (before) await before(source, []);
+      connection.exec(source);
+    },
+    async prepareAsync(source) {
+      const statement = connection.prepare<[Bindings]>(source);
+      return {
+        async executeAsync<Row>(bindings: Bindings) {
+          if (before) await before(source, bindings);
+          const rows = statement.reader ? statement.all(bindings) : (statement.run(bindings), []);
+          return { getAllAsync: async () => rows as Row[] };
+        },
+        finalizeAsync: async () => {},
+      };
+    },
     closeAsync: async () => void connection.close(),
   };
 }
 
-export const nodeStamps: Stamps = { uuid: randomUUID, now: () => new Date().toISOString() };
+/** A file as it is, with no checks or migrations. */
+export function rawSql(file: string): Sql {
+  return withPreparedStatements(connectInNode(file));
+}
+
+export const realIdsAndTime: IdsAndTime = { uuid: randomUUID, now: () => new Date().toISOString() };
 
 export interface OpenFile {
   sql: Sql;
@@ -29,8 +53,12 @@ export interface OpenFile {
 }
 
 /** The shipped database and repository code on a file. */
-export async function openFile(file: string, stamps = nodeStamps): Promise<OpenFile> {
-  const sql = connectInNode(file);
-  const database = await openDatabase(sql);
-  return { sql, database, repository: createSqliteRepository(database, stamps) };
+export async function openFile(
+  file: string,
+  source = realIdsAndTime,
+  connection = connectInNode(file),
+): Promise<OpenFile> {
+  const database = await openDatabase(connection);
+  const sql = await database.run(async (own) => own);
+  return { sql, database, repository: createRepository(createSqliteStore(database), source) };
 }

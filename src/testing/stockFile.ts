@@ -1,9 +1,14 @@
-import { checkDigit } from '@/core/gtin';
-import { applyCount, type Count } from '@/core/record';
-import { inTransaction } from '@/db/sql';
-import { upsertRecord } from '@/repositories/sqliteRecords';
+import { randomUUID } from 'node:crypto';
+import { copyFileSync } from 'node:fs';
 
-import { nodeStamps, openFile } from './nodeSql';
+import { checkDigit, withoutEanPadding } from '@/core/gtin';
+import { locationKey } from '@/core/location';
+import { applyCount, type Count, type StoredRecord } from '@/core/record';
+import { fold } from '@/core/text';
+import { inTransaction, withLargeCache } from '@/db/sql';
+import { insertRecords } from '@/repositories/sqlite/records';
+
+import { openFile, rawSql } from './nodeSql';
 
 const AREAS = ['Aisle', 'Backroom', 'Étagère', 'Склад', 'Cold store'];
 
@@ -28,14 +33,41 @@ export function variedCounts(size: number): Count[] {
   return Array.from({ length: size }, (_, n) => variedCount(n));
 }
 
-/** Writes counts with the shipped SQL, a second apart, into a self-contained database file. */
-export async function writeStockFile(file: string, counts: Count[]): Promise<void> {
-  const { sql } = await openFile(file);
-  let time = Date.now() - counts.length * 1000;
-  const stamps = { ...nodeStamps, now: () => new Date((time += 1000)).toISOString() };
-  await inTransaction(sql, async () => {
-    for (const count of counts) await upsertRecord(sql, applyCount(null, count, stamps));
+/** Records a second apart, the last of them at `until`. */
+function recordsOf(counts: Count[], until: number): StoredRecord[] {
+  return counts.map((count, n) => {
+    const at = new Date(until - (counts.length - 1 - n) * 1000).toISOString();
+    return applyCount(undefined, count, { id: randomUUID(), at, seq: n + 1 });
   });
-  await sql.execAsync('PRAGMA journal_mode = DELETE');
-  await sql.closeAsync();
+}
+
+/** Writes counts with the shipped SQL into a self-contained database file. Its journal is empty. */
+export async function writeStockFile(
+  file: string,
+  counts: Count[],
+  until = Date.now() - 1000,
+): Promise<void> {
+  const { sql } = await openFile(file);
+  await withLargeCache(sql, () => insertRecords(sql, recordsOf(counts, until)));
+  await sql.script('PRAGMA journal_mode = DELETE');
+  await sql.close();
+}
+
+/** A file that release 1.0.0 wrote, with more counts added under that release's keys. */
+export async function writeFirstReleaseFile(file: string, counts: Count[]): Promise<void> {
+  copyFileSync('src/testing/released/1.0.0-spellings.db', file);
+  const sql = rawSql(file);
+  await inTransaction(sql, async () => {
+    for (const { id, barcode, format, location, quantity, createdAt } of recordsOf(
+      counts,
+      Date.UTC(2027, 0, 1),
+    )) {
+      await sql.query('INSERT INTO records VALUES (NULL, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, 1)', [
+        ...[id, barcode, withoutEanPadding(barcode), fold(barcode), format],
+        ...[location, locationKey(location), quantity, createdAt, createdAt],
+      ]);
+    }
+  });
+  await sql.script('PRAGMA journal_mode = DELETE');
+  await sql.close();
 }

@@ -39,10 +39,12 @@ test(
       const last = await readValue(sql, 'SELECT max(quantity) FROM records');
       expect([acknowledged, acknowledged + 1]).toContain(last);
       for (let n = Math.max(0, last - ITEMS + 1); n <= last; n++) {
-        const { quantity, timesCounted } = await repository.find(`ITEM-${n % ITEMS}`, 'Bay');
+        const [{ quantity, timesCounted }] = await repository.find(`ITEM-${n % ITEMS}`, 'Bay');
         expect([quantity, timesCounted]).toEqual([n, Math.floor(n / ITEMS) + 1]);
       }
-      await sql.closeAsync();
+      const journal = (await repository.recentCounts()).map((line) => line.quantity);
+      expect(journal).toEqual([...Array(Math.min(200, last + 1)).keys()].map((n) => last - n));
+      await sql.close();
       next = last + 1;
     }
   },

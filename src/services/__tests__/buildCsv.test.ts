@@ -1,7 +1,7 @@
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 
-import { checkBarcode } from '@/core/barcode';
+import { barcodeKey, checkLabel } from '@/core/barcode';
 import { checkLocation } from '@/core/location';
 import { buildCsv } from '@/services/buildCsv';
 import { openFile } from '@/testing/nodeSql';
@@ -18,7 +18,7 @@ const accepted = (check) =>
     .filter((c) => c.ok)
     .map((c) => c.value);
 const count = fc.record({
-  barcode: accepted(checkBarcode),
+  barcode: accepted((typed) => checkLabel(typed, 'qr')).map((label) => label.barcode),
   location: accepted(checkLocation),
   quantity: fc.nat(999_999),
   format: fc.constant('qr'),
@@ -28,9 +28,9 @@ test.each([',', ';'])(
   'with protection off, another parser reads back every value (%s)',
   async (delimiter) => {
     await fc.assert(
-      fc.asyncProperty(fc.uniqueArray(count, { selector: (c) => c.barcode }), async (counts) => {
+      fc.asyncProperty(fc.uniqueArray(count, { selector: (c) => barcodeKey(c.barcode) }), async (counts) => {
         const { repository, database } = await openFile(':memory:');
-        const receipts = await Promise.all(counts.map(repository.upsert));
+        const receipts = await Promise.all(counts.map((c) => repository.upsert(c)));
         const bytes = await buildCsv(repository, 'all', { delimiter, protect: false });
         await database.close();
 
@@ -42,7 +42,7 @@ test.each([',', ';'])(
         });
         expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
         expect(rows).toHaveLength(counts.length);
-        for (const { record: r } of receipts) {
+        for (const r of receipts.map(({ line }) => line.record)) {
           expect(rows).toContainEqual({
             barcode: r.barcode,
             location: r.location ?? '',

@@ -2,14 +2,14 @@ import * as fc from 'fast-check';
 
 import { createCountingRig } from '@/testing/countingRig';
 import { createMemoryRepository } from '@/testing/memoryRepository';
-import { nodeStamps } from '@/testing/nodeSql';
+import { realIdsAndTime } from '@/testing/nodeSql';
 
 const A = '5012345678900';
 const B = '4006381333931';
 
 let repository, rig;
 async function start() {
-  repository = createMemoryRepository(nodeStamps);
+  repository = createMemoryRepository(realIdsAndTime);
   rig = await createCountingRig(repository);
 }
 beforeEach(start);

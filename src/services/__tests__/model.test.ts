@@ -30,9 +30,9 @@ async function launch(world) {
 
 /** Runs a write with the disk refusing it, if the step says so. */
 async function write(world, fails, act) {
-  await world.sql.execAsync(`PRAGMA query_only = ${fails}`);
+  await world.sql.script(`PRAGMA query_only = ${fails}`);
   await act().catch((error) => expect([fails, error]).toEqual([true, expect.anything()]));
-  await world.sql.execAsync('PRAGMA query_only = false');
+  await world.sql.script('PRAGMA query_only = false');
 }
 
 const steps = {

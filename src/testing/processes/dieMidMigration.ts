@@ -1,18 +1,13 @@
 import { openDatabase } from '@/db/database';
-import { MIGRATIONS } from '@/db/migrations';
 import { connectInNode } from '@/testing/nodeSql';
 
-/** The small cache makes the unfinished change spill to disk. */
-const REWRITE =
-  'PRAGMA cache_size = 5; UPDATE records SET quantity = 0; DROP INDEX records_recency';
+/** Upgrades a file, and is killed just before the first statement that starts with some words. */
+const [file = '', fatal = ''] = process.argv.slice(2);
 
-const sql = connectInNode(process.argv[2] ?? '');
-const dying = {
-  ...sql,
-  async execAsync(source: string): Promise<void> {
-    await sql.execAsync(source);
-    if (source === REWRITE) process.kill(process.pid, 'SIGKILL');
-  },
-};
+const connection = connectInNode(file, async (source) => {
+  // A small cache makes the unfinished change spill to disk.
+  if (source.startsWith('CREATE TEMP')) await connection.execAsync('PRAGMA cache_size = 5');
+  if (source.startsWith(fatal)) process.kill(process.pid, 'SIGKILL');
+});
 
-void openDatabase(dying, [...MIGRATIONS, REWRITE]);
+void openDatabase(connection);

@@ -1,5 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
+import type { RecentCount } from '@/core/journal';
 import { openFile } from '@/testing/nodeSql';
 
 /** Has the kernel refuse this process's writes beyond a size, as a full disk does. */
@@ -11,17 +12,19 @@ function limitFiles(bytes: string): void {
 async function main([file = '', room = '0']: string[]): Promise<void> {
   const { repository } = await openFile(file);
   const count = { barcode: 'LAST', format: 'manual', location: null, quantity: 1 };
-  let receipt = await repository.upsert(count);
+  const { id } = (await repository.upsert(count)).line.record;
+  const lastLine = async (): Promise<RecentCount> => (await repository.recentCounts())[0]!;
   const writes = {
-    save: async () => (receipt = await repository.upsert({ ...count, quantity: 2 })),
-    undo: () => repository.undo(receipt),
-    edit: () => repository.edit(receipt.record.id, { quantity: 3, location: 'Moved' }),
+    save: () => repository.upsert({ ...count, quantity: 2 }),
+    move: async () => repository.move(await lastLine(), 'Bay'),
+    undo: async () => repository.undo(await lastLine()),
+    edit: () => repository.edit(id, { quantity: 3, location: 'Moved' }),
     clear: () => repository.clearAll(),
   };
   const snapshot = async (): Promise<string> => {
     const rows: unknown[] = [];
     await repository.exportRows('all', (batch) => rows.push(...batch));
-    return JSON.stringify(rows);
+    return JSON.stringify([rows, await repository.recentCounts()]);
   };
 
   const report: Record<string, object> = {};

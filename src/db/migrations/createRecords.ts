@@ -1,8 +1,8 @@
-import { inTransaction, type Sql } from './sql';
+import type { Sql } from '@/db/sql';
 
-/** Append only. A database's `user_version` is the number of these that it has had. */
-export const MIGRATIONS: readonly string[] = [
-  `CREATE TABLE records (
+export function createRecords(sql: Sql): Promise<void> {
+  return sql.script(
+    `CREATE TABLE records (
      seq            INTEGER PRIMARY KEY,
      id             TEXT    NOT NULL UNIQUE,
      barcode        TEXT    NOT NULL,
@@ -33,17 +33,5 @@ export const MIGRATIONS: readonly string[] = [
      name         TEXT NOT NULL,
      last_used_at TEXT NOT NULL
    ) STRICT;`,
-];
-
-/** One transaction for all steps, so an interrupted upgrade leaves the earlier version whole. */
-export async function migrate(
-  sql: Sql,
-  from: number,
-  migrations: readonly string[],
-): Promise<void> {
-  if (from === migrations.length) return;
-  await inTransaction(sql, async () => {
-    for (const step of migrations.slice(from)) await sql.execAsync(step);
-    await sql.execAsync(`PRAGMA user_version = ${migrations.length}`);
-  });
+  );
 }

@@ -1,0 +1,118 @@
+import { spawnSync } from 'node:child_process';
+import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
+
+import { openDatabase } from '@/db/database';
+import { MIGRATIONS } from '@/db/migrations';
+import { readValue } from '@/db/sql';
+import { connectInNode, openFile, rawSql } from '@/testing/nodeSql';
+import { programArguments } from '@/testing/processes/command';
+import { createScratch } from '@/testing/scratch';
+import { variedCounts, writeFirstReleaseFile } from '@/testing/stockFile';
+
+const RELEASED = 'src/testing/released';
+const EAN = '5012345678900';
+
+const scratch = createScratch();
+afterAll(scratch.remove);
+
+let file;
+beforeEach(() => (file = scratch.file()));
+
+async function read(...queries) {
+  const sql = rawSql(file);
+  const all = await Promise.all(queries.map((query) => sql.query(query)));
+  await sql.close();
+  return JSON.stringify(all);
+}
+const contents = () =>
+  read('SELECT * FROM records', 'SELECT sql FROM sqlite_schema', 'PRAGMA user_version');
+const values = () =>
+  read(`SELECT id, barcode, format, location, quantity, created_at, updated_at, times_counted
+        FROM records ORDER BY id`);
+
+async function exported(repository) {
+  const rows = [];
+  await repository.exportRows('all', (batch) => rows.push(...batch));
+  return rows;
+}
+
+test.each(readdirSync(RELEASED).filter((name) => name.endsWith('.db')))(
+  '%s opens whole, and its records are still found',
+  async (name) => {
+    const released = JSON.parse(readFileSync(`${RELEASED}/${name.replace(/db$/, 'json')}`));
+    copyFileSync(`${RELEASED}/${name}`, file);
+    const { repository } = await openFile(file);
+    const records = await repository.page('', 'all', 0);
+    expect(records).toMatchObject(released.records);
+    expect(await repository.recentLocations()).toEqual(released.recentLocations);
+    expect(await repository.recentCounts()).toMatchObject(released.recentCounts ?? []);
+    expect(await exported(repository)).toHaveLength(records.length);
+    for (const record of records) {
+      expect((await repository.find(record.barcode, record.location))[0]).toEqual(record);
+      expect(await repository.page(record.barcode, 'all', 0)).toContainEqual(record);
+    }
+  },
+);
+
+test('records that now have one identity stay apart, and each can be edited', async () => {
+  await writeFirstReleaseFile(file, []);
+  const { repository } = await openFile(file);
+  const quantities = async (...pair) => (await repository.find(...pair)).map((r) => r.quantity);
+  expect(await quantities(EAN, 'Aisle 3')).toEqual([11, 2, 3, 4, 6]);
+  expect(await quantities('04252614', null)).toEqual([5, 8]);
+
+  const batch = (await repository.find(EAN, 'Aisle 3')).at(-1);
+  await repository.edit(batch.id, { quantity: 60, location: 'Aisle 3' });
+  await repository.upsert({ barcode: EAN, format: 'ean13', location: 'Aisle 3', quantity: 1 });
+  expect(await quantities(EAN, 'Aisle 3')).toEqual([1, 60, 2, 3, 4]);
+
+  await repository.upsert({ barcode: EAN, format: 'ean13', location: 'Backroom', quantity: 70 });
+  expect(await repository.find(EAN, 'Backroom')).toMatchObject([{ quantity: 70, timesCounted: 2 }]);
+});
+
+test('50,000 records from the first release keep every value', async () => {
+  const counts = variedCounts(50_000).map((count, n) =>
+    n % 6 === 0 ? { ...count, barcode: `010${count.barcode}10L${n}` } : count,
+  );
+  await writeFirstReleaseFile(file, counts);
+  const before = await values();
+  const { repository, database } = await openFile(file);
+  expect(await exported(repository)).toHaveLength(50_010);
+  const { barcode, location } = variedCounts(49_999)[49_998];
+  expect(await repository.find(barcode, location)).toHaveLength(1);
+  await database.close();
+  expect((await values()) === before).toBe(true);
+});
+
+test('only the missing steps run', async () => {
+  await writeFirstReleaseFile(file, []);
+  await (await openFile(file)).database.close();
+  const step = jest.fn(async () => {});
+  const database = await openDatabase(connectInNode(file), [...MIGRATIONS.map(() => null), step]);
+  expect(step).toHaveBeenCalledTimes(1);
+  expect(await database.run((sql) => readValue(sql, 'PRAGMA user_version'))).toBe(
+    MIGRATIONS.length + 1,
+  );
+});
+
+test('an upgrade that fails leaves the earlier version whole', async () => {
+  await writeFirstReleaseFile(file, variedCounts(200));
+  const before = await contents();
+  const steps = [...MIGRATIONS, () => Promise.reject(new Error('database or disk is full'))];
+  await expect(openDatabase(connectInNode(file), steps)).rejects.toMatchObject({ fault: 'full' });
+  expect(await contents()).toEqual(before);
+});
+
+test.each(['CREATE TABLE journal', 'COMMIT'])(
+  'an upgrade that is killed before %s leaves the earlier version whole, and runs again',
+  async (fatal) => {
+    await writeFirstReleaseFile(file, variedCounts(2000));
+    const before = [await contents(), await values()];
+    const child = spawnSync(process.execPath, programArguments('dieMidMigration', file, fatal));
+    expect(child.signal).toBe('SIGKILL');
+    expect(readFileSync(`${file}-wal`).length).toBeGreaterThan(0);
+    expect(await contents()).toEqual(before[0]);
+    await (await openFile(file)).database.close();
+    expect(await values()).toEqual(before[1]);
+  },
+);
