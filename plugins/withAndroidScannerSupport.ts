@@ -8,6 +8,8 @@ const withAndroidScannerSupport: ConfigPlugin = (config) =>
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults).$;
     const listed = activity['android:configChanges']?.split('|') ?? [];
     activity['android:configChanges'] = [...new Set([...listed, ...INPUT_CHANGES])].join('|');
+    // Otherwise Android raises its keyboard over the keypad when the app comes back to the front.
+    activity['android:windowSoftInputMode'] = 'adjustResize|stateAlwaysHidden';
     return mod;
   });
 

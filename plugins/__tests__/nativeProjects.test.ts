@@ -84,15 +84,38 @@ describe('Android', () => {
       expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation', 'orientation']),
     );
   });
+
+  test('the system keyboard stays down on coming back to the app', async () => {
+    const [activity] = (await xml('main/AndroidManifest.xml')).manifest.application[0].activity;
+    expect(activity.$['android:windowSoftInputMode']).toBe('adjustResize|stateAlwaysHidden');
+  });
+
+  test('scanning stays on', () => {
+    expect(text('android/gradle.properties')).not.toContain('barcode-scanner-enabled');
+  });
 });
 
 describe('iOS', () => {
   test('the database folder is excluded from backup before the app starts', () => {
     const swift = text('ios/Stocktake/AppDelegate.swift');
     expect(swift).toMatch(
-      /didFinishLaunching.*"SQLite".*isExcludedFromBackup = true.*startReactNative/s,
+      /didFinishLaunching.*"SQLite".*isExcludedFromBackup = true.*reactNativeFactory = factory/s,
     );
     expect(addBackupExclusion(swift)).toBe(swift);
+  });
+
+  test('React Native starts from a scene, as iOS 27 requires', () => {
+    const swift = text('ios/Stocktake/AppDelegate.swift');
+    expect(swift).toContain('ExpoAppDelegate, ExpoReactNativeFactoryProvider');
+    expect(swift).not.toContain('startReactNative');
+    expect(text('ios/Stocktake/Info.plist')).toMatch(
+      /UIApplicationSceneManifest.*EXExpoAppSceneDelegate/s,
+    );
+  });
+
+  test('ZXing is left out', () => {
+    const properties = JSON.parse(text('ios/Podfile.properties.json'));
+    expect(properties['expo.camera.barcode-scanner-enabled']).toBe('false');
   });
 
   test('that folder is the one expo-sqlite uses', () => {
