@@ -1,14 +1,12 @@
 /** What the keys 0 to 9 type where digits need Shift: French, Belgian, Czech and Slovak layouts. */
 const DIGIT_ROWS = ['à&é"\'(-è_ç', 'à&é"\'(§è!ç', 'é+ěščřžýáí', 'é+ľščťžýáí'];
 
-/** A shorter run, or one of a single plain symbol, could well be meant. */
-const FEWEST_DIGITS = 4;
+const PATTERNS = DIGIT_ROWS.map((row) => new RegExp(`^[${row.replace('-', '\\-')}]+$`));
 
-/** Whether this is a row of digits from a scanner that is set to another keyboard layout. */
-export function looksLikeOtherLayout(text: string): boolean {
-  return (
-    text.length >= FEWEST_DIGITS &&
-    /[^-_+ ]/.test(text) &&
-    DIGIT_ROWS.some((row) => new RegExp(`^[${row.replace('-', '\\-')}]+$`).test(text))
-  );
+/**
+ * Whether these are digits from a scanner that is set to another keyboard layout. Fewer than
+ * `fewest` characters, or only dashes and plus signs, could well be meant.
+ */
+export function looksLikeOtherLayout(text: string, fewest = 4): boolean {
+  return text.length >= fewest && /[^-_+]/.test(text) && PATTERNS.some((row) => row.test(text));
 }

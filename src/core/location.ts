@@ -1,4 +1,7 @@
-import { accept, refuse, type Checked } from './problem';
+import { barcodeKey } from './barcode';
+import { isValidGtin } from './gtin';
+import { looksLikeOtherLayout } from './keyboardLayout';
+import { accept, refuse, type Checked, type Problem } from './problem';
 import { fold, longerThan, printable } from './text';
 
 export const MAX_LOCATION_LENGTH = 40;
@@ -25,4 +28,25 @@ export function locationKey(location: Location): string {
 
 export function sameLocation(a: Location, b: Location): boolean {
   return locationKey(a) === locationKey(b);
+}
+
+/** Why a name is more likely a scan gone astray than a place. The Counter may use it all the same. */
+export function doubtAboutLocation(text: string): Problem | null {
+  const typed = printable(text);
+  if (looksLikeOtherLayout(typed)) return { kind: 'keyboard-layout' };
+  // A scanner with no suffix adds its code to the name that is already there.
+  const codes = [barcodeKey(typed), ...[12, 13, 14].map((length) => typed.slice(-length))];
+  return codes.some(isValidGtin) ? { kind: 'location-is-product', typed } : null;
+}
+
+/** The name after this one: its last number plus one, or its last lone letter's successor. */
+export function nextInSeries(name: string): string | null {
+  const [, start = '', step, end = ''] =
+    /^(.*[\d\s./-]|)([A-Ya-y])()$/.exec(name) ?? /^(.*?)(\d{1,6})(\D*)$/.exec(name) ?? [];
+  if (step === undefined) return null;
+  const next = /\d/.test(step)
+    ? String(Number(step) + 1).padStart(step.length, '0')
+    : String.fromCharCode(step.charCodeAt(0) + 1);
+  const checked = checkLocation(start + next + end);
+  return checked.ok ? checked.value : null;
 }

@@ -3,14 +3,21 @@ export type Problem =
   | { kind: 'barcode-empty' }
   | { kind: 'barcode-too-long' }
   | { kind: 'barcode-character'; character: string }
-  | { kind: 'barcode-unfinished'; typed: string }
   | { kind: 'keyboard-layout' }
   | { kind: 'location-too-long' }
+  | { kind: 'location-is-product'; typed: string }
+  | { kind: 'location-unchanged' }
+  | { kind: 'scan-ignored'; typed: string }
   | { kind: 'search-too-long' }
   | { kind: 'quantity-blank' }
   | { kind: 'quantity-not-whole'; typed: string }
   | { kind: 'quantity-too-large'; typed: string }
-  | { kind: 'quantity-is-barcode' };
+  | { kind: 'quantity-is-barcode'; typed: string }
+  | { kind: 'quantity-keyboard-layout' }
+  | { kind: 'sum-unstarted' }
+  | { kind: 'sum-unfinished' }
+  | { kind: 'sum-too-long' }
+  | { kind: 'sum-too-large' };
 
 export type Checked<T> = { ok: true; value: T } | { ok: false; problem: Problem };
 

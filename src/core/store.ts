@@ -24,3 +24,8 @@ export function createStore<T>(initial: T): Store<T> {
     },
   };
 }
+
+/** A part of a watchable value. Its listeners hear of every change to the whole. */
+export function partOf<T, Part>(whole: Watchable<T>, pick: (value: T) => Part): Watchable<Part> {
+  return { get: () => pick(whole.get()), subscribe: whole.subscribe };
+}

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { checkLocation, sameLocation } from '@/core/location';
+import { checkLocation, doubtAboutLocation, nextInSeries, sameLocation } from '@/core/location';
 import { fold } from '@/core/text';
 
 test.each([
@@ -37,3 +37,23 @@ test('case and composition never make a second place', () => {
     { numRuns: 2000 },
   );
 });
+
+test.each([
+  ['Bay 9', 'Bay 10'],
+  ['A-01-09', 'A-01-10'],
+  ['A-099', 'A-100'],
+  ['Aisle 3 left', 'Aisle 4 left'],
+  ['Shelf 2B', 'Shelf 2C'],
+  ['Rack A', 'Rack B'],
+  ['Backroom', null],
+  [`${'x'.repeat(39)}9`, null],
+])('after %s comes %s', (name, next) => expect(nextInSeries(name)).toBe(next));
+
+test.each([
+  ['5012345678900', 'location-is-product'],
+  [']E05012345678900', 'location-is-product'],
+  ['Aisle 45012345678900', 'location-is-product'],
+  ['(à&é"\'(-è_çàà', 'keyboard-layout'],
+  ['A-01-09', undefined],
+  ['10435', undefined],
+])('the doubt about %s is %s', (name, kind) => expect(doubtAboutLocation(name)?.kind).toBe(kind));

@@ -37,3 +37,21 @@ test('no run of seven or more digits is a quantity, however small its value', ()
 test.each(['1 2', '²', '½', '𝟏'])('%s is refused rather than guessed at', (typed) => {
   expect(checkQuantity(typed).ok).toBe(false);
 });
+
+test('a sum gives what arithmetic gives, or is refused for its size', () => {
+  const terms = fc.array(fc.array(fc.nat(999), { minLength: 1, maxLength: 3 }), {
+    minLength: 1,
+    maxLength: 5,
+  });
+  fc.assert(
+    fc.property(terms, fc.constantFrom('×', '*', ' × '), (sum, times) => {
+      const value = sum.reduce((total, term) => total + term.reduce((a, b) => a * b), 0);
+      const checked = checkQuantity(sum.map((term) => term.join(times)).join('+'));
+      expect(checked.value ?? checked.problem.kind).toBe(value > 999_999 ? 'sum-too-large' : value);
+    }),
+  );
+});
+
+test('digits from another keyboard layout are refused with that cause', () => {
+  expect(strings.explain(checkQuantity('&é').problem)).toMatch(/^Enter a whole.*keyboard layouts/);
+});
