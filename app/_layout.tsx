@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { useNavigationLook } from '@/hooks/useNavigationLook';
+import { useNavigationLook } from '@/hooks/navigation/useNavigationLook';
 import { StocktakeProvider } from '@/providers/StocktakeProvider';
 import { Crash } from '@/ui/screens/Crash';
 import { layout } from '@/ui/theme';
@@ -11,7 +11,7 @@ import { layout } from '@/ui/theme';
 /** A route that is opened cold has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
 
-const OVERLAYS = ['location', 'type-barcode', 'quantity', 'menu', 'clear'];
+const OVERLAYS = ['location', 'type-barcode', 'quantity', 'recent', 'move', 'menu', 'clear'];
 
 /** The screen behind stays alive, the camera with it, and no animation holds up input. */
 const OVERLAY = {

@@ -1,9 +1,18 @@
 import type { ReactNode } from 'react';
 
-import { useLeave } from '@/hooks/useLeave';
+import { useSetting } from '@/hooks/data/useStoreValue';
+import { useLeave } from '@/hooks/navigation/useLeave';
 import { APP_VERSION } from '@/services/device/appIdentity';
 import { About } from '@/ui/screens/About';
 
 export default function AboutRoute(): ReactNode {
-  return <About version={APP_VERSION} onBack={useLeave()} />;
+  const [fault] = useSetting('lastFault');
+  const [at] = useSetting('lastFaultAt');
+  return (
+    <About
+      version={APP_VERSION}
+      lastFailure={fault && at ? { fault, at } : null}
+      onBack={useLeave()}
+    />
+  );
 }

@@ -1,10 +1,9 @@
 import type { ReactNode } from 'react';
 
-import { useClearAll } from '@/hooks/useClearAll';
-import { useLeave } from '@/hooks/useLeave';
+import { useLeave } from '@/hooks/navigation/useLeave';
+import { useClearAll } from '@/hooks/share/useClearAll';
 import { ClearAll } from '@/ui/screens/ClearAll';
 
 export default function ClearRoute(): ReactNode {
-  const leave = useLeave();
-  return <ClearAll {...useClearAll(leave)} onCancel={leave} />;
+  return <ClearAll {...useClearAll(useLeave())} />;
 }

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useLeave } from '@/hooks/useLeave';
+import { useLeave } from '@/hooks/navigation/useLeave';
 import { Menu } from '@/ui/screens/Menu';
 
 export default function MenuRoute(): ReactNode {

@@ -1,17 +1,11 @@
-import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useLeave } from '@/hooks/useLeave';
-import { useScanner } from '@/hooks/useScanner';
+import { useScanner } from '@/hooks/counting/useScanner';
+import { useLeave } from '@/hooks/navigation/useLeave';
+import { usePhaseRoutes } from '@/hooks/navigation/usePhaseRoutes';
 import { Scanner } from '@/ui/screens/Scanner';
 
 export default function ScanRoute(): ReactNode {
-  return (
-    <Scanner
-      {...useScanner()}
-      onClose={useLeave()}
-      onTypeBarcode={() => router.navigate('/type-barcode')}
-      onChangeLocation={() => router.navigate('/location')}
-    />
-  );
+  usePhaseRoutes();
+  return <Scanner {...useScanner()} onClose={useLeave()} />;
 }

@@ -19,23 +19,28 @@ const IN_README = ['light-scanner', 'light-quantity', 'dark-review', 'dark-share
 async function main(): Promise<void> {
   const server = await serve();
   const browser = await chromium.launch(launchOptions());
-  for (const { name, item, ...look } of LOOKS) {
-    const context = await browser.newContext({
-      ...look,
-      baseURL: server.origin,
-      deviceScaleFactor: 1.5,
-    });
-    await equip(context);
-    if (name === 'large-text') await context.addInitScript(doubleText);
-    const page = await context.newPage();
-    await tour(new Counter(page), item, async (stop) => {
-      const picture = `${name}-${stop}`;
-      await page.waitForTimeout(300);
-      await page.screenshot({ path: `test-results/screens/${picture}.png` });
-      if (IN_README.includes(picture)) await page.screenshot({ path: `docs/screens/${stop}.png` });
-    });
-    await context.close();
-  }
+  const asked = process.argv.slice(2);
+  const looks = LOOKS.filter(({ name }) => asked.length === 0 || asked.includes(name));
+  await Promise.all(
+    looks.map(async ({ name, item, ...look }) => {
+      const context = await browser.newContext({
+        ...look,
+        baseURL: server.origin,
+        deviceScaleFactor: 1.5,
+      });
+      await equip(context);
+      if (name === 'large-text') await context.addInitScript(doubleText);
+      const page = await context.newPage();
+      await tour(new Counter(page), item, async (stop) => {
+        const picture = `${name}-${stop}`;
+        await page.waitForTimeout(200);
+        await page.screenshot({ path: `test-results/screens/${picture}.png` });
+        if (IN_README.includes(picture))
+          await page.screenshot({ path: `docs/screens/${stop}.png` });
+      });
+      await context.close();
+    }),
+  );
   await browser.close();
   server.close();
 }

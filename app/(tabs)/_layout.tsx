@@ -1,8 +1,10 @@
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 
+import { useStoreValue } from '@/hooks/data/useStoreValue';
 import { strings } from '@/i18n/strings';
+import { useStocktake } from '@/providers/StocktakeProvider';
 import { Header } from '@/ui/components/Page';
 import { TabBar, type Tab } from '@/ui/components/TabBar';
 
@@ -13,8 +15,11 @@ const TABS: (Tab & { route: string })[] = [
 ];
 
 export default function TabsLayout(): ReactNode {
+  const clearings = useStoreValue(useStocktake().clearings, (n) => n);
   return (
     <Tabs
+      // A Clear starts each tab afresh, with no search, filter or message from the last stocktake.
+      screenLayout={({ children }) => <Fragment key={clearings}>{children}</Fragment>}
       tabBar={({ state, navigation }) => (
         <TabBar
           tabs={TABS}

@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useReview } from '@/hooks/useReview';
+import { useReview } from '@/hooks/review/useReview';
 import { Review } from '@/ui/screens/Review';
 
 const openRecord = (id: string): void => router.navigate(`/record/${id}`);

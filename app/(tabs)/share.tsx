@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useShare } from '@/hooks/useShare';
+import { useShare } from '@/hooks/share/useShare';
 import { Share } from '@/ui/screens/Share';
 
 export default function ShareRoute(): ReactNode {

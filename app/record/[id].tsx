@@ -1,12 +1,20 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import { useLeave } from '@/hooks/useLeave';
-import { useRecordEditor } from '@/hooks/useRecordEditor';
-import { RecordDetail } from '@/ui/screens/RecordDetail';
+import type { StoredRecord } from '@/core/record';
+import { useLeave } from '@/hooks/navigation/useLeave';
+import { useRecord } from '@/hooks/review/useRecord';
+import { useRecordEditor } from '@/hooks/review/useRecordEditor';
+import { NoRecord, RecordDetail } from '@/ui/screens/RecordDetail';
+
+function Editor({ record, onLeave }: { record: StoredRecord; onLeave(): void }): ReactNode {
+  return <RecordDetail {...useRecordEditor(record, onLeave)} />;
+}
 
 export default function RecordRoute(): ReactNode {
-  const { id } = useLocalSearchParams<{ id: string }>();
+  const { record, ...reading } = useRecord(useLocalSearchParams<{ id: string }>().id);
   const leave = useLeave();
-  return <RecordDetail {...useRecordEditor(id, () => leave(() => router.dismissTo('/review')))} />;
+  const toReview = (): void => leave(() => router.dismissTo('/review'));
+  if (record) return <Editor key={record.id} record={record} onLeave={toReview} />;
+  return <NoRecord {...reading} missing={record === null} onBack={toReview} />;
 }

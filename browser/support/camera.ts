@@ -5,10 +5,15 @@ import { toBuffer } from 'bwip-js/node';
 export interface Print {
   bcid: string;
   text: string;
+  /** Where its top edge lies in the picture, which is 480 by 900. In the middle, if left out. */
+  top?: number;
+  left?: number;
 }
 
 export interface StagedCamera {
-  pictures: HTMLImageElement[];
+  pictures: (Pick<Print, 'top' | 'left'> & { image: HTMLImageElement })[];
+  /** When the present labels were first drawn. */
+  shownAt: number;
   streams: MediaStream[];
   /** Every set of constraints that the app applied. */
   constraints: Record<string, unknown>[];
@@ -19,23 +24,35 @@ declare global {
   var stagedCamera: StagedCamera;
 }
 
-/** Replaces only the lens: the app's real decoder reads a canvas that labels are drawn on. */
+/** Replaces only the lens: the app's real decoder reads a canvas, drawn 30 times a second. */
 export function stageCamera(): void {
-  const camera: StagedCamera = { pictures: [], streams: [], constraints: [], broken: false };
+  const camera: StagedCamera = {
+    pictures: [],
+    shownAt: 0,
+    streams: [],
+    constraints: [],
+    broken: false,
+  };
   globalThis.stagedCamera = camera;
   const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 900 });
   const pen = canvas.getContext('2d')!;
 
+  let drawn = camera.pictures;
   setInterval(() => {
     if (!camera.streams.some((stream) => stream.active)) return;
+    if (drawn !== camera.pictures) [drawn, camera.shownAt] = [camera.pictures, performance.now()];
     pen.fillStyle = '#b08c5f';
     pen.fillRect(0, 0, canvas.width, canvas.height);
-    let top = 260;
-    for (const picture of camera.pictures) {
-      pen.drawImage(picture, Math.round((canvas.width - picture.width) / 2), top);
-      top += picture.height + 20;
+    let next = (canvas.height - drawn.reduce((sum, { image }) => sum + image.height, 0)) / 2;
+    for (const { image, top, left } of drawn) {
+      pen.drawImage(
+        image,
+        left ?? Math.round((canvas.width - image.width) / 2),
+        top ?? Math.round(next),
+      );
+      next += image.height;
     }
-  }, 100);
+  }, 1000 / 30);
 
   if (!navigator.mediaDevices) return;
   navigator.mediaDevices.getUserMedia = async () => {
@@ -57,18 +74,18 @@ export function stageCamera(): void {
 export async function show(page: Page, ...prints: Print[]): Promise<void> {
   const look = { scale: 2, padding: 14, backgroundcolor: 'FFFFFF', includetext: true };
   const images = await Promise.all(
-    prints.map((print) =>
-      toBuffer({ ...look, ...(print.bcid !== 'qrcode' && { height: 16 }), ...print }),
-    ),
+    prints.map(async ({ bcid, text, ...place }) => {
+      const size = /qrcode|datamatrix/.test(bcid) ? { scale: 3 } : { height: 14 };
+      const png = await toBuffer({ ...look, ...size, bcid, text });
+      return { ...place, png: png.toString('base64') };
+    }),
   );
-  await page.evaluate(
-    async (encoded) => {
-      const pictures = encoded.map((png) =>
-        Object.assign(new Image(), { src: `data:image/png;base64,${png}` }),
-      );
-      await Promise.all(pictures.map((picture) => picture.decode()));
-      stagedCamera.pictures = pictures;
-    },
-    images.map((image) => image.toString('base64')),
-  );
+  await page.evaluate(async (encoded) => {
+    const pictures = encoded.map(({ png, ...place }) => ({
+      ...place,
+      image: Object.assign(new Image(), { src: `data:image/png;base64,${png}` }),
+    }));
+    await Promise.all(pictures.map(({ image }) => image.decode()));
+    stagedCamera.pictures = pictures;
+  }, images);
 }

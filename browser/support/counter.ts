@@ -1,12 +1,23 @@
 import { readFileSync } from 'node:fs';
+import { setTimeout } from 'node:timers/promises';
 
 import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
+
+import { DOUBLE_TAP_MS } from '@/core/taps';
+import { readStep, STEP_GAP_MS } from '@/testing/keyScript';
 
 import { show, stageCamera, type Print } from './camera';
 import { replaceDatabase } from './storage';
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
+
+const KEY_NAMES: Record<string, [key: string, code: number]> = {
+  '\r': ['Enter', 13],
+  '\n': ['Enter', 13],
+  '\t': ['Tab', 9],
+  '\b': ['Backspace', 8],
+};
 
 export async function equip(context: BrowserContext): Promise<void> {
   // tsx names functions through a helper that pages do not have.
@@ -40,6 +51,47 @@ export class Counter {
 
   get rows(): Locator {
     return this.page.getByTestId('record-row');
+  }
+
+  get recentRows(): Locator {
+    return this.page.getByTestId('recent-row');
+  }
+
+  async slowDown(rate: number): Promise<void> {
+    const devtools = await this.page.context().newCDPSession(this.page);
+    await devtools.send('Emulation.setCPUThrottlingRate', { rate });
+  }
+
+  /** Like real hardware, it keeps its pace and stamps each key, however busy the page is. */
+  async sendKeys(keys: string[], gapMs: number): Promise<void> {
+    const devtools = await this.page.context().newCDPSession(this.page);
+    const start = Date.now();
+    const sent = [];
+    for (const [n, character] of keys.entries()) {
+      const at = start + n * gapMs;
+      await setTimeout(at - Date.now());
+      const [key, windowsVirtualKeyCode] = KEY_NAMES[character] ?? [character, 0];
+      const text = key === 'Enter' ? '\r' : key === character ? key : '';
+      const event = { key, windowsVirtualKeyCode, timestamp: at / 1000 };
+      sent.push(devtools.send('Input.dispatchKeyEvent', { ...event, type: 'keyDown', text }));
+      sent.push(devtools.send('Input.dispatchKeyEvent', { ...event, type: 'keyUp' }));
+    }
+    await Promise.all(sent);
+    await devtools.detach();
+  }
+
+  /** Plays lines of a key script, each followed by `restMs`. */
+  async play(steps: string[], restMs = STEP_GAP_MS): Promise<void> {
+    for (const step of steps.map(readStep)) {
+      if ('keys' in step) await this.sendKeys(step.keys, step.gapMs);
+      else for (const name of step.taps) await this.tap(name);
+      await setTimeout(restMs);
+    }
+  }
+
+  /** For a tap that a person would make in the same place as their last, once they had looked. */
+  look(): Promise<void> {
+    return setTimeout(DOUBLE_TAP_MS);
   }
 
   async tap(name: string): Promise<void> {

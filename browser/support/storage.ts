@@ -3,13 +3,14 @@ import { readFileSync } from 'node:fs';
 import type { Page } from '@playwright/test';
 
 import type { Count } from '@/core/record';
+import { zeroLeaf } from '@/testing/damage';
 import { createScratch } from '@/testing/scratch';
-import { writeStockFile } from '@/testing/stockFile';
+import { variedCounts, writeStockFile } from '@/testing/stockFile';
 
-export async function databaseOf(counts: Count[]): Promise<Buffer> {
+export async function databaseOf(counts: Count[], write = writeStockFile): Promise<Buffer> {
   const scratch = createScratch();
   const file = scratch.file();
-  await writeStockFile(file, counts);
+  await write(file, counts);
   const bytes = readFileSync(file);
   scratch.remove();
   return bytes;
@@ -53,5 +54,13 @@ export async function storedText(page: Page): Promise<string> {
       text += await (await handle.getFile()).text();
     }
     return text;
+  });
+}
+
+/** A database with one page of its identity index zeroed. */
+export function damagedDatabase(records: number): Promise<Buffer> {
+  return databaseOf(variedCounts(records), async (file, counts) => {
+    await writeStockFile(file, counts);
+    await zeroLeaf(file, 'records_identity', 0);
   });
 }

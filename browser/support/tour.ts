@@ -1,10 +1,10 @@
 import { expect } from '@playwright/test';
 
-import { variedCounts } from '@/testing/stockFile';
+import { variedCounts, writeStockFile } from '@/testing/stockFile';
 
 import { show } from './camera';
 import type { Counter } from './counter';
-import { databaseOf } from './storage';
+import { damagedDatabase, databaseOf } from './storage';
 
 export interface TourStop {
   (name: string): Promise<void>;
@@ -18,7 +18,7 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   const { page } = counter;
   async function at(name: string, landmark: string | RegExp): Promise<void> {
     await expect(counter.text(landmark).last()).toBeVisible();
-    await stop(name);
+    await Promise.all([stop(name), counter.look()]);
   }
 
   await counter.open();
@@ -28,7 +28,10 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await counter.goTo('Share');
   await at('share-empty', 'Nothing to export');
 
-  await counter.open(await databaseOf(variedCounts(148)));
+  const lastMonth = Date.now() - 31 * 86_400_000;
+  await counter.open(
+    await databaseOf(variedCounts(148), (...file) => writeStockFile(file[0], file[1], lastMonth)),
+  );
   await page.context().clearPermissions();
   await counter.start('Backroom 1');
   await at('camera-reason', 'Allow Camera');
@@ -42,8 +45,14 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await at('location', 'Recent');
   await counter.tap('Continue');
   await counter.tap('Type Barcode');
+  await counter.press('5012345678901');
+  await at('type-barcode', 'ABC');
+  await counter.tap('Continue');
+  await at('quantity-check-digit', /check digit/);
+  await counter.tap('Edit code');
+  await counter.tap('ABC');
   await counter.field('Barcode').fill('AB—12');
-  await at('type-barcode', /cannot be typed/);
+  await at('type-letters', /cannot be typed/);
   await counter.tap('Cancel');
 
   if (item === ORDINARY) await show(page, { bcid: 'ean13', text: item.barcode });
@@ -54,13 +63,24 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await counter.field('Quantity').fill('1.5');
   await counter.tap('Done');
   await at('quantity-refused', /^Enter a whole number/);
-  await counter.press('9');
+  await counter.play(['tap 4 Times 1 2 Plus 3'], 0);
   await expect(counter.text('Saved')).toBeHidden();
   await at('quantity', /^Existing/);
+  await counter.play(['scan 4006381333931⏎'], 0);
+  await at('quantity-scanned', 'Keep editing');
+  await counter.tap('Keep editing');
   await counter.tap('Done');
   await at('scanner', /^was /);
   await counter.tap('Undo');
   await at('scanner-undone', /^Undone/);
+  await counter.tap('Recent counts');
+  await at('recent', 'Move from here');
+  await counter.recentRows.first().getByRole('button', { name: 'Move from here' }).click();
+  await at('move-location', 'Where were these counted?');
+  await counter.chooseLocation('Backroom 1');
+  await at('move', /^This replaces 1 count/);
+  await counter.tap('Cancel');
+  await counter.tap('Back');
 
   await counter.tap('Close');
   await at('home', '150 records');
@@ -81,6 +101,11 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await counter.tap('Back');
   await at('record-discard', 'Discard your changes?');
   await counter.tap('Discard');
+  await counter.look();
+  await counter.rows.first().click();
+  await counter.field('Quantity').fill('7');
+  await counter.tap('Save');
+  await at('review-saved', /^Saved /);
   await counter.field('Search').fill('no such thing');
   await at('review-no-matches', 'No matches');
   await counter.goTo('Share');
@@ -94,8 +119,10 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await counter.tap('About');
   await at('about', 'There is no backup');
 
-  await counter.open(Buffer.alloc(8192, 'not a database'));
+  await counter.replace(await damagedDatabase(2000));
   await at('damaged', /is damaged/);
+  await counter.tap('Rescue counts');
+  await at('rescued', '2,000 records rescued');
 }
 
 /** Doubles all text, as a phone's largest setting does. Icons keep their size. */

@@ -114,7 +114,7 @@ test('8. Paging and search', async () => {
     fireEvent(list(), 'endReached');
     await app.wait();
   }
-  await app.fill('Search', 'aisle');
+  fireEvent.changeText(app.field('Search'), 'aisle');
   await app.wait(249);
   expect(list().props.data).toHaveLength(120);
   await app.wait(1);
@@ -146,8 +146,7 @@ test('10. Clear all', async () => {
   await app.tap('Clear All Data');
   expect(app.shows(/deletes 2 records/)).toBe(true);
   await app.fill('Type CLEAR to confirm', 'clear');
-  app.enter('Type CLEAR to confirm');
-  await app.wait();
+  await app.play(['keys ⏎']);
   expect(app.button('Clear')).toBeDisabled();
   expect(await app.stored()).toHaveLength(2);
   await app.fill('Type CLEAR to confirm', 'CLEAR');

@@ -1,14 +1,13 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, Vibration } from 'react-native';
+import { act, fireEvent } from 'expo-router/testing-library';
+import { Vibration } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 
 import * as app from '@/testing/app/counter';
 import { phone } from '@/testing/app/phone';
 
 const { EAN } = app;
-const HARDWARE = 'Hardware scanner input';
 const quantity = () => app.field('Quantity').props.value;
-const spoken = () => AccessibilityInfo.announceForAccessibility.mock.calls.flat();
+const { spoken } = app;
 
 beforeEach(async () => {
   jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
@@ -36,24 +35,32 @@ test('a double Done or Enter saves once', async () => {
   const done = app.button('Done');
   fireEvent.press(done);
   fireEvent.press(done);
-  app.enter('Quantity');
-  app.enter('Quantity');
-  await app.wait();
+  await app.play(['scan ⏎⏎']);
   expect(await app.stored()).toMatchObject([{ quantity: 3, timesCounted: 1 }]);
   expect(app.path()).toBe('/scan');
 });
 
-test('Done does nothing until the sheet has shown whether a record exists', async () => {
-  await count(12);
-  const lookup = {};
-  lookup.promise = new Promise((resolve) => (lookup.resolve = resolve));
-  phone.beforeSql = () => lookup.promise;
+test('Done during a slow lookup visibly waits, and saves only the digits before it', async () => {
+  const answer = app.holdSql(/nextSeq/);
   await app.scan();
-  await app.finish(9);
-  lookup.resolve();
-  await app.wait();
-  expect([app.shows(/^Existing: 12/), quantity()]).toEqual([true, '9']);
-  expect(await app.stored()).toMatchObject([{ quantity: 12 }]);
+  await app.finish(12);
+  await app.finish(7);
+  expect([app.shows(/^Checking/), quantity()]).toEqual([true, '12']);
+  expect(app.button('Done')).toBeBusy();
+  await answer();
+  expect(await app.stored()).toMatchObject([{ quantity: 12, timesCounted: 1 }]);
+});
+
+test('during a save nothing closes the sheet, and its other buttons are off', async () => {
+  await app.scan();
+  const commit = app.holdSql(/COMMIT/);
+  await app.finish(3);
+  expect(app.button('Cancel')).toBeDisabled();
+  expect(app.button('Change Location')).toBeDisabled();
+  await app.androidBack();
+  expect([app.path(), quantity()]).toEqual(['/quantity', '3']);
+  await commit();
+  expect([app.path(), app.shows('Saved')]).toEqual(['/scan', true]);
 });
 
 test('a failed lookup is shown, blocks saving and can be retried', async () => {
@@ -120,11 +127,37 @@ test('a bad typed barcode stays in its field, with the cause', async () => {
   await app.typeBarcode('AB—12');
   expect([app.field('Barcode').props.value, app.shows(/“—”/)]).toEqual(['AB—12', true]);
   await app.fill('Barcode', '5012345678901');
-  app.enter('Barcode');
-  await app.wait();
+  await app.play(['keys ⏎']);
   expect(app.shows(/check digit does not match/)).toBe(true);
   await app.finish(1);
   expect(await app.stored()).toHaveLength(1);
+});
+
+test('a code is typed on the keypad, and corrected after the note without retyping it', async () => {
+  await app.play([
+    `tap Type_Barcode ${[...'5012345678901'].join(' ')} Continue 4 Edit_code Backspace 0 Continue Done`,
+  ]);
+  expect(await app.stored()).toMatchObject([{ barcode: EAN, quantity: 4 }]);
+});
+
+test('ABC brings the system keyboard, for as long as the Scanner is open', async () => {
+  const hasKeyboard = () => app.field('Barcode').props.showSoftInputOnFocus !== false;
+  await app.play(['tap Type_Barcode 7 ABC', 'keys X']);
+  expect([hasKeyboard(), app.field('Barcode').props.value]).toEqual([true, '7X']);
+  await app.play(['tap Cancel Type_Barcode']);
+  expect(hasKeyboard()).toBe(true);
+  await app.play(['tap Cancel Close Start_Counting Continue Type_Barcode']);
+  expect(hasKeyboard()).toBe(false);
+});
+
+test('a sum shows its result as it is typed, and a refused one can be mended', async () => {
+  await app.scan();
+  await app.play(['tap 4 Times 1 2 Plus Done']);
+  expect([app.shows(/^Enter a whole number/), quantity()]).toEqual([true, '4×12+']);
+  await app.tap('3');
+  expect(app.shows('= 51')).toBe(true);
+  await app.tap('Done');
+  expect(await app.stored()).toMatchObject([{ quantity: 51 }]);
 });
 
 test('an overwrite is felt and shown, and Undo takes it back exactly', async () => {
@@ -155,39 +188,6 @@ test('Undo is not offered once the record has been edited', async () => {
   expect(app.shows('Undo')).toBe(false);
 });
 
-test('a hardware scan opens the sheet without a keyboard, and early keys reach the quantity', async () => {
-  const catcher = app.field(HARDWARE);
-  expect(catcher.props.inputMode).toBe('none');
-  act(() => {
-    catcher.props.onChangeText(EAN);
-    catcher.props.onSubmitEditing();
-    catcher.props.onSubmitEditing();
-    catcher.props.onChangeText(`${EAN}1`);
-  });
-  await app.wait();
-  await app.fill('Quantity', '12');
-  app.enter('Quantity');
-  await app.wait();
-  expect(await app.stored()).toMatchObject([{ barcode: EAN, format: 'manual', quantity: 12 }]);
-});
-
-test('keys for the next item survive a field that missed being reset', async () => {
-  await app.scan();
-  await app.fill('Quantity', '5');
-  const { onChangeText, onSubmitEditing } = app.field('Quantity').props;
-  act(() => {
-    onSubmitEditing();
-    ['5A', '5AB', '5C'].forEach((text) => onChangeText(text));
-    onSubmitEditing();
-  });
-  await app.wait();
-  await app.finish(2);
-  expect(await app.stored()).toMatchObject([
-    { barcode: 'ABC', quantity: 2 },
-    { barcode: EAN, quantity: 5 },
-  ]);
-});
-
 test('Change Location keeps the barcode and digits, and shows the count already there', async () => {
   await count(12);
   await app.tap('Aisle 3, change');
@@ -196,7 +196,6 @@ test('Change Location keeps the barcode and digits, and shows the count already 
   await app.tap('4');
   await app.tap('Change Location');
   await app.tap('Aisle 3');
-  await app.tap('Continue');
   expect([app.shows(/^Existing: 12/), quantity()]).toEqual([true, '4']);
   await app.tap('Done');
   expect(await app.stored()).toMatchObject([{ location: 'Aisle 3', quantity: 4 }]);
@@ -220,39 +219,4 @@ test('going to the background keeps the entry and the torch', async () => {
   await app.tap('8');
   await app.leaveAndReturn();
   expect([quantity(), phone.camera.enableTorch]).toEqual(['8', true]);
-});
-
-test('leaving releases the camera and the screen, and zoom and vibration are remembered', async () => {
-  await app.tap('Zoom 1x');
-  await app.toggle('Vibration');
-  expect(phone.awake).toBe(true);
-  await app.tap('Close');
-  expect([phone.awake, phone.camera]).toEqual([false, null]);
-  await app.restart();
-  await app.tap('Start Counting');
-  expect(app.field('Location').props.value).toBe('Aisle 3');
-  await app.tap('Continue');
-  expect(phone.camera.zoom).toBeGreaterThan(0);
-  expect(screen.getByRole('switch', { name: 'Vibration' })).not.toBeChecked();
-});
-
-test('a camera that fails says so, leaves typing, and can be tried again', async () => {
-  act(() => phone.camera.onMountError({ message: 'in use' }));
-  await app.typeBarcode('ABC');
-  await app.finish(1);
-  expect(app.shows('The camera could not start')).toBe(true);
-  await app.tap('Try Again');
-  expect(phone.cameraStarts).toBe(2);
-});
-
-test('the reason comes before the request, and a grant in Settings is picked up', async () => {
-  await app.tap('Close');
-  Object.assign(phone, { permission: 'undetermined', answerToRequest: 'denied' });
-  await app.start();
-  expect(app.shows(/only to read barcodes/)).toBe(true);
-  await app.tap('Allow Camera');
-  expect([app.shows('Open Settings'), phone.camera]).toEqual([true, null]);
-  await app.leaveAndReturn(() => (phone.permission = 'granted'));
-  await app.scan();
-  expect(app.path()).toBe('/quantity');
 });

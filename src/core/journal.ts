@@ -78,3 +78,10 @@ export function presentCount(lines: RecentCount[], recordId: string): RecentCoun
   const original = saves.findIndex((line) => !line.correction);
   return original === -1 ? saves : saves.slice(0, original + 1);
 }
+
+/** What last happened to a record. Only a count that came from a save in the journal can move. */
+export type CountOrigin = 'save' | 'other' | 'undo';
+
+export function originOf(record: StoredRecord, lines: RecentCount[]): CountOrigin {
+  return lines.some((line) => line.record.id === record.id && isCurrent(line)) ? 'save' : 'other';
+}

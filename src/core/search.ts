@@ -33,10 +33,16 @@ export function searchTerms(query: string): SearchTerms {
   };
 }
 
-/** The rows loaded so far for one search. */
-export interface Listing {
+export interface Search {
   query: string;
   location: LocationFilter;
+  /** Rises after each round of counting, which starts the list again from the top. */
+  round: number;
+}
+
+/** The rows loaded so far for one search. */
+export interface Listing {
+  search: Search;
   rows: CountRecord[];
   hasMore: boolean;
 }

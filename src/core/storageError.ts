@@ -52,10 +52,3 @@ export async function attempt<T>(work: () => T | Promise<T>): Promise<Attempt<T>
     return { ok: false, error: asStorageError(error) };
   }
 }
-
-/** What was copied out of a damaged file. */
-export interface RescueReport {
-  records: number;
-  /** Every row was read, and they add up to the file's own tallies. */
-  complete: boolean;
-}

@@ -1,17 +1,50 @@
-import { DateTime } from 'luxon';
-
-import { MAX_BARCODE_LENGTH } from '@/core/barcode';
-import type { Trouble } from '@/core/entry';
-import { MAX_LOCATION_LENGTH, type Location, type LocationFilter } from '@/core/location';
-import { MAX_QUANTITY } from '@/core/quantity';
-import { CLEAR_WORD, type CountRecord } from '@/core/record';
+import { MAX_BARCODE_LENGTH, type Label, type LabelNote } from '@/core/barcode';
+import type { Interruption } from '@/core/entry';
+import type { MoveReport } from '@/core/journal';
+import {
+  MAX_LOCATION_LENGTH,
+  sameLocation,
+  type Location,
+  type LocationFilter,
+} from '@/core/location';
+import type { RescueReport } from '@/core/outcomes';
+import type { Notice } from '@/core/phase';
+import { MAX_QUANTITY, MAX_SUM_LENGTH } from '@/core/quantity';
+import { CLEAR_WORD, type CountRecord, type Tally } from '@/core/record';
 import { MAX_SEARCH_LENGTH } from '@/core/search';
 import type { StorageFault } from '@/core/storageError';
 
+import { date, time } from './time';
+
 const number = new Intl.NumberFormat('en-US').format;
-const records = (n: number): string => `${number(n)} ${n === 1 ? 'record' : 'records'}`;
-const place = (location: Location): string => location ?? 'No location';
+const some = (n: number, thing: string): string => `${number(n)} ${thing}${n === 1 ? '' : 's'}`;
+const records = (n: number, outOf?: number): string =>
+  outOf === undefined ? some(n, 'record') : `${number(n)} of ${some(outOf, 'record')}`;
 const quoted = (text: string): string => `“${text.length > 20 ? `${text.slice(0, 20)}…` : text}”`;
+
+const NO_LOCATION = 'No location';
+const ALL_LOCATIONS = 'All locations';
+
+/** A place that is named like one of the app's own entries is put in quotes. */
+function place(location: Location): string {
+  if (location === null) return NO_LOCATION;
+  return [NO_LOCATION, ALL_LOCATIONS].some((own) => sameLocation(own, location))
+    ? `“${location}”`
+    : location;
+}
+
+/** Days go on being counted, since "last month" would hide how old a count is. */
+function ago(iso: string): string {
+  const minutes = Math.trunc((Date.now() - Date.parse(iso)) / 60_000);
+  if (minutes < 0) return time(iso);
+  if (minutes === 0) return 'just now';
+  if (minutes < 60) return `${some(minutes, 'minute')} ago`;
+  const hours = Math.floor(minutes / 60);
+  return `${hours < 24 ? some(hours, 'hour') : some(Math.floor(hours / 24), 'day')} ago`;
+}
+
+const undone = (restored: CountRecord | null): string =>
+  restored ? `Undone: back to ${restored.quantity}` : 'Undone: record removed';
 
 /** The code point names a character that cannot be seen, or that looks like a plain one. */
 function characterName(character: string): string {
@@ -20,21 +53,30 @@ function characterName(character: string): string {
 }
 
 const WHOLE_NUMBER = 'Enter a whole number';
-const SAVE_FAILED = 'Save failed — storage full?';
+const OTHER_LAYOUT =
+  'Digits arrived as symbols: the scanner and the phone use different keyboard layouts. Set both to the same one.';
 const ONLY_COPY = 'An export is the only copy, so share your counts before you change phones.';
 
-function explain(trouble: Trouble): string {
-  switch (trouble.kind) {
+function explain(notice: Notice): string {
+  switch (notice.kind) {
     case 'barcode-empty':
       return 'The barcode is empty. Type the code printed on the label.';
     case 'barcode-too-long':
       return `That code is too long. A barcode has at most ${MAX_BARCODE_LENGTH} characters.`;
     case 'barcode-character':
-      return `${characterName(trouble.character)} cannot be typed in a barcode. Use A–Z, 0–9 and plain symbols.`;
-    case 'barcode-unfinished':
-      return `${quoted(trouble.typed)} did not end with Enter. Scan it again.`;
+      return `${characterName(notice.character)} cannot be typed in a barcode. Use A–Z, 0–9 and plain symbols.`;
     case 'keyboard-layout':
-      return 'Digits arrived as symbols: the scanner and the phone use different keyboard layouts. Set both to the same one.';
+      return OTHER_LAYOUT;
+    case 'code-abandoned':
+      return `${quoted(notice.typed)} was dropped, as no Enter followed it.`;
+    case 'tapped-too-late':
+      return `${quoted(notice.typed)} came after Done, and was not saved.`;
+    case 'scan-ignored':
+      return `${quoted(notice.typed)} was scanned. A scan changes nothing here.`;
+    case 'location-is-product':
+      return `${quoted(notice.typed)} looks like a product’s barcode, not a location.`;
+    case 'location-unchanged':
+      return 'Those counts are already there. Name another location.';
     case 'location-too-long':
       return `That name is too long. A location has at most ${MAX_LOCATION_LENGTH} characters.`;
     case 'search-too-long':
@@ -42,19 +84,79 @@ function explain(trouble: Trouble): string {
     case 'quantity-blank':
       return WHOLE_NUMBER;
     case 'quantity-not-whole':
-      return `${WHOLE_NUMBER}, not ${quoted(trouble.typed)}`;
+      return `${WHOLE_NUMBER}, not ${quoted(notice.typed)}`;
     case 'quantity-too-large':
-      return `${WHOLE_NUMBER} up to ${number(MAX_QUANTITY)}. ${quoted(trouble.typed)} is too long.`;
+      return `${WHOLE_NUMBER} up to ${number(MAX_QUANTITY)}. ${quoted(notice.typed)} is too long.`;
     case 'quantity-is-barcode':
-      return `${WHOLE_NUMBER}. That looks like a barcode.`;
+      return `${WHOLE_NUMBER}. ${quoted(notice.typed)} looks like a barcode.`;
+    case 'quantity-keyboard-layout':
+      return `${WHOLE_NUMBER}. ${OTHER_LAYOUT}`;
+    case 'sum-unstarted':
+      return `${WHOLE_NUMBER} before the sign. Nothing is added to an existing count.`;
+    case 'sum-unfinished':
+      return `${WHOLE_NUMBER} after each + and ×.`;
+    case 'sum-too-long':
+      return `${WHOLE_NUMBER}. That is too long: a sum has at most ${MAX_SUM_LENGTH} characters.`;
+    case 'sum-too-large':
+      return `${WHOLE_NUMBER} up to ${number(MAX_QUANTITY)}. That sum comes to more.`;
     case 'save-failed':
-      return SAVE_FAILED;
+      return 'Save failed — storage full?';
+    case 'delete-failed':
+      return 'Delete failed — storage full?';
+    case 'move-failed':
+      return 'Move failed — storage full? Nothing was moved.';
+    case 'undone':
+      return `${undone(notice.restored)} (${notice.record.barcode})`;
+    case 'moved':
+      return `Moved ${some(notice.report.moved, 'count')} to ${place(notice.to)}`;
     case 'undo-failed':
       return 'Undo failed — storage full?';
     case 'undo-too-late':
       return 'Nothing was undone: that record has changed since.';
   }
 }
+
+function interruption(cause: Interruption): string {
+  const code = quoted(cause.code);
+  if (cause.kind === 'rest-of-scan') return `The scan went on with ${code}, which was not used.`;
+  if (cause.kind === 'burst') return `${code} came very fast. Is it a quantity, or a barcode?`;
+  const isLayout = !cause.reading.ok && cause.reading.problem.kind === 'keyboard-layout';
+  return `${WHOLE_NUMBER}. ${isLayout ? OTHER_LAYOUT : `${code} is a scanned barcode.`}`;
+}
+
+function rescued({ records: saved, complete }: RescueReport): { title: string; help: string } {
+  const kept = 'The damaged file is kept aside until you clear all data.';
+  if (saved === 0 && !complete) {
+    return { title: 'No counts could be read', help: `The app will start afresh. ${kept}` };
+  }
+  const missing = complete
+    ? 'None is missing.'
+    : 'Some may be missing or wrong, so check them in Review.';
+  return { title: `${records(saved)} rescued`, help: `${missing} ${kept}` };
+}
+
+function moveHelp({ recounted, edited }: MoveReport, from: Location, to: Location): string {
+  return [
+    `${place(from)} gets back whatever these counts overwrote, and you go on counting in ${place(to)}.`,
+    recounted > 0 &&
+      `${some(recounted, 'more item')} will leave, but keep the later count made in ${place(to)}.`,
+    edited > 0 && `${some(edited, 'item')} edited since will stay.`,
+  ]
+    .filter(Boolean)
+    .join(' ');
+}
+
+const FAULT_NAMES: Record<StorageFault, string> = {
+  damaged: 'The file of counts was damaged',
+  newer: 'The counts were from a newer version',
+  'in-use': 'The app was open in another tab',
+  insecure: 'The browser gave no storage',
+  full: 'Storage was full',
+  'read-only': 'Storage was read-only',
+  locked: 'The file of counts was locked',
+  io: 'The device could not read or write',
+  unknown: 'The system gave no known cause',
+};
 
 const FORMAT_NAMES: Record<string, string> = {
   ean13: 'EAN-13',
@@ -70,8 +172,6 @@ const FORMAT_NAMES: Record<string, string> = {
 };
 
 const OPENING_FAULTS: Partial<Record<StorageFault, string>> = {
-  damaged:
-    'The file that holds them is damaged. It has been left untouched. Do not reinstall the app if you need it recovered.',
   newer:
     'They were saved by a newer version of this app, and have been left untouched. Update the app to open them.',
   insecure: 'A browser stores counts only for an address on localhost or HTTPS.',
@@ -85,10 +185,16 @@ export const strings = {
   place,
   records,
   filter: (filter: LocationFilter): string =>
-    filter === 'all' ? 'All locations' : place(filter.only),
+    filter === 'all' ? ALL_LOCATIONS : place(filter.only),
   format: (format: string): string => FORMAT_NAMES[format] ?? format,
-  time: (iso: string): string =>
-    DateTime.fromMillis(Date.parse(iso)).toLocaleString(DateTime.DATETIME_MED),
+  time,
+  date,
+  ago,
+  loading: 'Loading',
+  span: {
+    dates: (first: string, last: string): string => `Counted ${date(first)} to ${date(last)}`,
+    help: 'If an earlier stocktake is among them, share it and clear it.',
+  },
 
   field: { barcode: 'Barcode', location: 'Location', quantity: 'Quantity', search: 'Search' },
   action: {
@@ -110,6 +216,17 @@ export const strings = {
     openFault: (fault: StorageFault): string =>
       OPENING_FAULTS[fault] ??
       'Nothing has been deleted. If storage is full, free some space, then try again.',
+    damaged: {
+      title: 'The file of counts is damaged',
+      help: 'A rescue copies every count that can still be read into a new file. The damaged one is left untouched.',
+    },
+    rescueFailed: {
+      title: 'The rescue did not finish',
+      help: 'Nothing has been lost. If storage is full, free some space, then try again.',
+    },
+    rescue: 'Rescue counts',
+    rescuing: 'Rescuing your counts',
+    rescued,
     readFailed: 'Could not read your counts',
     readFailedHelp: 'Nothing has been changed.',
   },
@@ -122,54 +239,83 @@ export const strings = {
     location: 'Current location',
     total: 'Counted so far',
     lastSaved: 'Last record',
-    never: 'None yet',
+    howTo: 'Name a location, scan a barcode, enter its quantity, and move on.',
+    startFirst: 'That scan was not counted. Tap Start Counting first.',
     onDevice: 'Works offline. Counts stay on this device until you share them.',
   },
   locationPrompt: {
-    title: 'Where are you counting?',
+    title: { count: 'Where are you counting?', move: 'Where were these counted?' },
     example: 'Optional: an aisle, shelf or room',
+    next: 'Next',
     recent: 'Recent',
+    useAnyway: 'Use anyway',
   },
-  typeBarcode: { title: 'Type the code on the label' },
+  typeBarcode: { title: 'Type the code', letters: 'ABC', digits: 'Use the keypad' },
+  keypad: { backspace: 'Backspace', plus: 'Plus', times: 'Times', hyphen: 'Hyphen' },
   scanner: {
     title: 'Scanner',
     close: 'Close',
     changeFrom: (location: Location): string => `${place(location)}, change`,
     aim: 'Hold a barcode inside the frame',
+    outside: 'Move the barcode into the frame',
+    held: {
+      'just-read': 'Just read. Tap to open it',
+      'same-pack': 'Seen with the last item. Tap to open it',
+    },
     hardware: 'Hardware scanner input',
     torch: 'Torch',
     vibration: 'Vibration',
-    zoomLevel: (zoomedIn: boolean): string => (zoomedIn ? '2x' : '1x'),
-    zoom: (level: string): string => `Zoom ${level}`,
+    zoom: ['Zoom off', 'Zoom closer', 'Zoom closest'],
+    zoomMark: ['', '+', '++'],
     saved: 'Saved',
     savedAloud: ({ barcode, quantity }: CountRecord): string => `Saved ${quantity} of ${barcode}`,
-    tally: (saves: number): string => `${number(saves)} ${saves === 1 ? 'count' : 'counts'}`,
+    tally: ({ items, units }: Tally): string => `${some(items, 'item')} · ${some(units, 'unit')}`,
     was: (quantity: number): string => `was ${quantity}`,
     undo: 'Undo',
-    undone: (restored: CountRecord | null): string =>
-      restored ? `Undone: back to ${restored.quantity}` : 'Undone: record removed',
+    undone,
     countAgain: 'Count again',
+  },
+  recent: {
+    title: 'Recent counts',
+    move: 'Move from here',
+    actionOn: (action: string, barcode: string): string => `${action}, ${barcode}`,
+    changedSince: (quantity: number): string => `changed since, now ${quantity}`,
+    empty: 'No recent counts',
+    emptyHelp: 'Each count you save is listed here, to correct, undo or move.',
+  },
+  move: {
+    title: (moved: number, to: Location): string => `Move ${some(moved, 'count')} to ${place(to)}?`,
+    replaces: (replaced: number, to: Location): string =>
+      `This replaces ${some(replaced, 'count')} in ${place(to)}.`,
+    help: moveHelp,
+    confirm: 'Move',
+  },
+  cameraStep: {
+    ask: 'Allow Camera',
+    settings: 'Open Settings',
+    recheck: 'Check Again',
+    restart: 'Try Again',
   },
   camera: {
     unasked: {
       title: 'Scan with the camera',
       help: 'The camera is used only to read barcodes. No picture is kept or sent.',
-      action: 'Allow Camera',
+    },
+    'denied-can-ask': {
+      title: 'Camera permission is denied',
+      help: 'Allow the camera, here or in Settings, to scan. You can still type barcodes.',
     },
     denied: {
       title: 'Camera permission is denied',
       help: 'Allow the camera in Settings to scan. You can still type barcodes.',
-      action: 'Open Settings',
     },
     'denied-no-settings': {
       title: 'Camera permission is denied',
       help: 'Settings cannot be opened from here. In a browser, allow the camera from the icon beside the address.',
-      action: 'Check Again',
     },
     failed: {
       title: 'The camera could not start',
       help: 'Another app may be using it. You can still type barcodes.',
-      action: 'Try Again',
     },
   },
   entry: {
@@ -178,8 +324,21 @@ export const strings = {
     checkFailed: 'Could not check for an earlier count',
     existing: (quantity: number): string => `Existing: ${quantity} — will be replaced`,
     isNew: 'First count here',
-    checkDigit: 'The check digit does not match. Is it typed right?',
-    backspace: 'Backspace',
+    countedAgo: (iso: string, twins: number): string =>
+      `Counted ${ago(iso)}${twins > 0 ? `. Review has ${some(twins, 'more record')} of this product here` : ''}`,
+    notes: {
+      'check-digit': 'The check digit does not match. Is it typed right?',
+      case: 'A case’s code: count cases, not units',
+      gs1: 'GS1 label, counted as its product',
+      'web-link': 'Only a web link, not a product code',
+    } satisfies Record<LabelNote, string>,
+    editBarcode: 'Edit code',
+    interruption,
+    held: (typed: string, next: Label | null): string =>
+      `Done saves ${quoted(typed)}${next ? ', then opens the scanned item' : ''}.`,
+    keepEditing: 'Keep editing',
+    countInstead: 'Count it instead',
+    result: (value: number | null): string => `= ${value ?? '…'}`,
     done: 'Done',
   },
   review: {
@@ -187,6 +346,9 @@ export const strings = {
     filterTitle: 'Show which location?',
     empty: 'No counts yet — tap Start Counting',
     noMatches: 'No matches',
+    saved: ({ barcode, quantity, location }: CountRecord): string =>
+      `Saved ${barcode}: ${quantity} in ${place(location)}`,
+    savedHelp: 'It is now first in the full list.',
     noMatchesHelp: 'Try fewer characters, or another location.',
   },
   detail: {
@@ -197,7 +359,6 @@ export const strings = {
     updated: 'Updated',
     id: 'Record ID',
     save: 'Save',
-    failure: { save: SAVE_FAILED, delete: 'Delete failed — storage full?' },
     missing: 'This record no longer exists',
     toReview: 'Back to Review',
     deleteTitle: 'Delete this record?',
@@ -218,8 +379,10 @@ export const strings = {
     delimiters: { ',': 'Comma', ';': 'Semicolon' },
     protect: 'Protect for spreadsheets',
     protectHelp:
-      'Keeps leading zeros and stops text running as a formula. Turn it off to import into a stock system.',
+      'Keeps leading zeros and stops text running as a formula. In LibreOffice Calc, tick “Evaluate formulas” as you open the file. Turn this off to import into a stock system.',
     export: 'Export & Share',
+    saveToFolder: 'Save to Folder',
+    saved: (fileName: string): string => `Saved ${fileName}`,
     failure: {
       'not-saved': 'Could not save export',
       'not-shared': 'The share sheet did not open. Try again.',
@@ -242,6 +405,8 @@ export const strings = {
   about: {
     title: 'About',
     version: (version: string): string => `Version ${version}`,
+    lastFailure: 'Last storage failure',
+    failure: (fault: StorageFault, at: string): string => `${FAULT_NAMES[fault]}, ${time(at)}`,
     facts: [
       {
         title: 'Everything stays on this device',

@@ -1,12 +1,18 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
-import { faultOf, type StorageFault } from '@/core/storageError';
-import { loadDecoder } from '@/services/device/camera';
-import { closeStocktake, openStocktake, type Stocktake } from '@/services/stocktake';
-import { Opening, OpeningFailed } from '@/ui/screens/Opening';
+import type { RescueReport } from '@/core/outcomes';
+import { attempt, type StorageError } from '@/core/storageError';
+import { loadDecoder } from '@/services/device/camera/CameraFeed';
+import { shieldButtons } from '@/services/device/keyFocus';
+import { closeStocktake, openStocktake, startUpkeep, type Stocktake } from '@/services/stocktake';
+import { rescueDatabase } from '@/services/storage/databaseFile';
+import { Damaged, Opening, OpeningFailed, Rescued } from '@/ui/screens/Opening';
 
-/** Lets the first screen draw before the whole file is checked. Writes do not wait for this. */
-const CHECK_DELAY_MS = 200;
+type Gate =
+  | { status: 'opening' | 'rescuing' }
+  | { status: 'ready'; stocktake: Stocktake }
+  | { status: 'failed' | 'rescue-failed'; error: StorageError }
+  | { status: 'rescued'; report: RescueReport };
 
 const StocktakeContext = createContext<Stocktake | null>(null);
 
@@ -16,30 +22,58 @@ export function useStocktake(): Stocktake {
   return stocktake;
 }
 
+/** Does what a state of the gate calls for, and returns the way to stop. */
+function proceed(gate: Gate, next: (gate: Gate) => void): (() => void) | undefined {
+  if (gate.status === 'opening') {
+    void attempt(openStocktake).then((opened) =>
+      next(
+        opened.ok
+          ? { status: 'ready', stocktake: opened.value }
+          : { status: 'failed', error: opened.error },
+      ),
+    );
+  } else if (gate.status === 'rescuing') {
+    void attempt(rescueDatabase).then((rescue) =>
+      next(
+        rescue.ok
+          ? { status: 'rescued', report: rescue.value }
+          : { status: 'rescue-failed', error: rescue.error },
+      ),
+    );
+  } else if (gate.status === 'ready') {
+    const { lastFailure } = gate.stocktake.database;
+    const stopOnDamage = (): void => {
+      const error = lastFailure.get();
+      if (error?.fault === 'damaged')
+        void closeStocktake().then(() => next({ status: 'failed', error }));
+    };
+    stopOnDamage();
+    const stops = [lastFailure.subscribe(stopOnDamage), startUpkeep(gate.stocktake)];
+    return () => stops.forEach((stop) => stop());
+  }
+}
+
 /** The one gate: no screen shows until storage is open, so a failure never looks like no counts. */
 export function StocktakeProvider({ children }: { children: ReactNode }): ReactNode {
-  const [stocktake, setStocktake] = useState<Stocktake | null>(null);
-  const [fault, setFault] = useState<StorageFault | null>(null);
-
+  const [gate, setGate] = useState<Gate>({ status: 'opening' });
   useEffect(loadDecoder, []);
+  useEffect(shieldButtons, []);
+  useEffect(() => proceed(gate, setGate), [gate]);
 
-  useEffect(() => {
-    if (!fault) openStocktake().then(setStocktake, (error: unknown) => setFault(faultOf(error)));
-  }, [fault]);
-
-  useEffect(() => {
-    if (!stocktake) return;
-    const timer = setTimeout(() => {
-      stocktake.database.verify().catch(async (error: unknown) => {
-        await closeStocktake();
-        setStocktake(null);
-        setFault(faultOf(error));
-      });
-    }, CHECK_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [stocktake]);
-
-  if (fault) return <OpeningFailed fault={fault} onRetry={() => setFault(null)} />;
-  if (!stocktake) return <Opening />;
-  return <StocktakeContext value={stocktake}>{children}</StocktakeContext>;
+  const open = (): void => setGate({ status: 'opening' });
+  const rescue = (): void => setGate((now) => (now === gate ? { status: 'rescuing' } : now));
+  switch (gate.status) {
+    case 'opening':
+    case 'rescuing':
+      return <Opening rescuing={gate.status === 'rescuing'} />;
+    case 'failed':
+      if (gate.error.fault === 'damaged') return <Damaged failedBefore={false} onRescue={rescue} />;
+      return <OpeningFailed fault={gate.error.fault} onRetry={open} />;
+    case 'rescue-failed':
+      return <Damaged failedBefore onRescue={rescue} />;
+    case 'rescued':
+      return <Rescued report={gate.report} onContinue={open} />;
+    case 'ready':
+      return <StocktakeContext value={gate.stocktake}>{children}</StocktakeContext>;
+  }
 }

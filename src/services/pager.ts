@@ -1,6 +1,5 @@
-import type { LocationFilter } from '@/core/location';
 import type { CountRecord } from '@/core/record';
-import { PAGE_SIZE, type Listing } from '@/core/search';
+import { PAGE_SIZE, type Listing, type Search } from '@/core/search';
 import type { CountRepository } from '@/repositories/countRepository';
 
 export interface Pager {
@@ -14,11 +13,7 @@ export interface Pager {
  * The pages of one search. A write shifts every offset, so after one they are all read again:
  * pages from different states would repeat or miss rows.
  */
-export function createPager(
-  repository: CountRepository,
-  query: string,
-  location: LocationFilter,
-): Pager {
+export function createPager(repository: CountRepository, search: Search): Pager {
   let wanted = PAGE_SIZE;
   let kept = { revision: -1, rows: [] as CountRecord[], hasMore: true };
 
@@ -26,13 +21,13 @@ export function createPager(
     const revision = repository.revision.get();
     let { rows, hasMore } = kept.revision === revision ? kept : { rows: [], hasMore: true };
     while (hasMore && rows.length < wanted) {
-      const page = await repository.page(query, location, rows.length);
+      const page = await repository.page(search.query, search.location, rows.length);
       if (repository.revision.get() !== revision) return read();
       rows = [...rows, ...page];
       hasMore = page.length === PAGE_SIZE;
     }
     kept = { revision, rows, hasMore };
-    return { query, location, rows, hasMore };
+    return { search, rows, hasMore };
   }
 
   return {

@@ -1,4 +1,5 @@
 import { readSettings, SETTING_NAMES, type Settings } from '@/core/settings';
+import { attempt, type Attempt, type StorageError } from '@/core/storageError';
 import { createStore, type Watchable } from '@/core/store';
 
 /** The part of AsyncStorage that the app uses. */
@@ -9,8 +10,8 @@ export interface KeyValueStorage {
 }
 
 export interface SettingsStore extends Watchable<Settings> {
-  /** Takes effect at once. Resolves to whether it was also stored for the next launch. */
-  change(change: Partial<Settings>): Promise<boolean>;
+  /** Takes effect at once. Resolves to how storing it for the next launch went. */
+  change(change: Partial<Settings>): Promise<Attempt<unknown>>;
 }
 
 const KEY_PREFIX = 'stocktake.';
@@ -24,16 +25,22 @@ export async function loadSettings(storage: KeyValueStorage): Promise<SettingsSt
   return {
     get: store.get,
     subscribe: store.subscribe,
-    async change(change) {
+    change(change) {
       store.set({ ...store.get(), ...change });
-      const results = await Promise.allSettled(
-        Object.entries(change).map(([name, value]) =>
-          value === null
-            ? storage.removeItem(KEY_PREFIX + name)
-            : storage.setItem(KEY_PREFIX + name, String(value)),
+      return attempt(() =>
+        Promise.all(
+          Object.entries(change).map(([name, value]) =>
+            value === null
+              ? storage.removeItem(KEY_PREFIX + name)
+              : storage.setItem(KEY_PREFIX + name, String(value)),
+          ),
         ),
       );
-      return results.every(({ status }) => status === 'fulfilled');
     },
   };
+}
+
+/** Keeps the kind and time of a failure, for About. */
+export function noteFailure(settings: SettingsStore, { fault }: StorageError): void {
+  void settings.change({ lastFault: fault, lastFaultAt: new Date().toISOString() });
 }

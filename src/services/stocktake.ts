@@ -1,26 +1,40 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
-import { openDatabaseAsync } from 'expo-sqlite';
 
 import type { Clock } from '@/core/clock';
-import { openDatabase, type Database } from '@/db/database';
+import { createKeyReader, type KeyReader } from '@/core/keys';
+import type { StoredRecord } from '@/core/record';
+import { attempt } from '@/core/storageError';
+import { createStore, type Store } from '@/core/store';
+import type { Database } from '@/db/database';
+import { checkInSteps } from '@/db/integrity';
 import type { CountRepository } from '@/repositories/countRepository';
-import { createSqliteRepository } from '@/repositories/sqliteRepository';
+import { createRepository } from '@/repositories/createRepository';
+import { createSqliteStore } from '@/repositories/sqlite/sqliteStore';
 
 import { createCounting, type Counting } from './counting/counting';
 import { claimStorage } from './device/storageClaim';
 import { vibrate } from './device/vibration';
-import { loadSettings, type SettingsStore } from './settingsStore';
-
-const DATABASE_FILE = 'stocktake.db';
+import { removeOldExports } from './export/exportCounts';
+import { loadSettings, noteFailure, type SettingsStore } from './settingsStore';
+import { finishClear } from './storage/clearAllData';
+import { openCurrentDatabase } from './storage/databaseFile';
 
 /** The running app, without its screens. */
-export interface Stocktake {
+export interface Stocktake extends Counting {
   database: Database;
   repository: CountRepository;
   settings: SettingsStore;
-  counting: Counting;
+  clock: Clock;
+  keyReader: KeyReader;
+  /** Rises with each Clear, so that screens drop what they held about the last stocktake. */
+  clearings: Store<number>;
+  /** What Record Detail saved last, for Review to confirm. */
+  lastEdit: Store<StoredRecord | null>;
 }
+
+/** The rest before each step of the check, which leaves storage and the screen to the Counter. */
+const CHECK_REST_MS = 50;
 
 const clock: Clock = {
   now: () => performance.now(),
@@ -32,17 +46,56 @@ const clock: Clock = {
 
 async function assemble(): Promise<Stocktake> {
   await claimStorage();
-  const [database, settings] = await Promise.all([
-    // Without its own connection, Android shares a handle that garbage collection can close.
-    openDatabaseAsync(DATABASE_FILE, { useNewConnection: true }).then((sql) => openDatabase(sql)),
+  const [opened, settings] = await Promise.all([
+    attempt(openCurrentDatabase),
     loadSettings(AsyncStorage),
   ]);
-  const repository = createSqliteRepository(database, {
+  if (!opened.ok) {
+    noteFailure(settings, opened.error);
+    throw opened.error;
+  }
+  const database = opened.value;
+  database.lastFailure.subscribe(() => {
+    const failure = database.lastFailure.get();
+    if (failure) noteFailure(settings, failure);
+  });
+  const repository = createRepository(createSqliteStore(database), {
     uuid: randomUUID,
     now: () => new Date().toISOString(),
   });
-  const counting = createCounting({ repository, settings, clock, vibrate });
-  return { database, repository, settings, counting };
+  const stocktake: Stocktake = {
+    ...createCounting({ repository, settings, clock, vibrate }),
+    database,
+    repository,
+    settings,
+    clock,
+    keyReader: createKeyReader(clock),
+    clearings: createStore(0),
+    lastEdit: createStore<StoredRecord | null>(null),
+  };
+  const unfinished = await attempt(repository.isClearUnfinished);
+  if (unfinished.ok && unfinished.value) await finishClear(stocktake);
+  return stocktake;
+}
+
+/**
+ * Checks the file and tidies up, a little at a time, until the returned function is called.
+ * Damage is reported through the database's `lastFailure`.
+ */
+export function startUpkeep({ database }: Stocktake): () => void {
+  let cancelRest: (() => void) | undefined;
+  let stopped = false;
+  const rest = (): Promise<void> =>
+    new Promise(
+      (resume) => (cancelRest = stopped ? undefined : clock.after(CHECK_REST_MS, resume)),
+    );
+  void attempt(() => checkInSteps((work) => rest().then(() => database.run(work)))).then(
+    removeOldExports,
+  );
+  return () => {
+    stopped = true;
+    cancelRest?.();
+  };
 }
 
 let running: Promise<Stocktake> | undefined;

@@ -61,6 +61,7 @@ export const target = { control: 48, key: 56 };
 export const PRESSED_OPACITY = 0.6;
 
 export const typeScale = {
+  quantity: { fontSize: 44, fontWeight: '700' },
   figure: { fontSize: 34, fontWeight: '700' },
   key: { fontSize: 26, fontWeight: '600' },
   title: { fontSize: 21, fontWeight: '700' },
@@ -73,6 +74,9 @@ export const typeScale = {
 
 export const layout = StyleSheet.create({
   fill: { flex: 1 },
+  grow: { flexGrow: 1 },
+  centred: { alignItems: 'center' },
+  unseen: { position: 'absolute', top: 0, width: 1, height: 1, padding: 0, opacity: 0 },
   shrink: { flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.sm },

@@ -3,7 +3,7 @@ import * as fc from 'fast-check';
 
 import { barcodeKey, checkLabel } from '@/core/barcode';
 import { checkLocation } from '@/core/location';
-import { buildCsv } from '@/services/buildCsv';
+import { buildCsv } from '@/services/export/buildCsv';
 import { openFile } from '@/testing/nodeSql';
 
 const text = fc.string({
@@ -28,30 +28,33 @@ test.each([',', ';'])(
   'with protection off, another parser reads back every value (%s)',
   async (delimiter) => {
     await fc.assert(
-      fc.asyncProperty(fc.uniqueArray(count, { selector: (c) => barcodeKey(c.barcode) }), async (counts) => {
-        const { repository, database } = await openFile(':memory:');
-        const receipts = await Promise.all(counts.map((c) => repository.upsert(c)));
-        const bytes = await buildCsv(repository, 'all', { delimiter, protect: false });
-        await database.close();
+      fc.asyncProperty(
+        fc.uniqueArray(count, { selector: (c) => barcodeKey(c.barcode) }),
+        async (counts) => {
+          const { repository, database } = await openFile(':memory:');
+          const receipts = await Promise.all(counts.map((c) => repository.upsert(c)));
+          const bytes = await buildCsv(repository, 'all', { delimiter, protect: false });
+          await database.close();
 
-        const rows = parse(Buffer.from(bytes), {
-          bom: true,
-          columns: true,
-          delimiter,
-          record_delimiter: '\r\n',
-        });
-        expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
-        expect(rows).toHaveLength(counts.length);
-        for (const r of receipts.map(({ line }) => line.record)) {
-          expect(rows).toContainEqual({
-            barcode: r.barcode,
-            location: r.location ?? '',
-            quantity: String(r.quantity),
-            format: 'qr',
-            updated_at: r.updatedAt,
+          const rows = parse(Buffer.from(bytes), {
+            bom: true,
+            columns: true,
+            delimiter,
+            record_delimiter: '\r\n',
           });
-        }
-      }),
+          expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
+          expect(rows).toHaveLength(counts.length);
+          for (const r of receipts.map(({ line }) => line.record)) {
+            expect(rows).toContainEqual({
+              barcode: r.barcode,
+              location: r.location ?? '',
+              quantity: String(r.quantity),
+              format: 'qr',
+              updated_at: r.updatedAt,
+            });
+          }
+        },
+      ),
     );
   },
 );

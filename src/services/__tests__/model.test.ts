@@ -1,5 +1,6 @@
 import * as fc from 'fast-check';
 
+import { originOf } from '@/core/journal';
 import { createCountingRig, createKeyValueStorage } from '@/testing/countingRig';
 import { openFile } from '@/testing/nodeSql';
 import { createScratch } from '@/testing/scratch';
@@ -8,136 +9,173 @@ const scratch = createScratch();
 afterAll(scratch.remove);
 
 // Spellings, and the item or place that each stands for. The model knows no other rule.
-const ITEMS = { '036000291452': 'upc', '0036000291452': 'upc', abc: 'abc', ABC: 'ABC' };
+const ITEMS = { '042100005264': 'upc', '04252614': 'upc', abcd: 'abcd', ABCD: 'ABCD' };
 const PLACES = new Map([
   [null, 'none'],
   ['Straße', 'street'],
   ['STRASSE', 'street'],
   ['Bay', 'bay'],
 ]);
-const keyOf = (barcode, location) => `${ITEMS[barcode]}@${PLACES.get(location)}`;
-const essence = ({ barcode, location, quantity, timesCounted }) => ({
-  barcode,
-  location,
-  quantity,
-  timesCounted,
-});
+const keyOf = ({ barcode, location }) => `${ITEMS[barcode]}@${PLACES.get(location)}`;
+
+/**
+ * The model is a history of saves and edits, and the stock is what replaying it gives. So an undo
+ * strikes a save out, and a move changes where saves were made.
+ */
+const eventsOf = (model, key) => model.history.filter((event) => event.key === key);
+const saves = (model) => model.history.filter((event) => event.saved).reverse();
+const strike = (model, gone) => (model.history = model.history.filter((e) => !gone.includes(e)));
+
+function stockOf(model) {
+  const stock = new Map();
+  for (const { key, quantity, saved } of model.history) {
+    stock.set(key, {
+      quantity,
+      timesCounted: (stock.get(key)?.timesCounted ?? 0) + (saved ? 1 : 0),
+    });
+  }
+  return stock;
+}
+
+/** The saves that no edit of their record has followed. */
+const isOpen = (model, save) =>
+  eventsOf(model, save.key).every(
+    (e) => e.saved || model.history.indexOf(e) < model.history.indexOf(save),
+  );
 
 async function launch(world) {
   Object.assign(world, await openFile(world.file));
   world.rig = await createCountingRig(world.repository, world.storage);
 }
 
-/** Runs a write with the disk refusing it, if the step says so. */
-async function write(world, fails, act) {
-  await world.sql.script(`PRAGMA query_only = ${fails}`);
-  await act().catch((error) => expect([fails, error]).toEqual([true, expect.anything()]));
-  await world.sql.script('PRAGMA query_only = false');
+async function goTo({ rig }, location) {
+  rig.session.openLocation();
+  rig.session.chooseLocation(location);
+  await rig.wait();
 }
 
+const finish = (rig, quantity) =>
+  rig.play([`tap ${[...String(quantity)].join(' ')} Done Cancel`], 0);
+
+/** Each step acts on the app, and returns what it does to the model if its write succeeds. */
 const steps = {
-  async scan(model, { rig }, { barcode }) {
-    rig.clock.advance(2000);
-    rig.see({ type: 'code128', data: barcode }, 'inside');
-    rig.clock.advance(150);
-    model.entry ??= { barcode, location: model.location };
+  async count(model, { rig }, { barcode, quantity }) {
+    await rig.play([`scan ${barcode}⏎␊`], 300);
+    await finish(rig, quantity);
+    const key = keyOf({ barcode, location: model.location });
+    return () => model.history.push({ key, quantity, saved: true });
   },
-  async type(model, { rig }, { barcode }) {
-    if (model.entry) return;
-    rig.keys.type(`${barcode}\r\n`);
-    model.entry = { barcode, location: model.location };
+  async walk(model, world, { location }) {
+    await goTo(world, (model.location = location));
   },
-  async save(model, world, { quantity, fails }) {
-    world.rig.session.setTyped(String(quantity));
-    await write(world, fails, () =>
-      Promise.all([world.rig.session.save(), world.rig.session.save()]),
-    );
-    if (!model.entry || fails) return;
-    const key = keyOf(model.entry.barcode, model.entry.location);
-    const before = model.records.get(key);
-    const after = {
-      ...model.entry,
-      ...before,
-      quantity,
-      timesCounted: (before?.timesCounted ?? 0) + 1,
+  async undo(model, { rig }, { line, save }) {
+    await rig.session.undo(line);
+    return () => eventsOf(model, save.key).at(-1) === save && strike(model, [save]);
+  },
+  async countAgain(model, world, { line, lines, save, quantity, location, flag }) {
+    const origin = originOf(line.record, lines);
+    world.rig.session.countAgain(line.record, origin);
+    const moves = flag && origin === 'save';
+    if (moves) await goTo(world, (model.location = location));
+    await finish(world.rig, quantity);
+    const key = moves ? keyOf({ ...line.record, location }) : save.key;
+    return () => {
+      for (let last; key !== save.key && (last = eventsOf(model, save.key).at(-1))?.saved;) {
+        strike(model, [last]);
+        if (!last.corrects) break;
+      }
+      model.history.push({ key, quantity, saved: true, corrects: key === save.key });
     };
-    model.records.set(key, after);
-    Object.assign(model, { entry: null, undo: { key, before, after } });
   },
-  async cancel(model, { rig }) {
-    rig.session.cancel();
-    model.entry = null;
+  async move(model, { rig }, { line, save, location }) {
+    const [from, to] = [save.key.split('@')[1], PLACES.get(location)];
+    if (from === to) return;
+    rig.session.openRecent();
+    rig.session.openMove(line);
+    await rig.session.move(line, location);
+    rig.session.back();
+    rig.session.back();
+    return () => {
+      const later = model.history.slice(model.history.indexOf(save));
+      const moving = later.filter((e) => e.saved && e.key.endsWith(from) && isOpen(model, e));
+      const moved = new Set();
+      for (const event of moving) {
+        const key = event.key.replace(from, to);
+        const since = model.history.slice(model.history.indexOf(event));
+        if (since.some((e) => e.key === key)) strike(model, [event]);
+        else Object.assign(event, { key, corrects: event.corrects && moved.has(key) });
+        if (event.key === key) moved.add(key);
+      }
+      model.location = location;
+    };
   },
-  async undo(model, world, { fails }) {
-    await write(world, fails, world.rig.session.undo);
-    if (model.entry || !model.undo || fails) return;
-    const { key, before, after } = model.undo;
-    model.undo = null;
-    if (model.records.get(key) !== after) return;
-    if (before) model.records.set(key, before);
-    else model.records.delete(key);
+  async edit(model, { repository }, { line: { record }, save, quantity }) {
+    await repository.edit(record.id, { location: record.location, quantity }).catch(() => {});
+    return () => model.history.push({ key: save.key, quantity });
   },
-  async move(model, { rig }, { location }) {
-    rig.changeLocation(location);
-    model.location = location;
-    if (model.entry) model.entry.location = location;
+  async remove(model, { repository }, { line, save }) {
+    await repository.delete(line.record.id).catch(() => {});
+    return () => strike(model, eventsOf(model, save.key));
   },
-  async edit(model, world, { pick, location, quantity, fails }) {
-    const [key, record] = [...model.records][pick % model.records.size] ?? [];
-    if (!record) return;
-    const { id } = await world.repository.find(record.barcode, record.location);
-    const inTheWay = await world.repository.find(record.barcode, location);
-    const edit = { location, quantity: record.quantity + quantity + 1 };
-    await write(world, fails, () => world.repository.edit(id, edit, inTheWay));
-    if (fails) return;
-    model.records.delete(key);
-    model.records.set(keyOf(record.barcode, location), { ...record, ...edit });
-  },
-  async remove(model, world, { pick, fails }) {
-    const [key, record] = [...model.records][pick % model.records.size] ?? [];
-    if (!record) return;
-    const { id } = await world.repository.find(record.barcode, record.location);
-    await write(world, fails, () => world.repository.delete(id));
-    if (!fails) model.records.delete(key);
-  },
-  async restart(model, world) {
+  async restart(_, world) {
     await world.database.close();
     await launch(world);
-    Object.assign(model, { entry: null, undo: null });
   },
 };
 
 const step = fc.record({
-  name: fc.constantFrom(...Object.keys(steps), 'scan', 'type', 'save', 'save', 'save', 'undo'),
+  name: fc.constantFrom(...Object.keys(steps), 'count', 'count', 'count', 'count', 'move', 'undo'),
   barcode: fc.constantFrom(...Object.keys(ITEMS)),
   location: fc.constantFrom(...PLACES.keys()),
   quantity: fc.nat(999),
-  pick: fc.nat(20),
+  depth: fc.nat(20),
+  flag: fc.boolean(),
   fails: fc.constantFrom(false, false, false, false, true),
 });
 
-test('any run of counting leaves exactly what a simple map holds', async () => {
+test('any run of counting, undoing, moving, failing and restarting leaves what its history gives', async () => {
   await fc.assert(
-    fc.asyncProperty(fc.array(step, { maxLength: 80, size: 'max' }), async (run) => {
-      const model = { records: new Map(), location: null, entry: null, undo: null };
+    fc.asyncProperty(fc.array(step, { maxLength: 60, size: 'max' }), async (run) => {
+      const model = { history: [], location: null };
       const world = { file: scratch.file(), storage: createKeyValueStorage() };
       await launch(world);
-      for (const { name, ...input } of run) {
-        await steps[name](model, world, input);
-        await world.rig.settle();
+      let lines = [];
+      for (const { name, depth, fails, ...input } of run) {
+        const [line, save] = [lines, saves(model)].map((all) => all[depth % all.length]);
+        await world.sql.script(`PRAGMA query_only = ${fails}`);
+        const succeed = await steps[line ? name : 'count'](model, world, {
+          ...input,
+          line,
+          lines,
+          save,
+        });
+        await world.rig.wait();
+        await world.sql.script('PRAGMA query_only = false');
+        if (!fails) succeed?.();
+
         const rows = await world.repository.page('', 'all', 0);
-        const { records } = await world.repository.summary('all');
-        expect([rows.length, records]).toEqual([model.records.size, model.records.size]);
-        expect(new Map(rows.map((r) => [keyOf(r.barcode, r.location), essence(r)]))).toEqual(
-          model.records,
+        const stock = rows.map((r) => [
+          keyOf(r),
+          { quantity: r.quantity, timesCounted: r.timesCounted },
+        ]);
+        expect([new Map(stock), rows.length]).toEqual([stockOf(model), stockOf(model).size]);
+        lines = await world.repository.recentCounts();
+        expect(lines.map((l) => [keyOf(l.record), l.quantity])).toEqual(
+          saves(model).map((s) => [s.key, s.quantity]),
         );
-        const { entry } = world.rig.session.state.get();
-        expect(entry && { barcode: entry.label.barcode, location: entry.location }).toEqual(
-          model.entry,
+        expect(new Set(rows.map((r) => r.location)).size).toBe(
+          new Set(rows.map((r) => PLACES.get(r.location))).size,
         );
+        if (name === 'edit' || name === 'remove') await steps.restart(model, world);
+        await world.rig.wait();
+        const here = rows.filter((r) => PLACES.get(r.location) === PLACES.get(model.location));
+        expect(world.rig.session.progress.get().tally).toEqual({
+          items: here.length,
+          units: here.reduce((sum, r) => sum + r.quantity, 0),
+        });
       }
       await world.database.close();
     }),
-    { numRuns: 150 },
+    { numRuns: Number(process.env.RUNS ?? 100) },
   );
 });

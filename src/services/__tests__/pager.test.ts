@@ -7,7 +7,7 @@ let repository, pager;
 beforeEach(async () => {
   repository = createMemoryRepository(realIdsAndTime);
   await Promise.all(variedCounts(120).map((count) => repository.upsert(count)));
-  pager = createPager(repository, '', 'all');
+  pager = createPager(repository, { query: '', location: 'all', round: 0 });
 });
 
 const firstHundred = async () => [

@@ -6,13 +6,16 @@ const DEFAULTS = {
   lastLocation: null,
   vibrateOnScan: true,
   zoomedIn: false,
+  zoomedFar: false,
+  lastFault: null,
+  lastFaultAt: null,
   csvDelimiter: ',',
   protectForSpreadsheets: true,
 };
 
 test('settings stored by 1.0.0 are read', async () => {
   const settings = await loadSettings(createKeyValueStorage(released.storedSettings));
-  expect(settings.get()).toEqual(released.settings);
+  expect(settings.get()).toEqual({ ...DEFAULTS, ...released.settings });
 });
 
 test('a location that spells null is still a location after a restart', async () => {
@@ -31,6 +34,6 @@ test('nonsense falls back to the defaults', async () => {
 test('storage that throws gives the defaults, and changes still hold until a restart', async () => {
   const fail = () => Promise.reject(new Error('broken'));
   const settings = await loadSettings({ multiGet: fail, setItem: fail, removeItem: fail });
-  expect(await settings.change({ lastLocation: 'Bay' })).toBe(false);
+  expect(await settings.change({ lastLocation: 'Bay' })).toMatchObject({ ok: false });
   expect(settings.get()).toEqual({ ...DEFAULTS, lastLocation: 'Bay' });
 });

@@ -1,176 +1,177 @@
 import type { Label } from '@/core/barcode';
-import type { Buzz, Entry, LastSave, Trouble } from '@/core/entry';
-import type { Location } from '@/core/location';
+import type { CountOrigin, JournalLine, MoveReport, RecentCount } from '@/core/journal';
+import type { KeyReceiver, KeyRun } from '@/core/keys';
+import { sameLocation, type Location } from '@/core/location';
+import { entryOf, type Notice, type Phase, type Progress, type VibrationKind } from '@/core/phase';
 import type { Checked } from '@/core/problem';
-import { checkQuantity } from '@/core/quantity';
-import { isUnchanged } from '@/core/record';
-import { createStore, type Watchable } from '@/core/store';
-import type { CountRepository } from '@/repositories/countRepository';
+import type { StoredRecord } from '@/core/record';
+import { attempt, type Attempt } from '@/core/storageError';
+import { createStore, type Store, type Watchable } from '@/core/store';
 
-export interface SessionState {
-  /** Whether the Scanner is open. */
-  active: boolean;
-  entry: Entry | null;
-  lastSave: LastSave | null;
-  /** Shown on the Scanner. Trouble with an entry is on the entry. */
-  trouble: Trouble | null;
-  /** Saves since the Scanner was opened, less those undone. */
-  saves: number;
-}
+import { createBarcodeKeys } from './barcodeKeys';
+import { createEntryFlow, type EntryFlow } from './entryFlow';
+import type { CountingParts, SessionParts } from './parts';
+import { trackProgress } from './progress';
 
-export interface SessionParts {
-  repository: CountRepository;
-  currentLocation(): Location;
-  buzz(kind: Buzz): void;
-}
+/** Long enough to read. A failure of storage stays until something else happens. */
+const NOTICE_MS = 5000;
 
-/** The count loop, free of any screen: one entry at a time, from label to saved record. */
-export interface CountSession {
-  state: Watchable<SessionState>;
+/** The count loop, free of any screen. A call that does not fit the phase does nothing. */
+export interface CountSession extends Pick<
+  EntryFlow,
+  'retryLookup' | 'keepEditing' | 'countScannedInstead'
+> {
+  phase: Watchable<Phase>;
+  progress: Watchable<Progress>;
+  notice: Watchable<Notice | null>;
+  partialCode: Watchable<string>;
+  /** Whether Type Barcode uses the system's keyboard, for as long as the Scanner is open. */
+  typesLetters: Store<boolean>;
+
+  /** Vibrates, unless the Counter has turned that off. */
+  vibrate(kind: VibrationKind): void;
   enter(): void;
   leave(): void;
-  /** Opens an entry for a label, or says why not. */
+  /** Closes what is on top, unless that is in the middle of a write. */
+  back(): void;
+  /** Every key of the count loop, whichever of its fields had the focus. */
+  takeKeys: KeyReceiver;
+  /** A label from the camera. */
   offer(reading: Checked<Label>): void;
-  countAgain(): void;
-  /** Moves the open entry, with its digits, and looks its record up again. */
-  relocate(location: Location): void;
-  retryLookup(): void;
-  lookupShown(): void;
-  setTyped(typed: string): void;
-  /** Empties the quantity, so that the next digit starts afresh. */
-  refuseQuantity(trouble: Trouble): void;
-  save(): Promise<void>;
-  cancel(): void;
-  undo(): Promise<void>;
-  /** Drops the last saved line if its record has been edited, deleted or cleared. */
-  checkLastSave(): Promise<void>;
+  /** From the sheet, it starts with that entry's barcode. */
+  openTyping(): void;
+  openLocation(): void;
+  chooseLocation(location: Location): void;
+
+  openRecent(): void;
+  /** Reopens a record in its own location. */
+  countAgain(record: StoredRecord, origin: CountOrigin): void;
+  undo(line: RecentCount): Promise<void>;
+  openMove(first: JournalLine): void;
+  move(first: JournalLine, to: Location): Promise<Attempt<MoveReport>>;
 }
 
-export function createCountSession(parts: SessionParts): CountSession {
-  const { repository, currentLocation, buzz } = parts;
-  const state = createStore<SessionState>({
-    active: false,
-    entry: null,
-    lastSave: null,
-    trouble: null,
-    saves: 0,
-  });
-  let latestLookup = 0;
-  let undoing = false;
+export function createCountSession(given: CountingParts): CountSession {
+  const { repository, settings, clock } = given;
+  const phase = createStore<Phase>({ name: 'closed' });
+  const notice = createStore<Notice | null>(null);
+  const typesLetters = createStore(false);
+  let cancelExpiry: (() => void) | undefined;
 
-  const update = (change: Partial<SessionState>): void => state.set({ ...state.get(), ...change });
+  const parts: SessionParts = {
+    ...given,
+    phase,
+    vibrate: (kind) => settings.get().vibrateOnScan && given.vibrate(kind),
+    tell(next) {
+      cancelExpiry?.();
+      notice.set(next);
+      if (next && !('error' in next)) cancelExpiry = clock.after(NOTICE_MS, () => notice.set(null));
+    },
+    warn(next) {
+      parts.vibrate('warning');
+      parts.tell(next);
+    },
+  };
+  phase.subscribe(() => parts.tell(null));
 
-  function updateEntry(change: Partial<Entry>): void {
-    const { entry } = state.get();
-    if (entry) update({ entry: { ...entry, ...change } });
+  const tracker = trackProgress(parts);
+  const entries = createEntryFlow(parts, { onSaved: tracker.noteSave, replay: takeKeys });
+  const barcodeKeys = createBarcodeKeys(parts, entries.open);
+  const isIn = (...names: Phase['name'][]): boolean => names.includes(phase.get().name);
+
+  function takeKeys(run: KeyRun): void {
+    const now = phase.get();
+    if (now.name === 'quantity') entries.takeKeys(now.entry, run);
+    else if (now.name === 'typing') barcodeKeys.inPrompt(now, run);
+    else if (isIn('scanning', 'recent')) barcodeKeys.onScanner(run);
   }
 
-  /** The entry, unless it is being saved: nothing may change it then. */
-  function openEntry(): Entry | null {
-    const { entry } = state.get();
-    return entry?.saving ? null : entry;
-  }
-
-  function warn(trouble: Trouble): void {
-    buzz('warning');
-    update({ trouble });
-  }
-
-  async function lookUp(label: Label, location: Location, typed: string): Promise<void> {
-    const lookup = ++latestLookup;
-    const blank = { existing: null, saving: false, trouble: null };
-    update({ entry: { ...blank, label, location, typed, lookup: 'pending' }, trouble: null });
-    const existing = await repository.find(label.barcode, location).catch(() => undefined);
-    if (lookup !== latestLookup || !state.get().entry) return;
-    if (existing === undefined) {
-      buzz('warning');
-      return updateEntry({ lookup: 'failed' });
-    }
-    buzz(existing ? 'known-item' : 'new-item');
-    updateEntry({ lookup: 'answered', existing });
-  }
-
-  function relocate(location: Location): void {
-    const entry = openEntry();
-    if (entry) void lookUp(entry.label, location, entry.typed);
-  }
-
-  function refuseQuantity(trouble: Trouble): void {
-    buzz('warning');
-    updateEntry({ typed: '', trouble });
-  }
-
-  async function checkLastSave(): Promise<void> {
-    const { lastSave } = state.get();
-    if (!lastSave) return;
-    const current = await repository.get(lastSave.record.id).catch(() => null);
-    if (state.get().lastSave === lastSave && !isUnchanged(current, lastSave.record)) {
-      update({ lastSave: null });
+  /** Storing the choice is a convenience. A full disk is reported when a count is saved. */
+  async function makeCurrent(location: Location): Promise<void> {
+    void settings.change({ lastLocation: location });
+    if (!isIn('closed')) void tracker.reload();
+    if (location === null) return;
+    const spelled = await attempt(() => repository.rememberLocation(location));
+    if (
+      spelled.ok &&
+      spelled.value !== location &&
+      sameLocation(location, settings.get().lastLocation)
+    ) {
+      void settings.change({ lastLocation: spelled.value });
     }
   }
 
   return {
-    state,
-    relocate,
-    refuseQuantity,
-    checkLastSave,
+    phase,
+    notice,
+    takeKeys,
+    typesLetters,
+    progress: tracker.progress,
+    partialCode: barcodeKeys.partialCode,
+    vibrate: parts.vibrate,
+    undo: tracker.undo,
+    retryLookup: entries.retryLookup,
+    keepEditing: entries.keepEditing,
+    countScannedInstead: entries.countScannedInstead,
+
     enter() {
-      update({ active: true, saves: 0 });
-      void checkLastSave();
+      phase.set({ name: 'scanning' });
+      void tracker.reload();
     },
-    leave: () => update({ active: false, entry: null, trouble: null }),
+    leave() {
+      phase.set({ name: 'closed' });
+      tracker.reset();
+      typesLetters.set(false);
+    },
+    back() {
+      const now = phase.get();
+      const entry = entryOf(now);
+      if (now.name === 'closed' || entry?.saving) return;
+      if (now.name === 'moving') phase.set(now.busy ? now : { name: 'recent' });
+      else if (now.name === 'locating' && entry) phase.set({ name: 'quantity', entry });
+      else phase.set({ name: 'scanning' });
+    },
     offer(reading) {
-      if (state.get().entry) return;
-      if (reading.ok) void lookUp(reading.value, currentLocation(), '');
-      else warn(reading.problem);
+      if (!isIn('scanning')) return;
+      if (reading.ok) entries.open(reading.value);
+      else parts.warn(reading.problem);
     },
-    countAgain() {
-      const { entry, lastSave } = state.get();
-      if (entry || !lastSave) return;
-      const { barcode, format, location } = lastSave.record;
-      void lookUp({ barcode, format }, location, '');
+    openTyping() {
+      const entry = entries.editable();
+      if (!entry && !isIn('scanning')) return;
+      const [text, quantity] = [entry?.label.barcode ?? '', entry?.typed ?? ''];
+      phase.set({ name: 'typing', text, quantity, problem: null });
     },
-    retryLookup: () => relocate(state.get().entry?.location ?? null),
-    lookupShown() {
-      if (state.get().entry?.lookup === 'answered') updateEntry({ lookup: 'shown' });
+    openLocation() {
+      const entry = entries.editable();
+      if (entry || isIn('scanning')) phase.set({ name: 'locating', entry });
     },
-    setTyped(typed) {
-      if (openEntry()) updateEntry({ typed, trouble: null });
+    chooseLocation(location) {
+      const now = phase.get();
+      if (!isIn('closed', 'locating')) return;
+      const entry = entryOf(now);
+      if (entry) entries.relocate(entry, location);
+      void makeCurrent(location);
+      if (!entry && now.name === 'locating') phase.set({ name: 'scanning' });
     },
-    async save() {
-      const entry = openEntry();
-      if (entry?.lookup !== 'shown') return;
-      const quantity = checkQuantity(entry.typed);
-      if (!quantity.ok) {
-        // A second Enter after a refusal must not replace the message that names the cause.
-        return refuseQuantity((entry.typed === '' && entry.trouble) || quantity.problem);
+    openRecent: () => isIn('scanning') && phase.set({ name: 'recent' }),
+    countAgain({ id, barcode, format, location }, origin) {
+      if (!isIn('scanning', 'recent')) return;
+      const corrects = origin === 'undo' ? null : { recordId: id, movable: origin === 'save' };
+      entries.open({ barcode, format }, { location, corrects });
+    },
+    openMove: (first) => isIn('recent') && phase.set({ name: 'moving', first, busy: false }),
+    async move(first, to) {
+      phase.set({ name: 'moving', first, busy: true });
+      const moved = await attempt(() => repository.move(first, to));
+      if (isIn('moving'))
+        phase.set(moved.ok ? { name: 'scanning' } : { name: 'moving', first, busy: false });
+      if (moved.ok) {
+        tracker.reset();
+        void makeCurrent(to);
+        parts.tell({ kind: 'moved', report: moved.value, to });
       }
-      updateEntry({ saving: true, trouble: null });
-      const receipt = await repository
-        .upsert({ ...entry.label, location: entry.location, quantity: quantity.value })
-        .catch(() => null);
-      if (receipt) {
-        const lastSave = { ...receipt, undone: false };
-        return update({ entry: null, lastSave, saves: state.get().saves + 1 });
-      }
-      buzz('warning');
-      updateEntry({ saving: false, trouble: { kind: 'save-failed' } });
-    },
-    cancel() {
-      if (openEntry()) update({ entry: null });
-    },
-    async undo() {
-      const { entry, lastSave } = state.get();
-      if (entry || !lastSave || lastSave.undone || undoing) return;
-      undoing = true;
-      const undone = await repository.undo(lastSave).catch(() => null);
-      undoing = false;
-      if (undone) {
-        const saves = Math.max(0, state.get().saves - 1);
-        return update({ lastSave: { ...lastSave, undone }, trouble: null, saves });
-      }
-      if (undone === false) update({ lastSave: null });
-      warn({ kind: undone === null ? 'undo-failed' : 'undo-too-late' });
+      return moved;
     },
   };
 }

@@ -1,66 +1,38 @@
-import type { Clock } from '@/core/clock';
-import type { Buzz } from '@/core/entry';
-import { createLabelPicker } from '@/core/labelPicker';
-import { sameLocation, type Location } from '@/core/location';
-import type { Placement, ScanEvent } from '@/core/scan';
-import type { CountRepository } from '@/repositories/countRepository';
-import type { SettingsStore } from '@/services/settingsStore';
+import { createLabelPicker, type LabelPicker } from '@/core/labelPicker';
+import { locationKey } from '@/core/location';
+import { entryOf } from '@/core/phase';
 
 import { createCountSession, type CountSession } from './countSession';
-import { createKeyInput, type KeyInput } from './keyInput';
+import type { CountingParts } from './parts';
 
-export interface CountingParts {
-  repository: CountRepository;
-  settings: SettingsStore;
-  clock: Clock;
-  vibrate(kind: Buzz): void;
-}
-
-/** The count session, joined to its two sources of barcodes and to the current location. */
+/** The count session, with the camera joined to it. */
 export interface Counting {
   session: CountSession;
-  keys: KeyInput;
-  see(event: ScanEvent, placement: Placement): void;
-  /** Whether the Scanner is the topmost screen. */
-  setWatching(watching: boolean): void;
-  changeLocation(location: Location): void;
+  camera: Pick<LabelPicker, 'see' | 'hint'>;
 }
 
-export function createCounting({ repository, settings, clock, vibrate }: CountingParts): Counting {
-  const session = createCountSession({
-    repository,
-    currentLocation: () => settings.get().lastLocation,
-    buzz: (kind) => settings.get().vibrateOnScan && vibrate(kind),
-  });
-  const keys = createKeyInput(session, clock);
-  const picker = createLabelPicker(clock, session.offer);
-  let watching = false;
+export function createCounting(parts: CountingParts): Counting {
+  const session = createCountSession(parts);
+  const picker = createLabelPicker(parts.clock, session.offer);
 
   function steerPicker(): void {
-    const { entry, active } = session.state.get();
-    // A sheet that opened halfway through a hardware scan would take its tail as the quantity.
-    const busy = entry !== null || keys.partialCode.get() !== '';
-    if (watching && !busy) picker.resume();
-    else picker.pause(entry?.label.barcode);
-    if (!active) picker.forget();
+    const phase = session.phase.get();
+    // A sheet that opened halfway through a typed code would take the rest as its quantity.
+    if (phase.name === 'scanning' && session.partialCode.get() === '') picker.resume();
+    else picker.pause(entryOf(phase)?.label.barcode);
+    if (phase.name === 'closed') picker.forget();
   }
-  session.state.subscribe(steerPicker);
-  keys.partialCode.subscribe(steerPicker);
+  steerPicker();
+  session.phase.subscribe(steerPicker);
+  session.partialCode.subscribe(steerPicker);
 
-  return {
-    session,
-    keys,
-    see: picker.see,
-    setWatching(value) {
-      watching = value;
-      steerPicker();
-    },
-    changeLocation(location) {
-      if (!sameLocation(location, settings.get().lastLocation)) picker.forget();
-      session.relocate(location);
-      // Both are conveniences. A full disk is reported when a count is saved.
-      settings.change({ lastLocation: location });
-      if (location !== null) repository.rememberLocation(location).catch(() => {});
-    },
-  };
+  // In another place, the label in view is another count. After a move it is one of those moved.
+  let place = locationKey(parts.settings.get().lastLocation);
+  parts.settings.subscribe(() => {
+    const earlier = place;
+    place = locationKey(parts.settings.get().lastLocation);
+    if (place !== earlier && session.phase.get().name !== 'scanning') picker.forget();
+  });
+
+  return { session, camera: picker };
 }

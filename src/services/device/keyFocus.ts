@@ -1,18 +1,52 @@
-import { AppState, type TextInput } from 'react-native';
+import { AppState, type TextInput, type TextInputProps } from 'react-native';
 
-/** A phone drops a change of a field's text if a key press is on its way at that moment. */
-export const FIELD_MAY_MISS_CHANGES: boolean = true;
+import type { Watchable } from '@/core/store';
 
-/** Keeps hardware keys going to a field, until the returned function is called. */
-export function holdKeyFocus(field: TextInput): () => void {
-  field.focus();
-  const subscription = AppState.addEventListener('change', (status) => {
-    if (status === 'active') field.focus();
-  });
-  return () => subscription.remove();
+/** A phone ignores a field's new text if a key press is on its way at that moment. */
+export const FIELD_MAY_MISS_TEXT: boolean = true;
+
+/** On a phone a Tab moves the focus before the app hears of it, so a field must be there to take it. */
+export const NEEDS_TAB_STOP: boolean = true;
+
+/** `inputMode="none"` would force iOS's default keyboard, which turns a scanner's -- into a dash. */
+export const NO_SYSTEM_KEYBOARD: TextInputProps = {
+  showSoftInputOnFocus: false,
+  keyboardType: 'ascii-capable',
+};
+
+/** The waits between requests. They stop, so that a dialog of the system is not fought for ever. */
+const RETRY_MS = [30, 60, 120, 250, 500, 1000, 2000];
+
+/**
+ * Keeps hardware keys going to a field, until the returned function is called. A request for the
+ * focus can fail without a word, so only `focused`, which follows the native events, is believed.
+ */
+export function holdKeyFocus(field: TextInput, focused: Watchable<boolean>): () => void {
+  let retry: ReturnType<typeof setTimeout> | undefined;
+
+  function request(tries = 0): void {
+    clearTimeout(retry);
+    if (focused.get()) return;
+    // After a failed request React Native takes the field to be focused, and ignores the next.
+    field.blur();
+    field.focus();
+    if (tries < RETRY_MS.length) retry = setTimeout(() => request(tries + 1), RETRY_MS[tries]);
+  }
+
+  const stopWatching = focused.subscribe(request);
+  const appState = AppState.addEventListener(
+    'change',
+    (status) => status === 'active' && request(),
+  );
+  request();
+  return () => {
+    clearTimeout(retry);
+    stopWatching();
+    appState.remove();
+  };
 }
 
-/** On a phone, a scanner's Tab suffix moves the focus, and cannot be stopped beforehand. */
-export function regainKeyFocus(field: TextInput): void {
-  field.focus();
+/** On a phone, a button that has been tapped does not take the focus. */
+export function shieldButtons(): () => void {
+  return () => {};
 }

@@ -1,40 +1,53 @@
-import type { TextInput } from 'react-native';
+import type { TextInput, TextInputProps } from 'react-native';
 
-export const FIELD_MAY_MISS_CHANGES: boolean = false;
+import { PAUSE_MS } from '@/core/keys';
 
-/** A Tab this soon after another key is a scanner's suffix, not a person moving on. */
-const SUFFIX_MS = 500;
+export const FIELD_MAY_MISS_TEXT: boolean = false;
+export const NEEDS_TAB_STOP: boolean = false;
+export const NO_SYSTEM_KEYBOARD: TextInputProps = { inputMode: 'none' };
 
-let lastKeyAt = -Infinity;
+const isCharacter = (event: KeyboardEvent): boolean =>
+  /^\S$/u.test(event.key) && !event.ctrlKey && !event.metaKey;
 
-/**
- * Keeps hardware keys going to a field, until the returned function is called. In a browser a
- * tapped button takes the focus, and a scanner's Enter would then press it again.
- */
-export function holdKeyFocus(field: TextInput): () => void {
+function listen(listeners: {
+  [Name in keyof DocumentEventMap]?: (event: DocumentEventMap[Name]) => void;
+}): () => void {
   const released = new AbortController();
-  const options = { capture: true, signal: released.signal };
-
-  function onMouseDown(event: MouseEvent): void {
-    if (event.target instanceof HTMLInputElement) return;
-    event.preventDefault();
-    field.focus();
+  for (const [name, listener] of Object.entries(listeners)) {
+    document.addEventListener(name, listener as EventListener, {
+      capture: true,
+      signal: released.signal,
+    });
   }
-
-  function onKeyDown(event: KeyboardEvent): void {
-    if (event.key === 'Tab') {
-      if (event.timeStamp - lastKeyAt < SUFFIX_MS) event.preventDefault();
-    } else if (/^(\S|Enter)$/.test(event.key)) {
-      lastKeyAt = event.timeStamp;
-      if (event.key !== 'Enter') field.focus();
-    }
-  }
-
-  document.addEventListener('mousedown', onMouseDown, options);
-  document.addEventListener('keydown', onKeyDown, options);
-  field.focus();
   return () => released.abort();
 }
 
-/** Here the focus leaves only for a person's Tab, and the next key typed brings it back. */
-export function regainKeyFocus(): void {}
+/**
+ * Keeps hardware keys going to a field, until the returned function is called. The focus leaves
+ * only for a person's Tab, and the next character typed brings it back.
+ */
+export function holdKeyFocus(field: TextInput): () => void {
+  field.focus();
+  return listen({
+    mousedown(event) {
+      if (event.target instanceof HTMLInputElement) return;
+      event.preventDefault();
+      field.focus();
+    },
+    keydown: (event) => isCharacter(event) && field.focus(),
+  });
+}
+
+/** In a browser a tapped button keeps the focus, and a scanner's Enter would press it again. */
+export function shieldButtons(): () => void {
+  let lastKeyAt = -Infinity;
+  return listen({
+    keydown(event) {
+      const isSuffix = /^(Enter|Tab| )$/.test(event.key) && event.timeStamp - lastKeyAt <= PAUSE_MS;
+      if (isSuffix || isCharacter(event)) lastKeyAt = event.timeStamp;
+      if (!isSuffix || event.target instanceof HTMLInputElement) return;
+      event.preventDefault();
+      event.stopPropagation();
+    },
+  });
+}

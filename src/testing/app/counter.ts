@@ -1,12 +1,15 @@
+import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AppState, BackHandler } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 
 import { closeStocktake, openStocktake } from '@/services/stocktake';
+import { readStep, STEP_GAP_MS } from '@/testing/keyScript';
 import { writeStockFile } from '@/testing/stockFile';
 
 import { phone } from './phone';
+import { inputNamed, pressKey } from './textInput';
 
 // The router's mock of Reanimated lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
@@ -25,8 +28,11 @@ AppState.addEventListener = (_, listener) => {
   return { remove: () => appStateListeners.delete(listener) };
 };
 
-export const databaseFile = () => join(phone.folder, 'stocktake.db');
-export const seed = (counts) => writeStockFile(databaseFile(), counts);
+export function databaseFile(name = 'stocktake.db') {
+  mkdirSync(join(phone.folder, 'SQLite'), { recursive: true });
+  return join(phone.folder, 'SQLite', name);
+}
+export const seed = (counts, until) => writeStockFile(databaseFile(), counts, until);
 
 /** Lets time pass, and then lets what it set off be drawn. */
 export async function wait(ms = 0) {
@@ -45,13 +51,16 @@ export async function launch(initialUrl = '/') {
 export async function restart(meanwhile = () => {}) {
   app.unmount();
   await closeStocktake();
-  meanwhile();
+  await meanwhile();
   await launch();
 }
 
 export const button = (name) => screen.getAllByRole('button', { name }).at(-1);
-export const field = (name) => screen.getByLabelText(name);
+export const field = (name, includeHiddenElements = false) =>
+  screen.getAllByLabelText(name, { includeHiddenElements }).at(-1);
 export const shows = (text) => screen.queryAllByText(text).length > 0;
+export const spoken = () =>
+  AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
 export const rows = () => screen.queryAllByTestId('record-row');
 export const stored = async () => (await openStocktake()).repository.page('', 'all', 0);
 
@@ -61,17 +70,41 @@ export async function press(element) {
 }
 
 export const tap = (name) => press(button(name));
-export const goTo = (name) => press(screen.getByRole('tab', { name }));
+export const goTo = (name) => tap(new RegExp(`^${name}$`));
 export const toggle = (name) => press(screen.getByRole('switch', { name }));
 
+/** A paste over the field's text. */
 export async function fill(name, text) {
-  fireEvent.changeText(field(name), text);
+  act(() => inputNamed(name).edit(() => text));
+  await wait(200);
+}
+
+export async function focusOn(name) {
+  inputNamed(name).touch();
   await wait();
 }
 
-export function enter(name) {
-  const input = field(name);
-  fireEvent(input, 'submitEditing', { nativeEvent: { text: input.props.value } });
+/** Plays lines of a key script, each followed by `restMs`. */
+export async function play(steps, restMs = STEP_GAP_MS) {
+  for (const { taps = [], keys = [], gapMs } of steps.map(readStep)) {
+    for (const name of taps) await tap(name);
+    for (const key of keys) {
+      act(() => void pressKey(key));
+      await wait(gapMs);
+    }
+    await wait(restMs);
+  }
+}
+
+/** Holds back each statement that matches, until the returned function is called. */
+export function holdSql(pattern) {
+  let release;
+  const released = new Promise((resolve) => (release = resolve));
+  phone.beforeSql = (source) => pattern.test(source) && released;
+  return () => {
+    release();
+    return wait();
+  };
 }
 
 export async function chooseLocation(location) {
@@ -85,9 +118,9 @@ export async function start(location = '') {
 }
 
 /** Holds a label in front of the camera. */
-export async function show(data, { type = 'ean13', ms = 150, ...more } = {}) {
+export async function show(data, { type = 'ean13', ms = 200, ...more } = {}) {
   for (let time = 0; time < ms; time += 50) {
-    act(() => phone.camera.onBarcodeScanned({ type, data, ...more }));
+    act(() => phone.camera?.onBarcodeScanned({ type, data, ...more }));
     await wait(50);
   }
 }

@@ -1,5 +1,5 @@
 import * as fs from 'node:fs';
-import { join } from 'node:path';
+import { basename, join } from 'node:path';
 
 import { useCallback, useEffect, useState } from 'react';
 
@@ -9,24 +9,36 @@ import { phone } from './phone';
 
 /** Real SQLite on a real file. */
 export const sqlite = {
+  get defaultDatabaseDirectory() {
+    return join(phone.folder, 'SQLite');
+  },
   async openDatabaseAsync(name) {
-    const sql = (phone.connection = connectInNode(join(phone.folder, name)));
-    const guarded = (call) => async (source, bindings) => {
+    fs.mkdirSync(sqlite.defaultDatabaseDirectory, { recursive: true });
+    return connectInNode(join(sqlite.defaultDatabaseDirectory, name), async (source, bindings) => {
       await phone.beforeSql(source, bindings);
-      if (phone.diskFull && /^\s*(INSERT|UPDATE|DELETE|REPLACE)/.test(source)) {
+      if (
+        phone.diskFull &&
+        /^\s*(INSERT(?! INTO export_order)|UPDATE|DELETE|REPLACE|COMMIT|VACUUM)/.test(source)
+      ) {
         throw new Error('database or disk is full');
       }
-      return call(source, bindings);
-    };
-    return Object.fromEntries(Object.entries(sql).map(([method, call]) => [method, guarded(call)]));
+    });
   },
 };
 
-const permissionOf = (status) => ({ status, granted: status === 'granted' });
+const permissionOf = (status) => ({
+  status,
+  granted: status === 'granted',
+  canAskAgain: status !== 'denied' || phone.canAskAgain,
+});
 
 export const camera = {
   CameraView(props) {
-    useEffect(() => void (phone.cameraStarts += 1), []);
+    const { onCameraReady } = props;
+    useEffect(() => {
+      phone.cameraStarts += 1;
+      if (!phone.cameraSilent) onCameraReady();
+    }, [onCameraReady]);
     useEffect(() => {
       phone.camera = props;
       return () => void (phone.camera = null);
@@ -56,35 +68,60 @@ export const keepAwake = {
 
 class Entry {
   constructor(...parts) {
-    this.uri = join(...parts.map((part) => part.uri ?? part));
+    this.uri = join(...parts.map((part) => part.uri ?? decodeURI(part.replace('file://', ''))));
+  }
+  get name() {
+    return basename(this.uri);
   }
   get exists() {
     return fs.existsSync(this.uri);
   }
   delete() {
+    if (phone.undeletable) throw new Error('Unable to delete');
     fs.rmSync(this.uri, { recursive: true });
   }
 }
 
+class File extends Entry {
+  create() {
+    fs.writeFileSync(this.uri, '', { flag: 'wx' });
+  }
+  write(bytes) {
+    fs.writeFileSync(this.uri, phone.diskFull || phone.writesShort ? bytes.slice(0, 10) : bytes);
+    if (phone.diskFull) throw new Error('No space left on device');
+  }
+  get size() {
+    return fs.statSync(this.uri).size;
+  }
+}
+
+class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (phone.pickedFolder) return new Directory(phone.pickedFolder);
+    throw Object.assign(new Error('The file picker was cancelled by the user'), {
+      code: 'ERR_PICKER_CANCELLED',
+    });
+  }
+  create({ intermediates }) {
+    fs.mkdirSync(this.uri, { recursive: intermediates });
+  }
+  createFile(name) {
+    const file = new File(this, name);
+    file.create();
+    return file;
+  }
+  list() {
+    return fs.readdirSync(this.uri).map((name) => new Entry(this, name));
+  }
+}
+
 export const fileSystem = {
+  File,
+  Directory,
   Paths: {
     get cache() {
       return join(phone.folder, 'cache');
     },
-  },
-  Directory: class extends Entry {
-    create({ intermediates }) {
-      fs.mkdirSync(this.uri, { recursive: intermediates });
-    }
-  },
-  File: class extends Entry {
-    create() {
-      fs.writeFileSync(this.uri, '', { flag: 'wx' });
-    }
-    write(bytes) {
-      fs.writeFileSync(this.uri, phone.diskFull ? bytes.slice(0, 10) : bytes);
-      if (phone.diskFull) throw new Error('No space left on device');
-    }
   },
 };
 

@@ -6,6 +6,10 @@ import { createScratch } from '@/testing/scratch';
 
 import { phone, resetPhone } from './phone';
 
+jest.mock('react-native/Libraries/Components/TextInput/TextInput', () => ({
+  __esModule: true,
+  default: jest.requireActual('./textInput').TextInput,
+}));
 jest.mock('expo-sqlite', () => jest.requireActual('./nativeModules').sqlite);
 jest.mock('expo-camera', () => jest.requireActual('./nativeModules').camera);
 jest.mock('expo-keep-awake', () => jest.requireActual('./nativeModules').keepAwake);

@@ -23,6 +23,8 @@ const PAIRS = [
   ['onDanger', 'danger', 4.5],
   ['onCaution', 'caution', 4.5],
   ['onSuccess', 'success', 4.5],
+  ['success', 'card', 4.5],
+  ['ink', 'accentWash', 4.5],
   ['fieldLine', 'card', 3],
 ];
 

@@ -5,22 +5,23 @@ import { corner, layout, space, usePalette, type Tone } from '@/ui/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 const LOOKS = {
   main: { ground: 'accent', ink: 'onAccent' },
   plain: { ground: 'well', ink: 'ink' },
   link: { ground: null, ink: 'accent' },
+  card: { ground: 'card', ink: 'ink' },
   chosen: { ground: 'accentWash', ink: 'accent' },
   danger: { ground: 'danger', ink: 'onDanger' },
   risky: { ground: 'dangerWash', ink: 'danger' },
-  disabled: { ground: 'well', ink: 'muted' },
 } satisfies Record<string, { ground: Tone | null; ink: Tone }>;
 
 interface ButtonProps extends Omit<TouchableProps, 'children'> {
   title: string;
   look?: keyof typeof LOOKS;
   icon?: IconName;
+  size?: 'strong' | 'tag';
   busy?: boolean;
 }
 
@@ -28,12 +29,14 @@ export function Button({
   title,
   look = 'main',
   icon,
+  size = 'strong',
   busy,
   style,
   ...rest
 }: ButtonProps): ReactNode {
   const palette = usePalette();
-  const { ground, ink } = LOOKS[rest.disabled ? 'disabled' : look];
+  const ground = LOOKS[look].ground && (rest.disabled ? 'well' : LOOKS[look].ground);
+  const ink = rest.disabled ? 'muted' : LOOKS[look].ink;
   return (
     <Touchable
       {...rest}
@@ -42,9 +45,9 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
       {icon && !busy && <Icon name={icon} color={palette[ink]} size={20} />}
-      <Words size="strong" tone={ink} style={[layout.shrink, layout.centredText]}>
+      <AppText size={size} tone={ink} style={[layout.shrink, layout.centredText]}>
         {title}
-      </Words>
+      </AppText>
     </Touchable>
   );
 }

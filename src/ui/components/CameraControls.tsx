@@ -5,7 +5,7 @@ import { corner, layout, overCamera, space } from '@/ui/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface CameraButtonProps {
   name: string;
@@ -13,25 +13,34 @@ interface CameraButtonProps {
   text?: string;
   /** Makes the button a toggle. */
   on?: boolean;
+  /** Looks switched on, without being a toggle. */
+  lit?: boolean;
   onPress(): void;
 }
 
 /** A round, translucent control over the picture. */
-export function CameraButton({ name, icon, text, on, onPress }: CameraButtonProps): ReactNode {
-  const color = on ? overCamera.ground : overCamera.ink;
+export function CameraButton({
+  name,
+  icon,
+  text,
+  on,
+  lit = on,
+  onPress,
+}: CameraButtonProps): ReactNode {
+  const color = lit ? overCamera.ground : overCamera.ink;
   return (
     <Touchable
       role={on === undefined ? 'button' : 'switch'}
       aria-label={name}
       aria-checked={on}
       onPress={onPress}
-      style={[styles.button, icon && text ? styles.wide : null, on && styles.on]}
+      style={[styles.button, icon && text ? styles.wide : null, lit && styles.on]}
     >
       {icon && <Icon name={icon} color={color} size={22} />}
-      {text && (
-        <Words size="strong" style={[layout.shrink, { color }]}>
+      {Boolean(text) && (
+        <AppText size="strong" style={[layout.shrink, { color }]}>
           {text}
-        </Words>
+        </AppText>
       )}
     </Touchable>
   );
@@ -39,9 +48,9 @@ export function CameraButton({ name, icon, text, on, onPress }: CameraButtonProp
 
 export function CameraCaption({ text }: { text: string }): ReactNode {
   return (
-    <Words size="tag" style={styles.caption}>
+    <AppText size="tag" style={styles.caption}>
       {text}
-    </Words>
+    </AppText>
   );
 }
 
@@ -54,7 +63,7 @@ const styles = StyleSheet.create({
     borderColor: overCamera.edge,
     backgroundColor: overCamera.scrim,
   },
-  wide: { flexShrink: 1, paddingHorizontal: space.lg },
+  wide: { flexShrink: 1, maxWidth: '100%', paddingHorizontal: space.md },
   on: { backgroundColor: overCamera.ink, borderColor: overCamera.scrim },
   caption: {
     alignSelf: 'center',

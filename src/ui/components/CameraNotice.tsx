@@ -4,37 +4,55 @@ import { StyleSheet, View } from 'react-native';
 import { strings } from '@/i18n/strings';
 import { layout, space, usePalette } from '@/ui/theme';
 
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { useAnnouncement } from './Message';
-import { Words } from './Words';
 
-type Obstacle = keyof typeof strings.camera;
+type Obstacle = 'unasked' | 'denied-can-ask' | 'denied' | 'denied-no-settings' | 'failed';
+type Step = 'ask' | 'settings' | 'recheck' | 'restart';
 export type CameraState = 'checking' | 'running' | Obstacle;
 
-/** Why there is no picture, and the step that would bring one. */
-export function CameraNotice({
-  state,
-  onAction,
-}: {
-  state: Obstacle;
-  onAction(): void;
-}): ReactNode {
-  const { title, help, action } = strings.camera[state];
+export interface CameraAccess {
+  state: CameraState;
+  onStep(step: Step): void;
+}
+
+const STEPS: Record<Obstacle, Step[]> = {
+  unasked: ['ask'],
+  'denied-can-ask': ['ask', 'settings'],
+  denied: ['settings'],
+  'denied-no-settings': ['recheck'],
+  failed: ['restart'],
+};
+
+/** Why there is no picture, and the steps that would bring one. */
+export function CameraNotice({ state, onStep }: CameraAccess & { state: Obstacle }): ReactNode {
+  const { title, help } = strings.camera[state];
   useAnnouncement(title);
   return (
     <Card role="status" style={styles.card}>
       <View style={layout.row}>
         <Icon name="camera" color={usePalette().accent} />
-        <Words size="strong" style={layout.shrink}>
+        <AppText size="strong" style={layout.shrink}>
           {title}
-        </Words>
+        </AppText>
       </View>
-      <Words tone="muted">{help}</Words>
-      <Button title={action} onPress={onAction} />
+      <AppText tone="muted">{help}</AppText>
+      <View style={layout.wrap}>
+        {STEPS[state].map((step, i) => (
+          <Button
+            key={step}
+            title={strings.cameraStep[step]}
+            look={i === 0 ? 'main' : 'plain'}
+            onPress={() => onStep(step)}
+            style={layout.grow}
+          />
+        ))}
+      </View>
     </Card>
   );
 }
 
-const styles = StyleSheet.create({ card: { alignSelf: 'stretch', gap: space.md } });
+const styles = StyleSheet.create({ card: { gap: space.md, marginVertical: 'auto' } });

@@ -1,29 +1,26 @@
-import { memo, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import type { ReactNode } from 'react';
 
+import type { ZoomStep } from '@/core/settings';
 import { strings } from '@/i18n/strings';
-import { space } from '@/ui/theme';
 
 import { CameraButton } from './CameraControls';
 
 export interface Toggles {
   torch: boolean;
-  zoomedIn: boolean;
+  zoom: ZoomStep;
   vibration: boolean;
   onTorch(on: boolean): void;
-  onZoom(on: boolean): void;
+  onZoom(): void;
   onVibration(on: boolean): void;
 }
 
+const words = strings.scanner;
+
 /** Torch and zoom need a camera. Vibration also serves typed and hardware scans. */
-export const CameraToggles = memo(function CameraToggles(
-  props: Toggles & { hasCamera: boolean },
-): ReactNode {
-  const { torch, zoomedIn, vibration } = props;
-  const words = strings.scanner;
-  const zoomLevel = words.zoomLevel(zoomedIn);
+export function CameraToggles(props: Toggles & { hasCamera: boolean }): ReactNode {
+  const { torch, zoom, vibration } = props;
   return (
-    <View style={styles.toggles}>
+    <>
       {props.hasCamera && (
         <>
           <CameraButton
@@ -33,9 +30,11 @@ export const CameraToggles = memo(function CameraToggles(
             onPress={() => props.onTorch(!torch)}
           />
           <CameraButton
-            name={words.zoom(zoomLevel)}
-            text={zoomLevel}
-            onPress={() => props.onZoom(!zoomedIn)}
+            name={words.zoom[zoom]}
+            icon="zoom"
+            text={words.zoomMark[zoom]}
+            lit={zoom > 0}
+            onPress={props.onZoom}
           />
         </>
       )}
@@ -45,10 +44,6 @@ export const CameraToggles = memo(function CameraToggles(
         on={vibration}
         onPress={() => props.onVibration(!vibration)}
       />
-    </View>
+    </>
   );
-});
-
-const styles = StyleSheet.create({
-  toggles: { flexDirection: 'row', justifyContent: 'center', gap: space.lg },
-});
+}

@@ -3,7 +3,7 @@ import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { corner, layout, space, usePalette } from '@/ui/theme';
 
-import { Words, type WordsProps } from './Words';
+import { AppText, type AppTextProps } from './AppText';
 
 export function Card({ style, ...rest }: ViewProps): ReactNode {
   const { card, line } = usePalette();
@@ -12,7 +12,7 @@ export function Card({ style, ...rest }: ViewProps): ReactNode {
   );
 }
 
-interface FactProps extends Pick<WordsProps, 'size'> {
+interface FactProps extends Pick<AppTextProps, 'size'> {
   label: string;
   value: string;
 }
@@ -21,10 +21,10 @@ interface FactProps extends Pick<WordsProps, 'size'> {
 export function Fact({ label, value, size }: FactProps): ReactNode {
   return (
     <View style={layout.tight}>
-      <Words size="label" tone="muted">
+      <AppText size="label" tone="muted">
         {label}
-      </Words>
-      <Words size={size}>{value}</Words>
+      </AppText>
+      <AppText size={size}>{value}</AppText>
     </View>
   );
 }

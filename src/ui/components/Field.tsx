@@ -1,13 +1,28 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import type { PadKey } from '@/core/keys';
+import type { Watchable } from '@/core/store';
 import { corner, layout, space, target, typeScale, usePalette } from '@/ui/theme';
+import { useWatchable } from '@/ui/useWatchable';
 
+import { AppText } from './AppText';
 import { Message } from './Message';
-import { Words } from './Words';
+
+/** Joins a text input to the app's one reader of keys. */
+export interface FieldBinding {
+  text: Watchable<string>;
+  events: TextInputProps & { ref: Ref<TextInput> };
+  /** The events of an unseen field that follows this one, where a Tab cannot be stopped. */
+  tabStop: TextInputProps | null;
+  /** Keeps the system's keyboard away. */
+  noKeyboard: TextInputProps;
+  /** For a keypad, or a button that does what Enter does. */
+  tap(key: PadKey): void;
+}
 
 /** What is typed is what is meant, and Enter keeps the focus. No `maxLength`: it cuts silently. */
-export const LITERAL_INPUT = {
+const LITERAL_INPUT = {
   autoCapitalize: 'none',
   autoComplete: 'off',
   autoCorrect: false,
@@ -17,13 +32,35 @@ export const LITERAL_INPUT = {
   blurOnSubmit: false,
 } satisfies TextInputProps;
 
-interface InputProps extends TextInputProps {
+interface KeyInputProps extends TextInputProps {
   name: string;
-  invalid?: boolean;
-  ref?: Ref<TextInput>;
+  field: FieldBinding;
 }
 
-export function Input({ name, invalid, style, ...rest }: InputProps): ReactNode {
+export function KeyInput({ name, field, ...rest }: KeyInputProps): ReactNode {
+  const value = useWatchable(field.text);
+  return (
+    <>
+      <TextInput {...LITERAL_INPUT} aria-label={name} {...rest} {...field.events} value={value} />
+      {/* A scanner's Tab, and any Enter after it, land here and not on a button. */}
+      {field.tabStop && (
+        <TextInput
+          {...LITERAL_INPUT}
+          {...field.noKeyboard}
+          {...field.tabStop}
+          aria-hidden
+          style={styles.tabStop}
+        />
+      )}
+    </>
+  );
+}
+
+interface InputProps extends KeyInputProps {
+  invalid?: boolean;
+}
+
+export function Input({ invalid, style, ...rest }: InputProps): ReactNode {
   const palette = usePalette();
   const colours = {
     backgroundColor: palette.card,
@@ -32,18 +69,18 @@ export function Input({ name, invalid, style, ...rest }: InputProps): ReactNode 
     outlineColor: invalid ? palette.danger : palette.accent,
   };
   return (
-    <TextInput
-      {...LITERAL_INPUT}
-      aria-label={name}
-      aria-invalid={invalid}
-      placeholderTextColor={palette.muted}
-      {...rest}
-      style={[styles.input, colours, style]}
-    />
+    <View>
+      <KeyInput
+        aria-invalid={invalid}
+        placeholderTextColor={palette.muted}
+        {...rest}
+        style={[styles.input, colours, style]}
+      />
+    </View>
   );
 }
 
-interface FieldProps extends Omit<InputProps, 'invalid'> {
+interface FieldProps extends KeyInputProps {
   error?: string | null;
 }
 
@@ -51,9 +88,9 @@ interface FieldProps extends Omit<InputProps, 'invalid'> {
 export function Field({ error, ...input }: FieldProps): ReactNode {
   return (
     <View style={layout.tight}>
-      <Words aria-hidden size="label" tone="muted">
+      <AppText aria-hidden size="label" tone="muted">
         {input.name}
-      </Words>
+      </AppText>
       <Input {...input} invalid={Boolean(error)} />
       <Message text={error} />
     </View>
@@ -71,4 +108,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     fontVariant: ['tabular-nums'],
   },
+  tabStop: { ...layout.unseen, right: 0 },
 });

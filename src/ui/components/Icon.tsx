@@ -16,12 +16,14 @@ const SYMBOLS = {
   list: ['list.bullet', 'list_alt'],
   lock: ['lock', 'lock'],
   menu: ['ellipsis', 'more_vert'],
+  next: ['arrow.right', 'arrow_forward'],
   place: ['mappin.and.ellipse', 'location_on'],
   recent: ['clock', 'history'],
   scan: ['barcode.viewfinder', 'barcode_scanner'],
   search: ['magnifyingglass', 'search'],
   share: ['square.and.arrow.up', 'ios_share'],
   torch: ['flashlight.on.fill', 'flashlight_on'],
+  zoom: ['plus.magnifyingglass', 'zoom_in'],
   vibration: ['iphone.radiowaves.left.and.right', 'vibration'],
 } satisfies Record<string, [SFSymbol, AndroidSymbol]>;
 

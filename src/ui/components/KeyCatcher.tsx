@@ -1,54 +1,27 @@
-import type { ReactNode, Ref } from 'react';
-import { Platform, StyleSheet, TextInput } from 'react-native';
+import { memo, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@/i18n/strings';
+import { layout } from '@/ui/theme';
 
-import { LITERAL_INPUT } from './Field';
-
-export interface KeyCatcherProps {
-  /** A new number gives a new, empty field. */
-  generation: number;
-  fieldRef: Ref<TextInput>;
-  onType(text: string): void;
-  onEnter(): void;
-  onBlur(): void;
-}
+import { KeyInput, type FieldBinding } from './Field';
 
 /** An unseen field, since only a focused field receives a hardware scanner's keys. */
-export function KeyCatcher({
-  generation,
-  fieldRef,
-  onType,
-  onEnter,
-  onBlur,
-}: KeyCatcherProps): ReactNode {
-  const unseen = {
-    ...LITERAL_INPUT,
-    inputMode: 'none',
-    caretHidden: true,
-    contextMenuHidden: true,
-    onSubmitEditing: () => onEnter(),
-  } as const;
+export const KeyCatcher = memo(function KeyCatcher({ field }: { field: FieldBinding }): ReactNode {
   return (
-    <>
-      <TextInput
-        {...unseen}
-        key={generation}
-        ref={fieldRef}
-        aria-label={strings.scanner.hardware}
-        onChangeText={onType}
-        onBlur={onBlur}
-        style={styles.unseen}
+    <View style={styles.corner}>
+      <KeyInput
+        {...field.noKeyboard}
+        name={strings.scanner.hardware}
+        field={field}
+        caretHidden
+        contextMenuHidden
+        style={layout.unseen}
       />
-      {/* A Tab moves Android's focus on. The Enter after it lands here, and not on Close. */}
-      {Platform.OS === 'android' && (
-        <TextInput {...unseen} aria-hidden style={[styles.unseen, styles.next]} />
-      )}
-    </>
+    </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  unseen: { position: 'absolute', top: 0, left: 0, width: 1, height: 1, padding: 0, opacity: 0 },
-  next: { left: 1 },
+  corner: { position: 'absolute', top: 0, left: 0, width: 2, height: 1 },
 });

@@ -1,60 +1,60 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { LastSave } from '@/core/entry';
+import { isCurrent, type RecentCount } from '@/core/journal';
+import type { Progress } from '@/core/phase';
+import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
 import { layout, space } from '@/ui/theme';
+import { useWatchable } from '@/ui/useWatchable';
 
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
+import { CountSummary } from './CountSummary';
 import { useAnnouncement } from './Message';
-import { LocationPill, Pill } from './Pill';
-import { Words } from './Words';
 
 interface LastSaveLineProps {
-  lastSave: LastSave;
-  onUndo(): void;
+  progress: Watchable<Progress>;
+  onUndo(line: RecentCount): void;
   onCountAgain(): void;
 }
 
 export const LastSaveLine = memo(function LastSaveLine(props: LastSaveLineProps): ReactNode {
-  const { record, replaced, undone } = props.lastSave;
-  const undoneText = undone ? strings.scanner.undone(replaced) : null;
+  const { last, undone } = useWatchable(props.progress);
+  const undoneText = undone && strings.scanner.undone(undone.restored);
   useAnnouncement(undoneText);
+  const record = (undone ?? last)?.record;
+  if (!record) return null;
+  const line = !undone && last?.line && isCurrent(last.line) ? last.line : null;
   return (
     <Card testID="last-save" style={styles.card}>
-      <View style={layout.wrap}>
-        <View style={styles.item}>
-          <Words size="strong">{record.barcode}</Words>
-          <LocationPill location={record.location} />
-        </View>
-        {!undone && replaced && (
-          <Pill ground="caution" tone="onCaution">
-            {strings.scanner.was(replaced.quantity)}
-          </Pill>
-        )}
-        {!undone && <Words size="figure">{record.quantity}</Words>}
-      </View>
+      <CountSummary
+        barcode={record.barcode}
+        location={record.location}
+        quantity={undone ? null : record.quantity}
+        was={line?.replaced?.quantity}
+      />
       <View style={layout.row}>
         <View role="status" style={layout.fill}>
-          {undone ? (
-            <Words size="tag">{undoneText}</Words>
-          ) : (
-            <Button title={strings.scanner.undo} look="plain" onPress={props.onUndo} />
+          {undoneText && <AppText size="tag">{undoneText}</AppText>}
+          {line && (
+            <Button
+              title={strings.scanner.undo}
+              look="plain"
+              surface={line}
+              onPress={() => props.onUndo(line)}
+            />
           )}
         </View>
-        <Button
-          title={strings.scanner.countAgain}
-          look="plain"
-          onPress={props.onCountAgain}
-          style={layout.fill}
-        />
+        <View style={layout.fill}>
+          <Button title={strings.scanner.countAgain} look="plain" onPress={props.onCountAgain} />
+        </View>
       </View>
     </Card>
   );
 });
 
 const styles = StyleSheet.create({
-  card: { padding: space.md, gap: space.sm },
-  item: { flexGrow: 1, flexShrink: 1, alignItems: 'flex-start', gap: space.xs },
+  card: { padding: space.sm, paddingHorizontal: space.md, gap: space.xs },
 });

@@ -10,9 +10,9 @@ import { Card } from './Card';
 import { Icon } from './Icon';
 import { Option } from './Option';
 import { Backdrop, Popup } from './Prompt';
-import { ReadFailed } from './Signpost';
+import { ReadFailed } from './StatusPanel';
 import { Touchable } from './Touchable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export interface LocationChoice {
   filter: LocationFilter;
@@ -41,9 +41,9 @@ export function LocationFilterChip(props: LocationChoice): ReactNode {
         style={[styles.chip, { backgroundColor: active ? palette.accentWash : palette.well }]}
       >
         <Icon name="place" size={18} color={palette[tone]} />
-        <Words size="tag" tone={tone} style={layout.shrink}>
+        <AppText size="tag" tone={tone} style={layout.shrink}>
           {strings.filter(props.filter)}
-        </Words>
+        </AppText>
         <Icon name="expand" size={18} color={palette[tone]} />
       </Touchable>
       {open && <LocationList {...props} onClose={() => setOpen(false)} />}
@@ -62,9 +62,9 @@ function LocationList(props: LocationChoice & { onClose(): void }): ReactNode {
       <View style={[styles.popup, { paddingBottom: bottom + space.md }]}>
         <Backdrop onPress={props.onClose} />
         <Card style={styles.card}>
-          <Words role="heading" size="title">
+          <AppText role="heading" size="title">
             {strings.review.filterTitle}
-          </Words>
+          </AppText>
           <FlatList
             data={filters}
             keyExtractor={keyOf}

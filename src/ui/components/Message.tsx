@@ -1,54 +1,74 @@
 import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { corner, space, usePalette, type Tone } from '@/ui/theme';
+import { corner, layout, space, usePalette, type Tone } from '@/ui/theme';
 
-import { Words } from './Words';
+import { AppText } from './AppText';
+import { Button } from './Button';
 
-/** Speaks on both phones, where live regions are Android's alone. Browsers go by the role. */
+/**
+ * Speaks on both phones, where live regions are Android's alone. Browsers go by the role, and lack
+ * the call. Without the options, VoiceOver breaks off as soon as the screen or the focus changes.
+ */
 export function useAnnouncement(text: string | null | undefined, occasion?: unknown): void {
   useEffect(() => {
-    if (text) AccessibilityInfo.announceForAccessibility(text);
+    if (text)
+      AccessibilityInfo.announceForAccessibilityWithOptions?.(text, {
+        queue: true,
+        priority: 'high',
+      });
   }, [text, occasion]);
 }
 
 const LOOKS = {
-  error: { ground: 'dangerWash', ink: 'danger' },
-  caution: { ground: 'caution', ink: 'onCaution' },
-  quiet: { ground: 'page', ink: 'muted' },
-} satisfies Record<string, { ground: Tone; ink: Tone }>;
+  error: { ground: 'dangerWash', ink: 'danger', role: 'alert' },
+  caution: { ground: 'caution', ink: 'onCaution', role: 'alert' },
+  note: { ground: 'accentWash', ink: 'accent', role: 'status' },
+} satisfies Record<string, { ground: Tone; ink: Tone; role: string }>;
 
 interface MessageProps {
   text: string | null | undefined;
+  /** A quieter second line. */
+  detail?: string;
   look?: keyof typeof LOOKS;
+  action?: { title: string; onPress(): void };
   /** Changes when the same text should be spoken again. */
   occasion?: unknown;
 }
 
-/** A banner that is also spoken, unless it is quiet. Nothing, without text. */
-export function Message({ text, look = 'error', occasion }: MessageProps): ReactNode {
+/** A banner that is also spoken. Nothing, without text. */
+export function Message({ text, ...rest }: MessageProps): ReactNode {
+  return text ? <Banner text={text} {...rest} /> : null;
+}
+
+function Banner({ text, detail, look = 'error', action, occasion }: MessageProps): ReactNode {
   const palette = usePalette();
-  const { ground, ink } = LOOKS[look];
-  const spoken = look !== 'quiet';
-  useAnnouncement(spoken ? text : null, occasion);
-  if (!text) return null;
+  const { ground, ink, role } = LOOKS[look];
+  useAnnouncement(detail ? `${text}. ${detail}` : text, occasion);
   return (
-    <Words
-      role={spoken ? 'alert' : undefined}
-      size={spoken ? 'strong' : 'body'}
-      tone={ink}
-      style={[styles.banner, { backgroundColor: palette[ground] }]}
-    >
-      {text}
-    </Words>
+    <View style={[styles.banner, { backgroundColor: palette[ground] }]}>
+      <View role={role as 'alert' | 'status'} style={styles.words}>
+        <AppText size="strong" tone={ink}>
+          {text}
+        </AppText>
+        {detail && (
+          <AppText size="note" tone={ink}>
+            {detail}
+          </AppText>
+        )}
+      </View>
+      {action && <Button {...action} look="card" style={styles.action} />}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   banner: {
+    ...layout.wrap,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: space.sm - 2,
     borderRadius: corner.control,
-    overflow: 'hidden',
   },
+  words: { flexGrow: 9, flexShrink: 1, flexBasis: 170 },
+  action: { flexGrow: 1 },
 });

@@ -5,7 +5,7 @@ import { layout, space, usePalette, type Tone } from '@/ui/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface OptionProps extends Omit<TouchableProps, 'children'> {
   title: string;
@@ -19,9 +19,9 @@ export function Option({ title, icon, tone = 'ink', ...rest }: OptionProps): Rea
   return (
     <Touchable {...rest} style={styles.option}>
       <Icon name={icon} size={20} color={palette[tone === 'ink' ? 'muted' : tone]} />
-      <Words tone={tone} style={layout.shrink}>
+      <AppText tone={tone} style={layout.shrink}>
         {title}
-      </Words>
+      </AppText>
     </Touchable>
   );
 }

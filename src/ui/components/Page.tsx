@@ -6,7 +6,7 @@ import { strings } from '@/i18n/strings';
 import { layout, space, target, usePalette } from '@/ui/theme';
 
 import { IconButton } from './Button';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface HeaderProps {
   title: string;
@@ -20,9 +20,9 @@ export function Header({ title, onBack, onMenu }: HeaderProps): ReactNode {
   return (
     <View style={[styles.header, { backgroundColor: card, borderColor: line, paddingTop: top }]}>
       {onBack && <IconButton name={strings.action.back} icon="back" onPress={onBack} />}
-      <Words role="heading" size="title" style={[styles.title, !onBack && styles.inset]}>
+      <AppText role="heading" size="title" style={[styles.title, !onBack && styles.inset]}>
         {title}
-      </Words>
+      </AppText>
       {onMenu && <IconButton name={strings.action.menu} icon="menu" onPress={onMenu} />}
     </View>
   );

@@ -5,15 +5,15 @@ import type { Location } from '@/core/location';
 import { strings } from '@/i18n/strings';
 import { corner, space, usePalette, type Tone } from '@/ui/theme';
 
-import { Words, type WordsProps } from './Words';
+import { AppText, type AppTextProps } from './AppText';
 
-interface PillProps extends WordsProps {
+interface PillProps extends AppTextProps {
   ground?: Tone;
 }
 
 export function Pill({ ground = 'well', size = 'tag', style, ...rest }: PillProps): ReactNode {
   const backgroundColor = usePalette()[ground];
-  return <Words {...rest} size={size} style={[styles.pill, { backgroundColor }, style]} />;
+  return <AppText {...rest} size={size} style={[styles.pill, { backgroundColor }, style]} />;
 }
 
 /** Grey for no location, so that it differs from a place that is called "No location". */

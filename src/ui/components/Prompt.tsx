@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Modal, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '@/i18n/strings';
@@ -7,14 +7,18 @@ import { BACKDROP, layout, space } from '@/ui/theme';
 
 import { Button } from './Button';
 import { Card } from './Card';
-import { Words } from './Words';
+import { dialogProps } from './dialogProps';
+import { Touchable } from './Touchable';
+import { AppText } from './AppText';
 
 interface PromptProps {
   title: string;
+  /** For a dialog with no field, which no keyboard will cover. */
+  low?: boolean;
   children: ReactNode;
 }
 
-function PromptCard({ title, children, low }: PromptProps & { low?: boolean }): ReactNode {
+function PromptCard({ title, children, low }: PromptProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
@@ -27,9 +31,9 @@ function PromptCard({ title, children, low }: PromptProps & { low?: boolean }): 
         ]}
       >
         <Card style={styles.card}>
-          <Words role="heading" size="title">
+          <AppText role="heading" size="title">
             {title}
-          </Words>
+          </AppText>
           {children}
         </Card>
       </ScrollView>
@@ -40,7 +44,7 @@ function PromptCard({ title, children, low }: PromptProps & { low?: boolean }): 
 /** A route's dialog. It sits at the top, where the keyboard cannot cover its field or buttons. */
 export function Prompt(props: PromptProps): ReactNode {
   return (
-    <View role="dialog" aria-modal aria-label={props.title} style={layout.fill}>
+    <View {...dialogProps(props.title)} style={layout.fill}>
       <PromptCard {...props} />
     </View>
   );
@@ -69,26 +73,27 @@ export function Popup({ name, onDismiss, children }: PopupProps): ReactNode {
 
 /** The dimmed screen behind a menu. Tapping it closes the menu. */
 export function Backdrop({ onPress }: { onPress(): void }): ReactNode {
-  return (
-    <Pressable
-      role="button"
-      aria-label={strings.action.cancel}
-      onPress={() => onPress()}
-      style={styles.dimmed}
-    />
-  );
+  return <Touchable aria-label={strings.action.cancel} onPress={onPress} style={styles.dimmed} />;
 }
 
 interface PromptButtonsProps {
   onCancel(): void;
+  /** While the work is under way, it is too late to cancel. */
+  busy?: boolean;
   /** The button that goes ahead. */
   children: ReactNode;
 }
 
-export function PromptButtons({ onCancel, children }: PromptButtonsProps): ReactNode {
+export function PromptButtons({ onCancel, busy, children }: PromptButtonsProps): ReactNode {
   return (
     <View style={layout.wrap}>
-      <Button title={strings.action.cancel} look="plain" onPress={onCancel} style={styles.cancel} />
+      <Button
+        title={strings.action.cancel}
+        look="plain"
+        disabled={busy}
+        onPress={onCancel}
+        style={styles.cancel}
+      />
       <View style={styles.goAhead}>{children}</View>
     </View>
   );
@@ -106,7 +111,7 @@ export function Confirm({ title, help, action, onConfirm, onDecline }: ConfirmPr
   return (
     <Popup name={title} onDismiss={onDecline}>
       <PromptCard title={title} low>
-        <Words>{help}</Words>
+        <AppText>{help}</AppText>
         <PromptButtons onCancel={onDecline}>
           <Button title={action} look="danger" onPress={onConfirm} />
         </PromptButtons>
@@ -117,7 +122,7 @@ export function Confirm({ title, help, action, onConfirm, onDecline }: ConfirmPr
 
 const styles = StyleSheet.create({
   backdrop: { flex: 1, backgroundColor: BACKDROP },
-  dimmed: { ...StyleSheet.absoluteFill, backgroundColor: BACKDROP },
+  dimmed: { ...StyleSheet.absoluteFill, backgroundColor: BACKDROP, opacity: 1 },
   content: { paddingHorizontal: space.md },
   low: { flexGrow: 1, justifyContent: 'center' },
   card: { gap: space.md },

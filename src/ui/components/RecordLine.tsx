@@ -7,10 +7,12 @@ import { corner, layout, space, usePalette } from '@/ui/theme';
 
 import { LocationPill, Pill } from './Pill';
 import { Touchable } from './Touchable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface RecordLineProps {
   record: CountRecord;
+  /** Only there to draw the time again when the zone changes. */
+  utcOffset: number;
   onOpen(id: string): void;
 }
 
@@ -23,12 +25,12 @@ export const RecordLine = memo(function RecordLine({ record, onOpen }: RecordLin
       style={[styles.line, { backgroundColor: card, borderColor: line }]}
     >
       <View style={styles.details}>
-        <Words size="strong">{record.barcode}</Words>
+        <AppText size="strong">{record.barcode}</AppText>
         <View style={styles.place}>
           <LocationPill location={record.location} />
-          <Words size="note" tone="muted">
+          <AppText size="note" tone="muted">
             {strings.time(record.updatedAt)}
-          </Words>
+          </AppText>
         </View>
       </View>
       <Pill size="title">{record.quantity}</Pill>

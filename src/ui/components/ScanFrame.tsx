@@ -1,8 +1,8 @@
-import { memo, useRef, type ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Box } from '@/core/placement';
-import { corner, overCamera, space } from '@/ui/theme';
+import { corner, overCamera } from '@/ui/theme';
 
 /** One bracket, mirrored into each corner. */
 const CORNERS = [
@@ -12,18 +12,10 @@ const CORNERS = [
   { bottom: 0, right: 0, transform: [{ scale: -1 }] },
 ];
 
-interface ScanFrameProps {
-  /** The frame's place on the screen, which the camera fills. */
-  onPlaced(box: Box): void;
-}
-
-/** Wide, for one-dimensional codes. */
-export const ScanFrame = memo(function ScanFrame({ onPlaced }: ScanFrameProps): ReactNode {
-  const frame = useRef<View>(null);
-  const report = (): void =>
-    frame.current?.measure((_x, _y, width, height, x, y) => onPlaced({ x, y, width, height }));
+export const ScanFrame = memo(function ScanFrame({ box }: { box: Box }): ReactNode {
+  const { x: left, y: top, width, height } = box;
   return (
-    <View ref={frame} collapsable={false} onLayout={report} style={styles.frame}>
+    <View testID="scan-frame" style={[styles.frame, { left, top, width, height }]}>
       {CORNERS.map((place, i) => (
         <View key={i} style={[styles.bracket, place]}>
           <View style={styles.stroke} />
@@ -34,13 +26,7 @@ export const ScanFrame = memo(function ScanFrame({ onPlaced }: ScanFrameProps): 
 });
 
 const styles = StyleSheet.create({
-  frame: {
-    alignSelf: 'stretch',
-    flexGrow: 1,
-    minHeight: 110,
-    maxHeight: 200,
-    marginHorizontal: space.md,
-  },
+  frame: { position: 'absolute' },
   // A dark line outside the white one keeps the frame visible on a white label.
   bracket: {
     position: 'absolute',

@@ -4,12 +4,18 @@ import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-g
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BACKDROP, corner, space, usePalette } from '@/ui/theme';
+import { BACKDROP, corner, layout, space, usePalette } from '@/ui/theme';
+
+import { AppText } from './AppText';
+import { Button } from './Button';
+import { dialogProps } from './dialogProps';
 
 const DISMISS_DISTANCE = 120;
 
 interface SheetProps {
   name: string;
+  /** For a list, which takes most of the screen however long it is. */
+  tall?: boolean;
   onDismiss(): void;
   children: ReactNode;
 }
@@ -18,7 +24,7 @@ interface SheetProps {
  * A bottom sheet that is in place at once, so that no key moves under the thumb. Dragging its
  * handle down dismisses it. A tap beside it does not, since that would lose typed digits.
  */
-export function Sheet({ name, onDismiss, children }: SheetProps): ReactNode {
+export function Sheet({ name, tall, onDismiss, children }: SheetProps): ReactNode {
   const { card, line } = usePalette();
   const { top, bottom } = useSafeAreaInsets();
   const drop = useSharedValue(0);
@@ -39,10 +45,13 @@ export function Sheet({ name, onDismiss, children }: SheetProps): ReactNode {
   return (
     <GestureHandlerRootView style={[styles.backdrop, { paddingTop: top }]}>
       <Animated.View
-        role="dialog"
-        aria-modal
-        aria-label={name}
-        style={[styles.sheet, { backgroundColor: card, paddingBottom: bottom + space.md }, dropped]}
+        {...dialogProps(name)}
+        style={[
+          styles.sheet,
+          tall && styles.tall,
+          { backgroundColor: card, paddingBottom: bottom + space.md },
+          dropped,
+        ]}
       >
         <GestureDetector gesture={drag}>
           <View collapsable={false} style={styles.grip}>
@@ -55,6 +64,23 @@ export function Sheet({ name, onDismiss, children }: SheetProps): ReactNode {
   );
 }
 
+interface SheetTitleProps {
+  title: string;
+  action: string;
+  onAction(): void;
+}
+
+export function SheetTitle({ title, action, onAction }: SheetTitleProps): ReactNode {
+  return (
+    <View style={styles.title}>
+      <AppText role="heading" size="title" style={layout.shrink}>
+        {title}
+      </AppText>
+      <Button title={action} look="link" onPress={onAction} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: BACKDROP },
   sheet: {
@@ -63,6 +89,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: corner.sheet,
     borderTopRightRadius: corner.sheet,
   },
+  tall: { height: '88%' },
+  title: { ...layout.row, justifyContent: 'space-between' },
   grip: { alignItems: 'center', paddingVertical: space.sm },
   handle: { width: 40, height: 5, borderRadius: corner.round },
 });

@@ -1,27 +1,42 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { StorageFault } from '@/core/storageError';
 import { strings } from '@/i18n/strings';
-import { Card } from '@/ui/components/Card';
+import { Card, Fact } from '@/ui/components/Card';
 import { Page } from '@/ui/components/Page';
-import { Words } from '@/ui/components/Words';
+import { AppText } from '@/ui/components/AppText';
 import { layout } from '@/ui/theme';
 
-export function About({ version, onBack }: { version: string; onBack(): void }): ReactNode {
+interface AboutProps {
+  version: string;
+  lastFailure: { fault: StorageFault; at: string } | null;
+  onBack(): void;
+}
+
+export function About({ version, lastFailure, onBack }: AboutProps): ReactNode {
   return (
     <Page header={{ title: strings.about.title, onBack }}>
       <View>
-        <Words size="figure">{strings.appName}</Words>
-        <Words tone="muted">{strings.about.version(version)}</Words>
+        <AppText size="figure">{strings.appName}</AppText>
+        <AppText tone="muted">{strings.about.version(version)}</AppText>
       </View>
       <Card>
         {strings.about.facts.map(({ title, help }) => (
           <View key={title} style={layout.tight}>
-            <Words size="strong">{title}</Words>
-            <Words tone="muted">{help}</Words>
+            <AppText size="strong">{title}</AppText>
+            <AppText tone="muted">{help}</AppText>
           </View>
         ))}
       </Card>
+      {lastFailure && (
+        <Card>
+          <Fact
+            label={strings.about.lastFailure}
+            value={strings.about.failure(lastFailure.fault, lastFailure.at)}
+          />
+        </Card>
+      )}
     </Page>
   );
 }

@@ -1,46 +1,42 @@
 import type { ReactNode } from 'react';
 
+import type { ClearOutcome } from '@/core/outcomes';
 import { CLEAR_WORD } from '@/core/record';
 import { strings } from '@/i18n/strings';
 import { Button } from '@/ui/components/Button';
-import { Field } from '@/ui/components/Field';
+import { Field, type FieldBinding } from '@/ui/components/Field';
 import { Message } from '@/ui/components/Message';
 import { Prompt, PromptButtons } from '@/ui/components/Prompt';
-import { Words } from '@/ui/components/Words';
+import { AppText } from '@/ui/components/AppText';
 
 export interface ClearAllProps {
   records: number | undefined;
   typed: string;
-  confirmed: boolean;
+  field: FieldBinding;
   busy: boolean;
-  failure: keyof typeof strings.clear.failure | null;
-  onType(text: string): void;
-  onClear(): void;
+  outcome: Exclude<ClearOutcome, { status: 'cleared' }> | null;
   onCancel(): void;
 }
 
-export function ClearAll({ typed, failure, ...props }: ClearAllProps): ReactNode {
+export function ClearAll({ typed, field, outcome, ...props }: ClearAllProps): ReactNode {
   const words = strings.clear;
   return (
     <Prompt title={words.title}>
-      <Words>{words.warning(props.records)}</Words>
+      <AppText>{words.warning(props.records)}</AppText>
       <Field
         name={words.field}
-        autoFocus
         autoCapitalize="characters"
-        value={typed}
+        field={field}
         error={CLEAR_WORD.startsWith(typed) ? null : words.mismatch}
-        onChangeText={props.onType}
-        onSubmitEditing={() => props.onClear()}
       />
-      <Message text={failure && words.failure[failure]} />
-      <PromptButtons onCancel={props.onCancel}>
+      <Message text={outcome && words.failure[outcome.status]} />
+      <PromptButtons onCancel={props.onCancel} busy={props.busy}>
         <Button
           title={words.confirm}
           look="danger"
-          disabled={!props.confirmed}
+          disabled={typed !== CLEAR_WORD}
           busy={props.busy}
-          onPress={props.onClear}
+          onPress={() => field.tap('enter')}
         />
       </PromptButtons>
     </Prompt>

@@ -3,7 +3,7 @@ import { View } from 'react-native';
 
 import { strings } from '@/i18n/strings';
 import { Page } from '@/ui/components/Page';
-import { Signpost } from '@/ui/components/Signpost';
+import { StatusPanel } from '@/ui/components/StatusPanel';
 import { layout } from '@/ui/theme';
 
 /** The error's own text is not shown: it could hold a barcode, and would not help. */
@@ -12,7 +12,7 @@ export function Crash({ onRestart }: { onRestart(): void }): ReactNode {
   return (
     <View role="main" style={layout.fill}>
       <Page header={{ title: strings.appName }}>
-        <Signpost
+        <StatusPanel
           icon="alert"
           title={title}
           help={help}

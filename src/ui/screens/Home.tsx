@@ -2,64 +2,116 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Location } from '@/core/location';
-import type { Summary } from '@/core/record';
+import type { CountRecord, Summary } from '@/core/record';
 import { strings } from '@/i18n/strings';
+import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Card, Fact } from '@/ui/components/Card';
-import { Icon } from '@/ui/components/Icon';
+import { CountSummary } from '@/ui/components/CountSummary';
+import type { FieldBinding } from '@/ui/components/Field';
+import { Icon, type IconName } from '@/ui/components/Icon';
+import { KeyCatcher } from '@/ui/components/KeyCatcher';
+import { Message } from '@/ui/components/Message';
 import { Page } from '@/ui/components/Page';
-import { ReadFailed } from '@/ui/components/Signpost';
-import { Words } from '@/ui/components/Words';
+import { SpanNote } from '@/ui/components/SpanNote';
+import { ReadFailed } from '@/ui/components/StatusPanel';
 import { corner, layout, space, target, usePalette } from '@/ui/theme';
 
-interface HomeProps {
+export interface Overview {
+  summary: Summary;
+  last: CountRecord | null;
+}
+
+export interface HomeProps {
   location: Location;
-  summary: Summary | undefined;
+  overview: Overview | undefined;
   failed: boolean;
+  /** A hardware scanner was used here, where it counts nothing. */
+  scannedEarly: boolean;
+  hardware: FieldBinding;
   onRetry(): void;
   onStart(): void;
 }
 
-export function Home({ location, summary, failed, onRetry, onStart }: HomeProps): ReactNode {
-  const palette = usePalette();
-  const words = strings.home;
+const words = strings.home;
+
+export function Home({ location, overview, ...props }: HomeProps): ReactNode {
+  const { muted } = usePalette();
+  const footer = (
+    <>
+      <Message look="caution" text={props.scannedEarly ? words.startFirst : null} />
+      <Button
+        title={strings.action.start}
+        icon="scan"
+        onPress={props.onStart}
+        style={styles.start}
+      />
+    </>
+  );
   return (
-    <Page
-      footer={
-        <Button title={strings.action.start} icon="scan" onPress={onStart} style={styles.start} />
-      }
-    >
-      <Card style={styles.place}>
-        <View style={[styles.badge, { backgroundColor: palette.accentWash }]}>
-          <Icon name="place" color={palette.accent} />
-        </View>
-        <View style={layout.fill}>
-          <Fact label={words.location} value={strings.place(location)} size="title" />
-        </View>
-      </Card>
-      {failed && <ReadFailed onRetry={onRetry} />}
-      {summary && (
-        <Card>
-          <Fact label={words.total} value={strings.records(summary.records)} size="figure" />
-          <Fact
-            label={words.lastSaved}
-            value={summary.lastSavedAt ? strings.time(summary.lastSavedAt) : words.never}
-          />
+    <View style={layout.fill}>
+      <Page footer={footer}>
+        {props.failed && <ReadFailed onRetry={props.onRetry} />}
+        {overview && (
+          <>
+            <SpanNote span={overview.summary.span} />
+            <Card style={styles.total}>
+              <Badge icon="list" />
+              <AppText size="quantity" maxFontSizeMultiplier={1.2} style={layout.centredText}>
+                {strings.records(overview.summary.records)}
+              </AppText>
+              <AppText tone="muted" style={layout.centredText}>
+                {overview.last ? words.total : words.howTo}
+              </AppText>
+            </Card>
+          </>
+        )}
+        {overview?.last && (
+          <Card style={styles.last}>
+            <AppText size="label" tone="muted">
+              {words.lastSaved}
+            </AppText>
+            <CountSummary {...overview.last} note={strings.time(overview.last.updatedAt)} />
+          </Card>
+        )}
+        <Card style={styles.place}>
+          <Badge icon="place" />
+          <View style={layout.fill}>
+            <Fact label={words.location} value={strings.place(location)} size="title" />
+          </View>
         </Card>
-      )}
-      <View style={styles.promise}>
-        <Icon name="lock" size={18} color={palette.muted} />
-        <Words size="note" tone="muted" style={layout.shrink}>
-          {words.onDevice}
-        </Words>
-      </View>
-    </Page>
+        <View style={styles.promise}>
+          <Icon name="lock" size={18} color={muted} />
+          <AppText size="note" tone="muted" style={layout.shrink}>
+            {words.onDevice}
+          </AppText>
+        </View>
+      </Page>
+      <KeyCatcher field={props.hardware} />
+    </View>
+  );
+}
+
+function Badge({ icon }: { icon: IconName }): ReactNode {
+  const { accent, accentWash } = usePalette();
+  return (
+    <View style={[styles.badge, { backgroundColor: accentWash }]}>
+      <Icon name={icon} color={accent} />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
   start: { minHeight: target.key },
-  place: { flexDirection: 'row', alignItems: 'center' },
+  total: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: space.xs,
+    padding: space.md,
+  },
+  last: { gap: space.xs, paddingVertical: space.md },
+  place: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
   badge: { padding: space.md, borderRadius: corner.control },
-  promise: { ...layout.row, marginTop: 'auto', paddingHorizontal: space.xs },
+  promise: { ...layout.row, paddingHorizontal: space.xs },
 });

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { strings } from '@/i18n/strings';
 import { Card } from '@/ui/components/Card';
+import { dialogProps } from '@/ui/components/dialogProps';
 import { Option } from '@/ui/components/Option';
 import { Backdrop } from '@/ui/components/Prompt';
 import { space, target } from '@/ui/theme';
@@ -18,9 +19,7 @@ export function Menu({ onAbout, onClearAll, onClose }: MenuProps): ReactNode {
   const { top } = useSafeAreaInsets();
   return (
     <View
-      role="dialog"
-      aria-modal
-      aria-label={strings.action.menu}
+      {...dialogProps(strings.action.menu)}
       style={[styles.menu, { paddingTop: top + target.key }]}
     >
       <Backdrop onPress={onClose} />

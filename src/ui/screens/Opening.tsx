@@ -1,20 +1,29 @@
-import type { ReactNode } from 'react';
-import { ActivityIndicator } from 'react-native';
+import type { ComponentProps, ReactNode } from 'react';
+import { View } from 'react-native';
 
+import type { RescueReport } from '@/core/outcomes';
 import type { StorageFault } from '@/core/storageError';
 import { strings } from '@/i18n/strings';
 import { Page } from '@/ui/components/Page';
-import { Signpost } from '@/ui/components/Signpost';
+import { Spinner } from '@/ui/components/Spinner';
+import { StatusPanel } from '@/ui/components/StatusPanel';
 import { layout, usePalette } from '@/ui/theme';
 
-export function Opening(): ReactNode {
-  const { page, accent } = usePalette();
+const words = strings.storage;
+
+export function Opening({ rescuing }: { rescuing: boolean }): ReactNode {
   return (
-    <ActivityIndicator
-      aria-label={strings.storage.opening}
-      color={accent}
-      style={[layout.fill, { backgroundColor: page }]}
-    />
+    <View style={[layout.fill, { backgroundColor: usePalette().page }]}>
+      <Spinner name={rescuing ? words.rescuing : words.opening} captioned={rescuing} />
+    </View>
+  );
+}
+
+function Outside(panel: ComponentProps<typeof StatusPanel>): ReactNode {
+  return (
+    <Page header={{ title: strings.appName }}>
+      <StatusPanel {...panel} />
+    </Page>
   );
 }
 
@@ -25,14 +34,36 @@ export function OpeningFailed({
   fault: StorageFault;
   onRetry(): void;
 }): ReactNode {
+  const action = { title: strings.action.retry, onPress: onRetry };
   return (
-    <Page header={{ title: strings.appName }}>
-      <Signpost
-        icon="alert"
-        title={strings.storage.openFailed}
-        help={strings.storage.openFault(fault)}
-        action={{ title: strings.action.retry, onPress: onRetry }}
-      />
-    </Page>
+    <Outside icon="alert" title={words.openFailed} help={words.openFault(fault)} action={action} />
+  );
+}
+
+export function Damaged({
+  failedBefore,
+  onRescue,
+}: {
+  failedBefore: boolean;
+  onRescue(): void;
+}): ReactNode {
+  const text = failedBefore ? words.rescueFailed : words.damaged;
+  return <Outside icon="alert" {...text} action={{ title: words.rescue, onPress: onRescue }} />;
+}
+
+export function Rescued({
+  report,
+  onContinue,
+}: {
+  report: RescueReport;
+  onContinue(): void;
+}): ReactNode {
+  const action = { title: strings.action.continue, onPress: onContinue };
+  return (
+    <Outside
+      icon={report.complete ? 'check' : 'alert'}
+      {...words.rescued(report)}
+      action={action}
+    />
   );
 }

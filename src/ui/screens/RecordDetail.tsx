@@ -1,89 +1,89 @@
 import type { ReactNode } from 'react';
 
+import type { WriteFailure } from '@/core/outcomes';
 import type { Problem } from '@/core/problem';
-import type { CountRecord } from '@/core/record';
+import type { CountRecord, StoredRecord } from '@/core/record';
 import { strings } from '@/i18n/strings';
 import { Button } from '@/ui/components/Button';
 import { Card, Fact } from '@/ui/components/Card';
-import { Field } from '@/ui/components/Field';
+import { Field, type FieldBinding } from '@/ui/components/Field';
 import { Message } from '@/ui/components/Message';
 import { Page } from '@/ui/components/Page';
 import { Confirm } from '@/ui/components/Prompt';
-import { ReadFailed, Signpost } from '@/ui/components/Signpost';
-import { Words } from '@/ui/components/Words';
+import { ReadFailed, StatusPanel } from '@/ui/components/StatusPanel';
+import { AppText } from '@/ui/components/AppText';
 
 export type Question =
-  { about: 'delete' | 'discard' } | { about: 'move'; quantity: number; other: CountRecord };
+  { about: 'delete' | 'discard' } | { about: 'move'; quantity: number; other: StoredRecord };
 
 export interface RecordDetailProps {
-  /** Undefined while loading, and null if there is no such record. */
-  record: CountRecord | null | undefined;
-  readFailed: boolean;
-  quantity: string;
-  location: string;
+  record: CountRecord;
+  quantity: FieldBinding;
+  location: FieldBinding;
   quantityProblem: Problem | null;
   locationProblem: Problem | null;
   busy: boolean;
-  failure: keyof typeof strings.detail.failure | null;
+  setback: Problem | WriteFailure | null;
   question: Question | null;
-  onChange(change: { quantity?: string; location?: string }): void;
   onSave(): void;
   onDelete(): void;
   onConfirm(): void;
   onDecline(): void;
-  onRetry(): void;
   onBack(): void;
 }
 
 const words = strings.detail;
 
+interface NoRecordProps {
+  missing: boolean;
+  failed: boolean;
+  onRetry(): void;
+  onBack(): void;
+}
+
+/** While a record is being read, or if it cannot be. */
+export function NoRecord({ missing, failed, onRetry, onBack }: NoRecordProps): ReactNode {
+  return (
+    <Page header={{ title: words.title, onBack }}>
+      {failed && <ReadFailed onRetry={onRetry} />}
+      {missing && (
+        <StatusPanel
+          icon="search"
+          title={words.missing}
+          action={{ title: words.toReview, onPress: onBack }}
+        />
+      )}
+    </Page>
+  );
+}
+
 export function RecordDetail(props: RecordDetailProps): ReactNode {
-  const { record, failure, question, quantityProblem, locationProblem, onBack } = props;
+  const { record, setback, question, quantityProblem, locationProblem, onBack } = props;
   const header = { title: words.title, onBack };
-
-  if (!record) {
-    return (
-      <Page header={header}>
-        {props.readFailed && <ReadFailed onRetry={props.onRetry} />}
-        {record === null && (
-          <Signpost
-            icon="search"
-            title={words.missing}
-            action={{ title: words.toReview, onPress: onBack }}
-          />
-        )}
-      </Page>
-    );
-  }
-
   const footer = (
     <>
-      <Message text={failure && words.failure[failure]} />
+      <Message text={setback && strings.explain(setback)} occasion={setback} />
       <Button title={words.save} busy={props.busy} onPress={props.onSave} />
     </>
   );
   return (
     <Page header={header} footer={footer}>
-      <Words size="title" selectable>
+      <AppText size="title" selectable>
         {record.barcode}
-      </Words>
+      </AppText>
       <Field
         name={strings.field.quantity}
         inputMode="numeric"
         selectTextOnFocus
-        value={props.quantity}
+        field={props.quantity}
         error={quantityProblem && strings.explain(quantityProblem)}
-        onChangeText={(quantity) => props.onChange({ quantity })}
-        onSubmitEditing={() => props.onSave()}
       />
       <Field
         name={strings.field.location}
         placeholder={strings.place(null)}
         autoCapitalize="sentences"
-        value={props.location}
+        field={props.location}
         error={locationProblem && strings.explain(locationProblem)}
-        onChangeText={(location) => props.onChange({ location })}
-        onSubmitEditing={() => props.onSave()}
       />
       <Card>
         <Fact label={words.format} value={strings.format(record.format)} />
@@ -92,7 +92,13 @@ export function RecordDetail(props: RecordDetailProps): ReactNode {
         <Fact label={words.updated} value={strings.time(record.updatedAt)} />
         <Fact label={words.id} value={record.id} size="note" />
       </Card>
-      <Button title={strings.action.delete} look="risky" icon="delete" onPress={props.onDelete} />
+      <Button
+        title={strings.action.delete}
+        look="risky"
+        icon="delete"
+        disabled={props.busy}
+        onPress={props.onDelete}
+      />
       {question && (
         <Confirm
           {...wording(question, record)}

@@ -1,25 +1,30 @@
 import { useCallback, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItem } from 'react-native';
+import { FlatList, StyleSheet, View, type ListRenderItem, type ViewStyle } from 'react-native';
 
 import type { Problem } from '@/core/problem';
 import type { CountRecord } from '@/core/record';
 import type { Listing } from '@/core/search';
 import { strings } from '@/i18n/strings';
-import { Input } from '@/ui/components/Field';
+import { Input, type FieldBinding } from '@/ui/components/Field';
 import { Icon } from '@/ui/components/Icon';
 import { LocationFilterChip, type LocationChoice } from '@/ui/components/LocationFilterChip';
 import { Message } from '@/ui/components/Message';
 import { RecordLine } from '@/ui/components/RecordLine';
-import { ReadFailed, Signpost } from '@/ui/components/Signpost';
+import { Spinner } from '@/ui/components/Spinner';
+import { ReadFailed, StatusPanel } from '@/ui/components/StatusPanel';
 import { layout, space, usePalette } from '@/ui/theme';
 
 export interface ReviewProps {
-  search: string;
+  search: FieldBinding;
   searchProblem: Problem | null;
   location: LocationChoice;
   listing: Listing | undefined;
+  /** A search is on its way. `listing` is then the one before. */
+  loading: boolean;
   failed: boolean;
-  onSearch(text: string): void;
+  /** What Record Detail has just saved. */
+  saved: CountRecord | null;
+  utcOffset: number;
   onEndReached(): void;
   onRetry(): void;
   onOpen(id: string): void;
@@ -29,10 +34,10 @@ export interface ReviewProps {
 const keyOf = (record: CountRecord): string => record.id;
 
 export function Review(props: ReviewProps): ReactNode {
-  const { listing, searchProblem, onOpen } = props;
+  const { listing, searchProblem, saved, utcOffset, onOpen } = props;
   const renderItem = useCallback<ListRenderItem<CountRecord>>(
-    ({ item }) => <RecordLine record={item} onOpen={onOpen} />,
-    [onOpen],
+    ({ item }) => <RecordLine record={item} onOpen={onOpen} utcOffset={utcOffset} />,
+    [onOpen, utcOffset],
   );
   return (
     <View style={layout.fill}>
@@ -42,11 +47,9 @@ export function Review(props: ReviewProps): ReactNode {
             name={strings.field.search}
             placeholder={strings.review.searchExample}
             enterKeyHint="search"
-            submitBehavior="blurAndSubmit"
             clearButtonMode="while-editing"
             invalid={searchProblem !== null}
-            value={props.search}
-            onChangeText={props.onSearch}
+            field={props.search}
             style={styles.input}
           />
           <View style={styles.lens}>
@@ -54,11 +57,16 @@ export function Review(props: ReviewProps): ReactNode {
           </View>
         </View>
         <Message text={searchProblem && strings.explain(searchProblem)} />
-        <LocationFilterChip {...props.location} />
+        <View style={layout.row}>
+          <View style={layout.fill}>
+            <LocationFilterChip {...props.location} />
+          </View>
+          <View>{props.loading && listing && <Spinner name={strings.loading} />}</View>
+        </View>
       </View>
       <FlatList
         // A new search starts at the top.
-        key={JSON.stringify([listing?.query, listing?.location])}
+        key={JSON.stringify(listing?.search)}
         testID="record-list"
         data={listing?.rows}
         keyExtractor={keyOf}
@@ -69,20 +77,36 @@ export function Review(props: ReviewProps): ReactNode {
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.list}
         ListEmptyComponent={<NoRows {...props} />}
+        ListFooterComponent={listing?.rows.length ? <MoreRows {...props} /> : null}
+        style={styles.steady}
       />
+      {saved && (
+        <View style={styles.saved}>
+          <Message
+            look="note"
+            text={strings.review.saved(saved)}
+            detail={strings.review.savedHelp}
+          />
+        </View>
+      )}
     </View>
   );
 }
 
+function MoreRows({ listing, failed, onRetry }: ReviewProps): ReactNode {
+  if (failed) return <ReadFailed onRetry={onRetry} />;
+  return listing?.hasMore ? <Spinner name={strings.loading} /> : null;
+}
+
 function NoRows({ listing, failed, onRetry, onStart }: ReviewProps): ReactNode {
   if (failed) return <ReadFailed onRetry={onRetry} />;
-  if (!listing) return null;
+  if (!listing) return <Spinner name={strings.loading} />;
   const words = strings.review;
-  if (listing.query !== '' || listing.location !== 'all') {
-    return <Signpost icon="search" title={words.noMatches} help={words.noMatchesHelp} />;
+  if (listing.search.query !== '' || listing.search.location !== 'all') {
+    return <StatusPanel icon="search" title={words.noMatches} help={words.noMatchesHelp} />;
   }
   return (
-    <Signpost
+    <StatusPanel
       icon="scan"
       title={words.empty}
       action={{ title: strings.action.start, onPress: onStart }}
@@ -96,4 +120,7 @@ const styles = StyleSheet.create({
   input: { paddingLeft: space.xxl + space.sm },
   lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   list: { flexGrow: 1 },
+  // A browser would otherwise scroll after an edited row, which moves to the top.
+  steady: { overflowAnchor: 'none' } as ViewStyle,
+  saved: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

@@ -1,140 +1,143 @@
-import type { BarcodeScanningResult } from 'expo-camera';
 import { StatusBar } from 'expo-status-bar';
-import { useSyncExternalStore, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { useState, type ComponentProps, type ReactNode } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { MAX_BARCODE_LENGTH } from '@/core/barcode';
-import type { LastSave, Trouble } from '@/core/entry';
 import type { Location } from '@/core/location';
-import type { Box } from '@/core/placement';
-import type { Watchable } from '@/core/store';
+import { scanFrame, type Size } from '@/core/placement';
 import { strings } from '@/i18n/strings';
 import { Button } from '@/ui/components/Button';
 import { CameraButton, CameraCaption } from '@/ui/components/CameraControls';
-import { CameraNotice, type CameraState } from '@/ui/components/CameraNotice';
-import { CameraPreview } from '@/ui/components/CameraPreview';
+import { CameraNotice, type CameraAccess } from '@/ui/components/CameraNotice';
 import { CameraToggles, type Toggles } from '@/ui/components/CameraToggles';
-import { KeyCatcher, type KeyCatcherProps } from '@/ui/components/KeyCatcher';
+import type { FieldBinding } from '@/ui/components/Field';
+import { Guidance, type GuidanceSources } from '@/ui/components/Guidance';
+import { KeyCatcher } from '@/ui/components/KeyCatcher';
 import { LastSaveLine } from '@/ui/components/LastSaveLine';
-import { Message } from '@/ui/components/Message';
 import { SavedToast } from '@/ui/components/SavedToast';
 import { ScanFrame } from '@/ui/components/ScanFrame';
 import { layout, overCamera, space, target } from '@/ui/theme';
+import { useWatchable } from '@/ui/useWatchable';
 
-export interface ScannerProps {
-  camera: { state: CameraState; onAction(): void; onFailure(): void };
-  keyCatcher: KeyCatcherProps;
+export interface ScannerProps extends GuidanceSources, ComponentProps<typeof LastSaveLine> {
+  access: CameraAccess;
+  /** The camera's picture, which fills the screen. */
+  feed: ReactNode;
+  hardware: FieldBinding;
   location: Location;
   toggles: Toggles;
-  zoom: number;
-  /** What a hardware scanner has typed so far. */
-  partialCode: Watchable<string>;
-  trouble: Trouble | null;
-  lastSave: LastSave | null;
-  saves: number;
-  onScan(result: BarcodeScanningResult): void;
-  onFrame(box: Box): void;
-  onUndo(): void;
-  onCountAgain(): void;
+  onResize(size: Size): void;
   onTypeBarcode(): void;
   onChangeLocation(): void;
+  onRecent(): void;
   onClose(): void;
 }
 
 export function Scanner(props: ScannerProps): ReactNode {
-  const { camera, toggles, trouble, lastSave } = props;
+  const { access, progress } = props;
+  const { state } = access;
   const { top, bottom } = useSafeAreaInsets();
-  const running = camera.state === 'running';
+  const window = useWindowDimensions();
+  const [size, setSize] = useState<Size>();
+  const frame = scanFrame(size ?? window);
+  const running = state === 'running';
 
   return (
-    <View style={styles.screen}>
+    <View
+      testID="scanner"
+      onLayout={({ nativeEvent }) =>
+        [setSize, props.onResize].forEach((tell) => tell(nativeEvent.layout))
+      }
+      style={styles.screen}
+    >
       <StatusBar style="light" />
       {running && (
-        <CameraPreview
-          torch={toggles.torch}
-          zoom={props.zoom}
-          onScan={props.onScan}
-          onFailure={camera.onFailure}
-        />
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          {props.feed}
+          <ScanFrame box={frame} />
+        </View>
       )}
       <View
-        style={[styles.overlay, { paddingTop: top + space.md, paddingBottom: bottom + space.md }]}
-      >
+        role="heading"
+        aria-level={1}
+        aria-label={strings.scanner.title}
+        style={styles.heading}
+      />
+      <KeyCatcher field={props.hardware} />
+
+      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
         <View
-          role="heading"
-          aria-level={1}
-          aria-label={strings.scanner.title}
-          style={styles.heading}
-        />
-        <KeyCatcher {...props.keyCatcher} />
-        <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
-          <View style={[layout.row, styles.spread]}>
+          style={[styles.above, { paddingTop: top + space.md }, running && { minHeight: frame.y }]}
+        >
+          <View style={styles.bar}>
             <CameraButton name={strings.scanner.close} icon="close" onPress={props.onClose} />
+            <View style={layout.fill} />
+            <CameraToggles {...props.toggles} hasCamera={running} />
+          </View>
+          <SavedToast progress={progress} />
+          <Guidance
+            notice={props.notice}
+            hint={props.hint}
+            partialCode={props.partialCode}
+            onOpenLabel={props.onOpenLabel}
+            aiming={running}
+          />
+        </View>
+        <View style={[layout.grow, running && { minHeight: frame.height / 2 }]}>
+          {!running && state !== 'checking' && <CameraNotice {...access} state={state} />}
+        </View>
+        <View style={styles.below}>
+          <LastSaveLine
+            progress={progress}
+            onUndo={props.onUndo}
+            onCountAgain={props.onCountAgain}
+          />
+          <View style={[layout.wrap, styles.spread]}>
             <CameraButton
               name={strings.scanner.changeFrom(props.location)}
               icon="place"
               text={strings.place(props.location)}
               onPress={props.onChangeLocation}
             />
-          </View>
-
-          <View style={styles.stage}>
-            {camera.state === 'running' && <ScanFrame onPlaced={props.onFrame} />}
-            {camera.state !== 'running' && camera.state !== 'checking' && (
-              <CameraNotice state={camera.state} onAction={camera.onAction} />
-            )}
-            <Guidance partialCode={props.partialCode} aiming={running && !trouble} />
-            <Message text={trouble && strings.explain(trouble)} occasion={trouble} />
-            <SavedToast record={lastSave?.undone ? undefined : lastSave?.record} />
-          </View>
-
-          <CameraToggles {...toggles} hasCamera={running} />
-          {lastSave && (
-            <LastSaveLine
-              lastSave={lastSave}
-              onUndo={props.onUndo}
-              onCountAgain={props.onCountAgain}
+            <CameraButton
+              name={strings.recent.title}
+              icon="recent"
+              text={strings.recent.title}
+              onPress={props.onRecent}
             />
-          )}
-        </ScrollView>
-
-        <View style={styles.footer}>
-          <Button
-            title={strings.action.typeBarcode}
-            icon="keyboard"
-            onPress={props.onTypeBarcode}
-            style={styles.type}
-          />
-          {/* Done is here when the sheet is up, so nothing here takes the second tap of a double tap. */}
-          <View style={styles.tally}>
-            <CameraCaption text={strings.scanner.tally(props.saves)} />
           </View>
+        </View>
+      </ScrollView>
+
+      <View style={[styles.footer, { paddingBottom: bottom + space.md }]}>
+        <Button
+          title={strings.action.typeBarcode}
+          icon="keyboard"
+          onPress={props.onTypeBarcode}
+          style={styles.type}
+        />
+        {/* Done is here when the sheet is up, so nothing here takes even a slow second tap. */}
+        <View style={layout.fill}>
+          <Tally progress={progress} />
         </View>
       </View>
     </View>
   );
 }
 
-interface GuidanceProps extends Pick<ScannerProps, 'partialCode'> {
-  aiming: boolean;
-}
-
-/** Watches the code itself, so that a key redraws this line and nothing else. */
-function Guidance({ partialCode, aiming }: GuidanceProps): ReactNode {
-  const code = useSyncExternalStore(partialCode.subscribe, partialCode.get);
-  const text = code.slice(-MAX_BARCODE_LENGTH) || (aiming && strings.scanner.aim);
-  return text ? <CameraCaption text={text} /> : null;
+function Tally({ progress }: Pick<ScannerProps, 'progress'>): ReactNode {
+  const { tally } = useWatchable(progress);
+  return tally && <CameraCaption text={strings.scanner.tally(tally)} />;
 }
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: overCamera.ground },
-  overlay: { flex: 1, gap: space.md },
   heading: { position: 'absolute' },
-  content: { flexGrow: 1, gap: space.sm, paddingHorizontal: space.md },
+  content: { flexGrow: 1, paddingHorizontal: space.md },
+  above: { gap: space.sm, paddingBottom: space.sm },
+  bar: { ...layout.row, marginBottom: 'auto' },
+  below: { gap: space.sm, paddingTop: space.xs },
   spread: { justifyContent: 'space-between' },
-  stage: { flexGrow: 1, justifyContent: 'center', gap: space.sm },
-  footer: { ...layout.row, paddingHorizontal: space.md },
-  type: { flex: 1, minHeight: target.key },
-  tally: { width: '36%' },
+  footer: { ...layout.row, paddingHorizontal: space.md, paddingTop: space.sm },
+  type: { width: '49%', minHeight: target.key },
 });

@@ -1,40 +1,51 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, Switch, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { DELIMITERS, type Delimiter } from '@/core/csv';
+import type { ExportOutcome } from '@/core/outcomes';
+import type { Summary } from '@/core/record';
 import { strings } from '@/i18n/strings';
 import { Button } from '@/ui/components/Button';
 import { Card, Fact } from '@/ui/components/Card';
 import { LocationFilterChip, type LocationChoice } from '@/ui/components/LocationFilterChip';
 import { Message } from '@/ui/components/Message';
 import { Page } from '@/ui/components/Page';
-import { ReadFailed } from '@/ui/components/Signpost';
-import { Touchable } from '@/ui/components/Touchable';
-import { Words } from '@/ui/components/Words';
-import { layout, space, target, usePalette } from '@/ui/theme';
+import { ReadFailed } from '@/ui/components/StatusPanel';
+import { SpanNote } from '@/ui/components/SpanNote';
+import { SwitchRow } from '@/ui/components/SwitchRow';
+import { AppText } from '@/ui/components/AppText';
+import { layout, target } from '@/ui/theme';
 
 export interface ShareProps {
-  records: number | undefined;
+  summary: Summary | undefined;
+  /** All the records there are, when only some are chosen. */
+  outOf: number | undefined;
   failed: boolean;
   location: LocationChoice;
   delimiter: Delimiter;
   protect: boolean;
   busy: boolean;
-  failure: keyof typeof strings.share.failure | null;
+  outcome: ExportOutcome | null;
   onDelimiter(delimiter: Delimiter): void;
   onProtect(on: boolean): void;
   onExport(): void;
+  /** Null where the share sheet can keep a file by itself. */
+  onSaveToFolder: (() => void) | null;
   onRetry(): void;
 }
 
 const words = strings.share;
 
 export function Share(props: ShareProps): ReactNode {
-  const { records, failure, protect } = props;
-  const palette = usePalette();
+  const { summary, outcome, onSaveToFolder } = props;
+  const records = summary?.records;
   const footer = (
     <>
-      <Message text={failure && words.failure[failure]} />
+      <Message text={outcome && 'error' in outcome ? words.failure[outcome.status] : null} />
+      <Message
+        look="note"
+        text={outcome?.status === 'saved' ? words.saved(outcome.fileName) : null}
+      />
       <Button
         title={words.export}
         icon="share"
@@ -43,16 +54,29 @@ export function Share(props: ShareProps): ReactNode {
         onPress={props.onExport}
         style={styles.export}
       />
+      {onSaveToFolder && (
+        <Button
+          title={words.saveToFolder}
+          look="plain"
+          disabled={!records || props.busy}
+          onPress={onSaveToFolder}
+        />
+      )}
     </>
   );
   return (
     <Page footer={footer}>
       {props.failed && <ReadFailed onRetry={props.onRetry} />}
+      <SpanNote span={summary?.span ?? null} />
       {records !== undefined && (
         <Card>
-          <Fact label={words.toExport} value={strings.records(records)} size="figure" />
+          <Fact
+            label={words.toExport}
+            value={strings.records(records, props.outOf)}
+            size="figure"
+          />
           {records === 0 ? (
-            <Words tone="muted">{words.nothing}</Words>
+            <AppText tone="muted">{words.nothing}</AppText>
           ) : (
             <LocationFilterChip {...props.location} />
           )}
@@ -60,9 +84,9 @@ export function Share(props: ShareProps): ReactNode {
       )}
       <Card>
         <View role="radiogroup" aria-label={words.delimiter} style={layout.stack}>
-          <Words aria-hidden size="label" tone="muted">
+          <AppText aria-hidden size="label" tone="muted">
             {words.delimiter}
-          </Words>
+          </AppText>
           <View style={layout.wrap}>
             {DELIMITERS.map((delimiter) => (
               <Button
@@ -78,38 +102,18 @@ export function Share(props: ShareProps): ReactNode {
             ))}
           </View>
         </View>
-        <View style={layout.row}>
-          {/* The words widen the switch's target. Screen readers get the switch itself. */}
-          <Touchable
-            role={undefined}
-            accessible={false}
-            tabIndex={-1}
-            onPress={() => props.onProtect(!protect)}
-            style={styles.switchText}
-          >
-            <Words size="strong">{words.protect}</Words>
-            <Words size="note" tone="muted">
-              {words.protectHelp}
-            </Words>
-          </Touchable>
-          <Switch
-            aria-label={words.protect}
-            value={protect}
-            onValueChange={props.onProtect}
-            trackColor={{ false: palette.fieldLine, true: palette.accent }}
-            {...thumb(palette.knob)}
-          />
-        </View>
+        <SwitchRow
+          title={words.protect}
+          help={words.protectHelp}
+          on={props.protect}
+          onChange={props.onProtect}
+        />
       </Card>
     </Page>
   );
 }
 
-/** Browsers take the colour of a thumb that is on from a prop of their own. */
-const thumb = (color: string): object => ({ thumbColor: color, activeThumbColor: color });
-
 const styles = StyleSheet.create({
   export: { minHeight: target.key },
   choice: { flexGrow: 1 },
-  switchText: { flex: 1, gap: space.xs },
 });

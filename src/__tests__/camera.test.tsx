@@ -1,0 +1,139 @@
+import { act, fireEvent, screen } from 'expo-router/testing-library';
+import { Platform, Vibration } from 'react-native';
+
+import * as app from '@/testing/app/counter';
+import { phone } from '@/testing/app/phone';
+
+const { EAN } = app;
+const at = (x, y) => ({ ms: 1000, bounds: { origin: { x, y }, size: { width: 100, height: 40 } } });
+
+let platform;
+afterEach(() => platform?.restore());
+
+async function start(os = 'ios') {
+  jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
+  await app.launch();
+  platform = jest.replaceProperty(Platform, 'OS', os);
+  await app.start('Aisle 3');
+  const layout = { x: 0, y: 0, width: 400, height: 800 };
+  fireEvent(screen.getByTestId('scanner'), 'layout', { nativeEvent: { layout } });
+}
+
+test.each(['Type Barcode', 'Aisle 3, change', 'Recent counts'])(
+  'the camera opens nothing behind %s',
+  async (name) => {
+    await start();
+    await app.tap(name);
+    const prompt = app.path();
+    await app.scan();
+    expect(app.path()).toBe(prompt);
+    await app.androidBack();
+    expect(app.path()).toBe('/scan');
+    await app.show(EAN);
+    expect(app.path()).toBe('/quantity');
+  },
+);
+
+test('on iOS a label beyond the edge of the screen never counts', async () => {
+  await start('ios');
+  await app.show(EAN, at(400, 380));
+  expect([app.path(), phone.camera.pictureSize]).toEqual(['/scan', '1920x1080']);
+});
+
+test('Android shows all that it reads, so the wrong bounds of a sideways phone bar nothing', async () => {
+  await start('android');
+  await app.show(EAN, at(500, 380));
+  expect([app.path(), phone.camera.ratio]).toEqual(['/quantity', '4:3']);
+});
+
+test('a label outside the frame gets a hint, and one just read can be opened with a tap', async () => {
+  await start();
+  await app.show(EAN, { ...at(100, 100), ms: 200 });
+  expect(app.shows('Move the barcode into the frame')).toBe(true);
+  await app.show(EAN, at(100, 380));
+  await app.finish(1);
+  await app.show(EAN, at(100, 380));
+  await app.tap(/^Just read/);
+  expect(app.shows(/^Existing: 1/)).toBe(true);
+});
+
+test.each([
+  ['code128', '010501234567890010AB', /counted as its product/],
+  ['itf14', '15012345678907', /case’s code/],
+  ['qr', 'https://example.com/win', /Only a web link/],
+])('the sheet has a line about the %s %s', async (type, data, note) => {
+  await start();
+  await app.show(data, { type });
+  expect([app.shows(note), phone.camera.barcodeScannerSettings.barcodeTypes]).toEqual([
+    true,
+    expect.arrayContaining([type]),
+  ]);
+});
+
+test.each([2, 4, 8, 30])(
+  'on Android, zoom shows on a lens whose maximum is %dx, and claims no figure',
+  async (most) => {
+    await start('android');
+    const ratios = [];
+    for (const name of ['Zoom off', 'Zoom closer', 'Zoom closest']) {
+      await app.tap(name);
+      ratios.push(Math.max(1, phone.camera.zoom * most));
+    }
+    expect([Math.max(...ratios) > 1, ratios[2], app.shows(/\dx$/)]).toEqual([true, 1, false]);
+  },
+);
+
+test('leaving releases the camera and the screen, and zoom and vibration are remembered', async () => {
+  await start();
+  await app.tap('Zoom off');
+  await app.toggle('Vibration');
+  expect(phone.awake).toBe(true);
+  await app.tap('Close');
+  expect([phone.awake, phone.camera]).toEqual([false, null]);
+  await app.restart();
+  await app.tap('Start Counting');
+  expect(app.field('Location').props.value).toBe('Aisle 3');
+  await app.tap('Continue');
+  expect(phone.camera.zoom).toBeGreaterThan(0);
+  expect(screen.getByRole('switch', { name: 'Vibration' })).not.toBeChecked();
+});
+
+test.each([
+  ['fails to bind', false, () => act(() => phone.camera.onMountError({ message: 'in use' }))],
+  ['stays silent', true, () => app.wait(5000)],
+])('a camera that %s says so, leaves typing, and can be tried again', async (_, silent, fail) => {
+  phone.cameraSilent = silent;
+  await start();
+  await fail();
+  await app.typeBarcode('ABC');
+  await app.finish(1);
+  expect(app.shows('The camera could not start')).toBe(true);
+  phone.cameraSilent = false;
+  await app.tap('Try Again');
+  await app.wait(10_000);
+  expect([phone.cameraStarts, app.shows('The camera could not start')]).toEqual([2, false]);
+});
+
+test('the reason comes before the request, and a grant in Settings is picked up', async () => {
+  Object.assign(phone, { permission: 'undetermined', answerToRequest: 'denied' });
+  await start();
+  expect(app.shows(/only to read barcodes/)).toBe(true);
+  await app.tap('Allow Camera');
+  expect([app.shows('Open Settings'), app.shows('Allow Camera'), phone.camera]).toEqual([
+    true,
+    false,
+    null,
+  ]);
+  await app.leaveAndReturn(() => (phone.permission = 'granted'));
+  await app.scan();
+  expect(app.path()).toBe('/quantity');
+});
+
+test('a permission that has expired can be asked for again, or set in Settings', async () => {
+  await start('android');
+  await app.leaveAndReturn(() => Object.assign(phone, { permission: 'denied', canAskAgain: true }));
+  expect(app.shows('Open Settings')).toBe(true);
+  await app.tap('Allow Camera');
+  await app.scan();
+  expect(app.path()).toBe('/quantity');
+});

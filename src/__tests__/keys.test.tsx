@@ -1,0 +1,158 @@
+import { act, fireEvent } from 'expo-router/testing-library';
+import { Vibration } from 'react-native';
+
+import * as app from '@/testing/app/counter';
+import { phone } from '@/testing/app/phone';
+import { loseFocus, pressKey } from '@/testing/app/textInput';
+import { cases } from '@/testing/cases/keys.json';
+import { cases as moreCases } from '@/testing/cases/more-keys.json';
+
+const { EAN } = app;
+const records = async () => (await app.stored()).map((r) => [r.barcode, r.quantity]).reverse();
+const warned = () => Vibration.vibrate.mock.calls.some(([pattern]) => pattern.length === 3);
+
+beforeEach(async () => {
+  jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
+  await app.launch();
+});
+
+describe('on the Scanner', () => {
+  beforeEach(() => app.start('Aisle 3'));
+
+  test.each([...cases, ...moreCases])('$name', async ({ steps, warns, ...expected }) => {
+    await app.play(steps);
+    expect([await records(), phone.strayKeys]).toEqual([expected.records, []]);
+    if (warns)
+      expect([warned(), app.spoken().some((text) => text.includes('“'))]).toEqual([true, true]);
+  });
+
+  test('no system keyboard opens, and punctuation is left as it is sent', async () => {
+    await app.play([`scan ${EAN}⏎`]);
+    for (const name of ['Quantity', 'Hardware scanner input']) {
+      const { showSoftInputOnFocus, keyboardType, inputMode } = app.field(name, true).props;
+      expect([showSoftInputOnFocus, keyboardType, inputMode]).toEqual([
+        false,
+        'ascii-capable',
+        undefined,
+      ]);
+    }
+  });
+
+  test('a whole code added at once, with its endings in it, is one scan', async () => {
+    act(() => phone.focus.edit(() => 'SKU-77\r\n12\r\n'));
+    await app.wait(1000);
+    expect([app.shows('SKU-77'), app.field('Quantity').props.value]).toEqual([true, '']);
+  });
+
+  test('keys survive a field that missed being given its text', async () => {
+    await app.play([`scan ${EAN}⏎`, 'tap 5']);
+    const commit = app.holdSql(/COMMIT/);
+    phone.keyInFlight = true;
+    await app.play(['keys ⏎AB-1⏎'], 0);
+    phone.keyInFlight = false;
+    await commit();
+    await app.play(['tap 2 Done']);
+    expect(await records()).toEqual([
+      [EAN, 5],
+      ['AB-1', 2],
+    ]);
+  });
+
+  test('a scan is judged by when its keys were pressed, not when they were heard', async () => {
+    await app.play([`scan ${EAN}⏎`]);
+    const { onChange, onChangeText, onSubmitEditing } = app.field('Quantity').props;
+    const pressed = (n) => ({ timeStamp: performance.now() - 450 + n * 110 });
+    act(() => {
+      ['2', '21', '210', '2100'].forEach((text, n) => (onChange(pressed(n)), onChangeText(text)));
+      onSubmitEditing(pressed(4));
+    });
+    await app.wait();
+    expect(await records()).toEqual([[EAN, 2100]]);
+  });
+
+  test('the focus is asked for until it arrives, after a sheet, a prompt or a loss', async () => {
+    await app.play([`scan ${EAN}⏎`, 'tap Change_Location']);
+    phone.focusFailures = 3;
+    await app.play(['tap Cancel', 'keys 4']);
+    phone.focusFailures = 3;
+    await app.play(['keys ⏎']);
+    act(loseFocus);
+    await app.play(['tap Undo', 'scan ABCD⏎', 'keys 2⏎']);
+    expect([await records(), phone.strayKeys]).toEqual([[['ABCD', 2]], []]);
+  });
+
+  test('the asking stops in the end, and starts again on a return to the app', async () => {
+    Object.assign(phone, { focusFailures: Infinity, focusRequests: 0 });
+    act(loseFocus);
+    await app.wait(60_000);
+    expect(phone.focusRequests).toBe(8);
+    await app.leaveAndReturn(() => (phone.focusFailures = 0));
+    await app.play([`scan ${EAN}⏎`]);
+    expect(app.path()).toBe('/quantity');
+  });
+
+  test('the second tap of a double tap presses nothing that the first revealed', async () => {
+    const tapAt = async (name, pageX, ms) => {
+      fireEvent.press(app.button(name), {
+        nativeEvent: { pageX, pageY: 500 },
+        timeStamp: performance.now(),
+      });
+      await app.wait(ms);
+    };
+    await app.play([`scan ${EAN}⏎`, 'tap 5 Done']);
+    await tapAt('Count again', 250, 150);
+    await tapAt('9', 253, 50);
+    for (const digit of '112') await tapAt(digit, 50, 80);
+    await app.tap('Done');
+    expect(await records()).toEqual([[EAN, 112]]);
+  });
+
+  test('digits from another keyboard layout get a message that says so', async () => {
+    await app.play(['scan (à&é"\'(-è_çàà⏎']);
+    expect(app.shows(/different keyboard layouts/)).toBe(true);
+  });
+});
+
+test('a scan on the home tab says to start counting first', async () => {
+  await app.play([`scan ${EAN}⏎`]);
+  expect([app.path(), app.shows(/Tap Start Counting first/)]).toEqual(['/', true]);
+});
+
+describe('at the Location prompt', () => {
+  beforeEach(async () => {
+    await app.start('Aisle 4');
+    await app.tap('Aisle 4, change');
+  });
+
+  test.each(['keys Bay⏎', 'scan Aisle 4-B⏎', 'scan Bay⏎␊'])(
+    '"%s" replaces the name',
+    async (step) => {
+      await app.play([step]);
+      expect([app.path(), app.shows(step.slice(5).replace(/[⏎␊]/g, ''))]).toEqual(['/scan', true]);
+    },
+  );
+
+  test.each(['⏎', '⇥', '⏎␊'])(
+    'a product number ended by %s is refused, and can be used anyway',
+    async (end) => {
+      await app.play(['keys X', `scan ${EAN}${end}`]);
+      expect([app.path(), app.shows(/looks like a product/), warned()]).toEqual([
+        '/location',
+        true,
+        true,
+      ]);
+      await app.tap('Use anyway');
+      expect(app.button(`${EAN}, change`)).toBeVisible();
+    },
+  );
+
+  test('two presses of Continue or Cancel leave only the prompt', async () => {
+    await app.play(['tap Cancel Close Start_Counting']);
+    act(() => [...'\r\r'].forEach(pressKey));
+    await app.play(['tap Close Menu About']);
+    const back = app.button('Back');
+    act(() => [back, back].forEach((button) => fireEvent.press(button)));
+    await app.wait();
+    expect([app.path(), app.shows('Start Counting')]).toEqual(['/', true]);
+  });
+});

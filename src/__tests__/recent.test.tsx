@@ -1,0 +1,111 @@
+import { screen, within } from 'expo-router/testing-library';
+import { AccessibilityInfo } from 'react-native';
+
+import * as app from '@/testing/app/counter';
+import { phone } from '@/testing/app/phone';
+
+const DAY_MS = 86_400_000;
+const count = (code, quantity) =>
+  app.play([`scan ${code}⏎`, `tap ${[...String(quantity)].join(' ')} Done`]);
+const stock = async () =>
+  (await app.stored()).map((r) => `${r.barcode}@${r.location}=${r.quantity}`).sort();
+const inRow = (n, name) =>
+  within(screen.getAllByTestId('recent-row')[n]).getByRole('button', { name });
+
+describe('after four saves', () => {
+  beforeEach(async () => {
+    await app.launch();
+    await app.start('Bay 9');
+    for (const pair of [
+      ['AAAA', 5],
+      ['BBBB', 6],
+      ['AAAA', 7],
+      ['CCCC', 8],
+    ])
+      await count(...pair);
+  });
+
+  test('a restart keeps the last line, the tally and Undo at any depth', async () => {
+    await app.restart();
+    expect([app.shows('CCCC'), app.shows('8')]).toEqual([true, true]);
+    await app.start('bay 9');
+    expect([app.shows('3 items · 21 units'), app.shows('Undo')]).toEqual([true, true]);
+    expect(app.button('Bay 9, change')).toBeVisible();
+    await app.tap('Recent counts');
+    expect(app.shows('was 5')).toBe(true);
+    expect(inRow(3, /Undo/)).toBeDisabled();
+    await app.press(inRow(1, /Undo/));
+    expect(app.shows('Undone: back to 5 (AAAA)')).toBe(true);
+    await app.press(inRow(2, /Undo/));
+    await app.tap('Back');
+    expect([await stock(), app.shows('2 items · 14 units')]).toEqual([
+      ['BBBB@Bay 9=6', 'CCCC@Bay 9=8'],
+      true,
+    ]);
+  });
+
+  test('Move from here says what it will do, fails whole, and makes the new place current', async () => {
+    await app.tap('Recent counts');
+    await app.press(inRow(1, /Move from here/));
+    await app.tap('Continue');
+    expect(app.shows(/already there/)).toBe(true);
+    await app.tap('Bay 10');
+    expect([app.shows('Move 2 counts to Bay 10?'), app.shows(/replaces 0 counts/)]).toEqual([
+      true,
+      true,
+    ]);
+    const before = await stock();
+    phone.diskFull = true;
+    await app.tap('Move');
+    expect([app.shows(/^Move failed/), await stock()]).toEqual([true, before]);
+    phone.diskFull = false;
+    await app.tap('Move');
+    expect(await stock()).toEqual([
+      'AAAA@Bay 10=7',
+      'AAAA@Bay 9=5',
+      'BBBB@Bay 9=6',
+      'CCCC@Bay 10=8',
+    ]);
+    expect([app.path(), app.shows('2 items · 15 units')]).toEqual(['/scan', true]);
+    expect(app.button('Bay 10, change')).toBeVisible();
+  });
+
+  test('Count again, then Change Location, moves that save', async () => {
+    await app.play(['tap Count_again Change_Location Bay_10 9 Done']);
+    expect(await stock()).toEqual(['AAAA@Bay 9=7', 'BBBB@Bay 9=6', 'CCCC@Bay 10=9']);
+  });
+
+  test('a count that has been edited since can be counted again, but not moved', async () => {
+    await app.review();
+    await app.press(app.rows()[0]);
+    await app.fill('Quantity', '2');
+    await app.play(['tap Save Count Start_Counting Continue Count_again']);
+    expect([app.shows(/^Existing: 2/), app.shows('Change Location')]).toEqual([true, false]);
+  });
+
+  test('a hardware scan over the list opens its item', async () => {
+    await app.play(['tap Recent_counts', 'scan DDDD⏎', 'tap 1 Done']);
+    expect([app.path(), (await stock()).at(-1)]).toEqual(['/scan', 'DDDD@Bay 9=1']);
+  });
+});
+
+test('an old count says how old it is, and the dates show once they span days', async () => {
+  await app.seed(
+    [{ barcode: 'AAAA', format: 'qr', location: null, quantity: 3 }],
+    Date.now() - 31.5 * DAY_MS,
+  );
+  await app.launch();
+  expect(app.shows(/^Counted .* to /)).toBe(false);
+  await app.start();
+  await app.play(['scan AAAA⏎']);
+  expect(AccessibilityInfo.announceForAccessibilityWithOptions).toHaveBeenLastCalledWith(
+    'Existing: 3 — will be replaced. Counted 31 days ago',
+    { queue: true, priority: 'high' },
+  );
+  await app.tap('Cancel');
+  await count('BBBB', 1);
+  await app.tap('Close');
+  expect(app.shows(/^Counted .* to /)).toBe(true);
+  await app.goTo('Share');
+  expect(app.shows(/^Counted .* to /)).toBe(true);
+});

@@ -1,0 +1,23 @@
+import type { StorageError } from './storageError';
+
+export type ExportOutcome =
+  /** The share sheet does not say whether it was cancelled, so that counts as shared too. */
+  | { status: 'shared' | 'cancelled' }
+  | { status: 'saved'; fileName: string }
+  | { status: 'not-saved' | 'not-shared'; error: StorageError };
+
+export type ClearOutcome =
+  { status: 'cleared' } | { status: 'nothing-deleted' | 'traces-remain'; error: StorageError };
+
+/** What was copied out of a damaged file. */
+export interface RescueReport {
+  records: number;
+  /** Every row was read, and they add up to the file's own tallies. */
+  complete: boolean;
+}
+
+/** A write that did not happen. */
+export interface WriteFailure {
+  kind: 'save-failed' | 'undo-failed' | 'move-failed' | 'delete-failed';
+  error: StorageError;
+}

@@ -1,0 +1,24 @@
+import { useState } from 'react';
+
+import { sameLocation, type Location, type LocationFilter } from '@/core/location';
+import type { CountRepository } from '@/repositories/countRepository';
+import type { LocationChoice } from '@/ui/components/LocationFilterChip';
+
+import { useQuery } from './useQuery';
+
+const readLocations = (repository: CountRepository): Promise<Location[]> => repository.locations();
+
+/** A filter on a location whose last record has gone is no filter. */
+export function useLocationFilter(): LocationChoice {
+  const [chosen, choose] = useState<LocationFilter>('all');
+  const { value: locations, failure, reload } = useQuery(readLocations);
+  const isGone = chosen !== 'all' && locations?.some((l) => sameLocation(l, chosen.only)) === false;
+  if (isGone) choose('all');
+  return {
+    filter: chosen,
+    locations: locations ?? [],
+    failed: failure !== null,
+    onRetry: reload,
+    onChoose: choose,
+  };
+}

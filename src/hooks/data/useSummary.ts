@@ -1,0 +1,10 @@
+import { useCallback } from 'react';
+
+import type { LocationFilter } from '@/core/location';
+import type { Summary } from '@/core/record';
+
+import { useQuery, type Query } from './useQuery';
+
+export function useSummary(location: LocationFilter = 'all'): Query<Summary> {
+  return useQuery(useCallback((repository) => repository.summary(location), [location]));
+}

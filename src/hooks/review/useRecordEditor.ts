@@ -1,0 +1,93 @@
+import { useState } from 'react';
+
+import { checkLocation } from '@/core/location';
+import { checkQuantity } from '@/core/quantity';
+import type { RecordEdit, StoredRecord } from '@/core/record';
+import { attempt } from '@/core/storageError';
+import { useSingleFlight } from '@/hooks/data/useSingleFlight';
+import { useTextField } from '@/hooks/input/useTextField';
+import { useGuardedExit } from '@/hooks/navigation/useGuardedExit';
+import { useStocktake } from '@/providers/StocktakeProvider';
+import type { Question, RecordDetailProps } from '@/ui/screens/RecordDetail';
+
+function editOf(quantityText: string, locationText: string): RecordEdit | null {
+  const [quantity, location] = [checkQuantity(quantityText), checkLocation(locationText)];
+  return quantity.ok && location.ok ? { quantity: quantity.value, location: location.value } : null;
+}
+
+export function useRecordEditor(record: StoredRecord, leave: () => void): RecordDetailProps {
+  const { repository, session, lastEdit } = useStocktake();
+  const [tried, setTried] = useState(false);
+  const [question, setQuestion] = useState<Question | null>(null);
+  const [setback, setSetback] = useState<RecordDetailProps['setback']>(null);
+  const { busy, run } = useSingleFlight();
+
+  const options = {
+    focus: 'free',
+    onSubmit: () => void save(),
+    onRefusedScan(typed: string) {
+      session.vibrate('warning');
+      setSetback({ kind: 'scan-ignored', typed });
+    },
+  } as const;
+  const quantity = useTextField({ ...options, initial: String(record.quantity) });
+  const location = useTextField({ ...options, initial: record.location ?? '' });
+  const settledEdit = (): RecordEdit | null => editOf(quantity.settle(), location.settle());
+  const isSame = (edit: RecordEdit | null): boolean =>
+    edit?.quantity === record.quantity && edit.location === record.location;
+
+  const askToDiscard = (): Promise<void> => run(async () => setQuestion({ about: 'discard' }));
+  const isUnsaved = !isSame(editOf(quantity.text, location.text));
+  const finish = useGuardedExit(busy || isUnsaved, leave, askToDiscard);
+
+  function save(replacing?: StoredRecord): Promise<void> {
+    return run(async () => {
+      setQuestion(null);
+      setSetback(null);
+      setTried(true);
+      const edit = settledEdit();
+      if (!edit) return;
+      if (isSame(edit)) return finish();
+      const outcome = await attempt(() => repository.edit(record.id, edit, replacing));
+      if (!outcome.ok) return setSetback({ kind: 'save-failed', error: outcome.error });
+      if (outcome.value.status === 'occupied') {
+        return setQuestion({ about: 'move', quantity: edit.quantity, other: outcome.value.by });
+      }
+      if (outcome.value.status === 'saved') lastEdit.set(outcome.value.record);
+      finish();
+    });
+  }
+
+  const remove = (): Promise<void> =>
+    run(async () => {
+      setQuestion(null);
+      const outcome = await attempt(() => repository.delete(record.id));
+      if (outcome.ok) finish();
+      else setSetback({ kind: 'delete-failed', error: outcome.error });
+    });
+
+  const [quantityCheck, locationCheck] = [
+    checkQuantity(quantity.text),
+    checkLocation(location.text),
+  ];
+  return {
+    record,
+    quantity: quantity.binding,
+    location: location.binding,
+    quantityProblem:
+      quantityCheck.ok || (!tried && quantity.text === '') ? null : quantityCheck.problem,
+    locationProblem: locationCheck.ok ? null : locationCheck.problem,
+    busy,
+    setback,
+    question,
+    onSave: () => save(),
+    onDelete: () => setQuestion({ about: 'delete' }),
+    onConfirm() {
+      if (question?.about === 'move') void save(question.other);
+      else if (question?.about === 'delete') void remove();
+      else void run(async () => finish());
+    },
+    onDecline: () => setQuestion(null),
+    onBack: () => (isSame(settledEdit()) ? run(async () => finish()) : askToDiscard()),
+  };
+}

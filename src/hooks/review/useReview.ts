@@ -1,0 +1,73 @@
+import { useFocusEffect } from 'expo-router';
+import { useCallback, useEffect, useMemo, useState } from 'react';
+import { Keyboard } from 'react-native';
+
+import { checkSearch, SEARCH_DELAY_MS } from '@/core/search';
+import { useLocationFilter } from '@/hooks/data/useLocationFilter';
+import { useQuery } from '@/hooks/data/useQuery';
+import { useStoreValue } from '@/hooks/data/useStoreValue';
+import { useUtcOffset } from '@/hooks/data/useUtcOffset';
+import { useTextField } from '@/hooks/input/useTextField';
+import { useStocktake } from '@/providers/StocktakeProvider';
+import { createPager } from '@/services/pager';
+import type { ReviewProps } from '@/ui/screens/Review';
+
+export function useReview(): Omit<ReviewProps, 'onOpen' | 'onStart'> {
+  const { repository, session, lastEdit } = useStocktake();
+  const location = useLocationFilter();
+  const search = useTextField({
+    focus: 'free',
+    onSubmit: (_, by) => by === 'person' && Keyboard.dismiss(),
+  });
+  const checked = checkSearch(search.text);
+  const [query, setQuery] = useState('');
+  const [round, setRound] = useState(0);
+
+  const typing = search.binding.text;
+  useEffect(() => {
+    let timer: ReturnType<typeof setTimeout>;
+    let typed = typing.get();
+    const stop = typing.subscribe(() => {
+      if (typing.get() === typed) return;
+      typed = typing.get();
+      clearTimeout(timer);
+      const wanted = checkSearch(typed);
+      if (wanted.ok) timer = setTimeout(() => setQuery(wanted.value), SEARCH_DELAY_MS);
+    });
+    return () => {
+      stop();
+      clearTimeout(timer);
+    };
+  }, [typing]);
+
+  // After a round of counting, the list starts again from the newest rows.
+  useEffect(
+    () =>
+      session.phase.subscribe(
+        () => session.phase.get().name === 'closed' && setRound((n) => n + 1),
+      ),
+    [session],
+  );
+  useFocusEffect(useCallback(() => () => lastEdit.set(null), [lastEdit]));
+
+  const pager = useMemo(
+    () => createPager(repository, { query, location: location.filter, round }),
+    [repository, query, location.filter, round],
+  );
+  const { value, loading, failure, reload } = useQuery(pager.read);
+
+  return {
+    search: search.binding,
+    searchProblem: checked.ok ? null : checked.problem,
+    location,
+    listing: value,
+    loading,
+    failed: failure !== null && !loading,
+    saved: useStoreValue(lastEdit, (record) => record),
+    utcOffset: useUtcOffset(),
+    onRetry: reload,
+    onEndReached() {
+      if (value && pager.extend(value)) reload();
+    },
+  };
+}

@@ -1,0 +1,71 @@
+import type { Ref } from 'react';
+import type { TextInput, TextInputProps } from 'react-native';
+
+import type { Store } from '@/core/store';
+import { createKeyField, type KeyField, type KeyFieldParts } from '@/services/keyField';
+
+import { FIELD_MAY_MISS_TEXT, NEEDS_TAB_STOP, NO_SYSTEM_KEYBOARD } from './keyFocus';
+
+interface NativeState {
+  element: Store<TextInput | null>;
+  /** As the native side last reported it. */
+  focused: Store<boolean>;
+}
+
+interface BoundField extends Pick<KeyField, 'text' | 'tap'> {
+  events: TextInputProps & { ref: Ref<TextInput> };
+  tabStop: TextInputProps | null;
+  noKeyboard: TextInputProps;
+}
+
+/** Joins a text input's events to a key field. Each event is stamped when it happens, not when it is heard. */
+export function bindField(
+  parts: Omit<KeyFieldParts, 'mayMissText'>,
+  { element, focused }: NativeState,
+): BoundField {
+  const { reader, clock } = parts;
+  const field = createKeyField({ ...parts, mayMissText: FIELD_MAY_MISS_TEXT });
+  const timeOf = (event?: { timeStamp: number }): number => event?.timeStamp ?? clock.now();
+  const onSubmitEditing: TextInputProps['onSubmitEditing'] = (event) =>
+    field.end('enter', timeOf(event));
+  /** `onChange` has the time, and comes just before `onChangeText`. */
+  let change: { timeStamp: number } | undefined;
+  let strayed = '';
+
+  return {
+    text: field.text,
+    tap: field.tap,
+    noKeyboard: NO_SYSTEM_KEYBOARD,
+    events: {
+      ref(input) {
+        if (!input) focused.set(false);
+        element.set(input);
+      },
+      onChange: (event) => void (change = { timeStamp: event.timeStamp }),
+      onChangeText(text) {
+        field.changed(text, timeOf(change));
+        change = undefined;
+      },
+      onSubmitEditing,
+      onKeyPress(event) {
+        if (event.nativeEvent.key !== 'Tab' || !reader.expectsSuffix(timeOf(event))) return;
+        event.preventDefault();
+        field.end('tab', timeOf(event));
+      },
+      onFocus: () => focused.set(true),
+      onBlur: () => focused.set(false),
+    },
+    tabStop: !NEEDS_TAB_STOP
+      ? null
+      : {
+          onFocus: (event) =>
+            reader.expectsSuffix(timeOf(event)) && field.end('tab', timeOf(event)),
+          onChange(event) {
+            const { text } = event.nativeEvent;
+            if (text.startsWith(strayed)) field.add(text.slice(strayed.length), timeOf(event));
+            strayed = text;
+          },
+          onSubmitEditing,
+        },
+  };
+}

@@ -1,0 +1,34 @@
+import type { ClearOutcome } from '@/core/outcomes';
+import { attempt } from '@/core/storageError';
+import { removeExports } from '@/services/device/exportFiles';
+import { noteFailure } from '@/services/settingsStore';
+import type { Stocktake } from '@/services/stocktake';
+
+import { removeDamagedFiles } from './databaseFile';
+
+/** Everything after the delete. It runs again at each launch until it has worked. */
+export async function finishClear({ repository, settings }: Stocktake): Promise<ClearOutcome> {
+  const steps = await Promise.all([
+    attempt(async () => {
+      // A location that has been chosen since the delete belongs to the next stocktake.
+      if ((await repository.recentLocations()).length > 0) return;
+      const stored = await settings.change({ lastLocation: null });
+      if (!stored.ok) throw stored.error;
+    }),
+    attempt(() => removeExports(Infinity)),
+    attempt(removeDamagedFiles),
+    attempt(repository.wipeDeleted),
+  ]);
+  const last = steps.find((step) => !step.ok) ?? (await attempt(repository.markClearFinished));
+  if (last.ok) return { status: 'cleared' };
+  noteFailure(settings, last.error);
+  return { status: 'traces-remain', error: last.error };
+}
+
+/** The database goes first: it is the step that can fail for lack of room, and it is atomic. */
+export async function clearAllData(stocktake: Stocktake): Promise<ClearOutcome> {
+  const deleted = await attempt(stocktake.repository.clearAll);
+  if (!deleted.ok) return { status: 'nothing-deleted', error: deleted.error };
+  stocktake.clearings.set(stocktake.clearings.get() + 1);
+  return finishClear(stocktake);
+}

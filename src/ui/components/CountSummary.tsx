@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import type { Count } from '@/core/record';
+import { strings } from '@/i18n/strings';
+import { layout, space } from '@/ui/theme';
+
+import { AppText } from './AppText';
+import { LocationPill, Pill } from './Pill';
+
+interface CountSummaryProps extends Pick<Count, 'barcode' | 'location'> {
+  /** Null for a count that is no longer there. */
+  quantity: number | null;
+  /** The quantity that it replaced. */
+  was?: number;
+  note?: string;
+}
+
+/** One count, as the Scanner, Recent counts and the home tab show it. */
+export function CountSummary({
+  barcode,
+  location,
+  quantity,
+  was,
+  note,
+}: CountSummaryProps): ReactNode {
+  return (
+    <View style={layout.row}>
+      <View style={styles.item}>
+        <AppText size="strong">{barcode}</AppText>
+        <View style={styles.facts}>
+          <LocationPill location={location} />
+          {was !== undefined && (
+            <Pill ground="caution" tone="onCaution">
+              {strings.scanner.was(was)}
+            </Pill>
+          )}
+          {note && (
+            <AppText size="note" tone="muted">
+              {note}
+            </AppText>
+          )}
+        </View>
+      </View>
+      {quantity !== null && (
+        <AppText size="figure" maxFontSizeMultiplier={1.2} style={styles.quantity}>
+          {quantity}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  item: { flex: 1, gap: 2 },
+  facts: { ...layout.wrap, columnGap: space.sm, rowGap: 2 },
+  quantity: { flexShrink: 0 },
+});

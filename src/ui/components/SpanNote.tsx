@@ -1,0 +1,18 @@
+import type { ReactNode } from 'react';
+
+import type { Summary } from '@/core/record';
+import { strings } from '@/i18n/strings';
+
+import { Message } from './Message';
+
+/** Records from more than one day may hold a stocktake that was never cleared. */
+export function SpanNote({ span }: Pick<Summary, 'span'>): ReactNode {
+  if (!span || strings.date(span.first) === strings.date(span.last)) return null;
+  return (
+    <Message
+      look="caution"
+      text={strings.span.dates(span.first, span.last)}
+      detail={strings.span.help}
+    />
+  );
+}
