@@ -1,12 +1,11 @@
 import { router, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { useNavigationLook } from '@/hooks/navigation/useNavigationLook';
 import { StocktakeProvider } from '@/providers/StocktakeProvider';
+import { SystemLook } from '@/ui/components/SystemLook';
 import { Crash } from '@/ui/screens/Crash';
-import { layout } from '@/ui/theme';
 
 /** A route that is opened cold has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
@@ -20,23 +19,29 @@ const OVERLAY = {
   contentStyle: { backgroundColor: 'transparent' },
 } as const;
 
-export default function RootLayout(): ReactNode {
+function Routes(): ReactNode {
   const { theme, animation } = useNavigationLook();
   return (
-    <View role="main" style={layout.fill}>
+    <ThemeProvider value={theme}>
+      <Stack screenOptions={{ headerShown: false, animation }}>
+        <Stack.Screen name="(tabs)" />
+        <Stack.Screen name="scan" options={{ animation: 'none', gestureEnabled: false }} />
+        {OVERLAYS.map((name) => (
+          <Stack.Screen key={name} name={name} options={OVERLAY} />
+        ))}
+      </Stack>
+    </ThemeProvider>
+  );
+}
+
+export default function RootLayout(): ReactNode {
+  return (
+    <SystemLook>
       <StatusBar style="auto" />
-      <ThemeProvider value={theme}>
-        <StocktakeProvider>
-          <Stack screenOptions={{ headerShown: false, animation }}>
-            <Stack.Screen name="(tabs)" />
-            <Stack.Screen name="scan" options={{ animation: 'none', gestureEnabled: false }} />
-            {OVERLAYS.map((name) => (
-              <Stack.Screen key={name} name={name} options={OVERLAY} />
-            ))}
-          </Stack>
-        </StocktakeProvider>
-      </ThemeProvider>
-    </View>
+      <StocktakeProvider>
+        <Routes />
+      </StocktakeProvider>
+    </SystemLook>
   );
 }
 

@@ -45,6 +45,7 @@ test('Done during a slow lookup visibly waits, and saves only the digits before 
   await app.scan();
   await app.finish(12);
   await app.finish(7);
+  await app.wait(200);
   expect([app.shows(/^Checking/), quantity()]).toEqual([true, '12']);
   expect(app.button('Done')).toBeBusy();
   await answer();
@@ -53,8 +54,10 @@ test('Done during a slow lookup visibly waits, and saves only the digits before 
 
 test('during a save nothing closes the sheet, and its other buttons are off', async () => {
   await app.scan();
-  const commit = app.holdSql(/COMMIT/);
+  const commit = app.holdSql(/INTO saves/);
   await app.finish(3);
+  await app.tap('Cancel');
+  await app.wait(200);
   expect(app.button('Cancel')).toBeDisabled();
   expect(app.button('Change Location')).toBeDisabled();
   await app.androidBack();

@@ -46,7 +46,7 @@ describe('on the Scanner', () => {
 
   test('keys survive a field that missed being given its text', async () => {
     await app.play([`scan ${EAN}⏎`, 'tap 5']);
-    const commit = app.holdSql(/COMMIT/);
+    const commit = app.holdSql(/INTO saves/);
     phone.keyInFlight = true;
     await app.play(['keys ⏎AB-1⏎'], 0);
     phone.keyInFlight = false;

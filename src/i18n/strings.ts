@@ -251,7 +251,13 @@ export const strings = {
     useAnyway: 'Use anyway',
   },
   typeBarcode: { title: 'Type the code', letters: 'ABC', digits: 'Use the keypad' },
-  keypad: { backspace: 'Backspace', plus: 'Plus', times: 'Times', hyphen: 'Hyphen' },
+  keypad: {
+    backspace: 'Backspace',
+    backspaceSign: '⌫',
+    plus: 'Plus',
+    times: 'Times',
+    hyphen: 'Hyphen',
+  },
   scanner: {
     title: 'Scanner',
     close: 'Close',

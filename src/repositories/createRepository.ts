@@ -10,8 +10,11 @@ import type { TableStore } from './tables';
 export function createRepository(store: TableStore, source: IdsAndTime): CountRepository {
   const revision = createStore(0);
   const { read } = store;
-  const write: TableStore['write'] = (work) =>
-    store.write(work).finally(() => revision.set(revision.get() + 1));
+  const notifying =
+    (run: TableStore['write']): TableStore['write'] =>
+    (work) =>
+      run(work).finally(() => revision.set(revision.get() + 1));
+  const [write, writeOnce] = [notifying(store.write), notifying(store.writeOnce)];
 
   return {
     revision,
@@ -38,7 +41,10 @@ export function createRepository(store: TableStore, source: IdsAndTime): CountRe
         return record ? { record, line } : null;
       }),
 
-    upsert: (count, corrects) => write((tables) => saveCount(tables, source, count, corrects)),
+    upsert: (count, corrects) =>
+      (corrects === undefined ? writeOnce : write)((tables) =>
+        saveCount(tables, source, count, corrects),
+      ),
     undo: (line) => write((tables) => undoSave(tables, line)),
     previewMove: (first, to) => store.rehearse((tables) => moveSaves(tables, source, first, to)),
     move: (first, to) => write((tables) => moveSaves(tables, source, first, to)),

@@ -66,8 +66,7 @@ async function record(
         }
       : null,
   };
-  await tables.put(written, existing);
-  await tables.addLine(line);
+  await tables.putSave(line);
   const items = (place?.items ?? 0) + (existing ? 0 : 1);
   const units = (place?.units ?? 0) + count.quantity - (existing?.quantity ?? 0);
   return { line, tally: { items, units } };

@@ -21,13 +21,14 @@ export interface Slot {
 export interface Tables extends Omit<CountQueries, 'tally'> {
   slot(barcode: string, location: Location): Promise<Slot>;
   place(location: Location): Promise<Place | null>;
-  /** Writes a record, in place of `over` if that is given. */
-  put(record: StoredRecord, over: StoredRecord | undefined): Promise<void>;
+  /** Writes a record in place of `over`. */
+  put(record: StoredRecord, over: StoredRecord): Promise<void>;
   remove(record: StoredRecord): Promise<void>;
 
   /** Newest first. */
   lines(limit: number): Promise<RecentCount[]>;
-  addLine(line: RecentCount): Promise<void>;
+  /** Writes a line, and its record in place of the version that it replaced, in one atomic step. */
+  putSave(line: RecentCount): Promise<void>;
   removeLine(line: JournalLine): Promise<void>;
   removeLinesOf(record: StoredRecord): Promise<void>;
 
@@ -44,6 +45,8 @@ export interface TableStore {
   read: Run;
   /** All or nothing. */
   write: Run;
+  /** For work that makes a single write, which needs no transaction around it. */
+  writeOnce: Run;
   /** Like `write`, but nothing is kept. */
   rehearse: Run;
   wipeDeleted(): Promise<void>;

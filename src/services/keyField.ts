@@ -16,8 +16,8 @@ export interface KeyField {
   /** The owner's value, or what is being typed over it until that has been handed to the owner. */
   text: Watchable<string>;
   changed(text: string, at: number): void;
-  /** Keys that were meant for this field, but reached another. */
-  add(text: string, at: number): void;
+  /** Keys that did not come through the field's text. If `unseen`, they are not put into it either. */
+  add(text: string, at: number, echo?: 'unseen'): void;
   end(ending: Ending, at: number): void;
   tap(key: PadKey): void;
 }
@@ -56,11 +56,11 @@ export function createKeyField(parts: KeyFieldParts): KeyField {
     press(appending(shown(), ''), at, ending);
   }
 
-  function add(added: string, at: number): void {
+  function add(added: string, at: number, echo?: 'unseen'): void {
     for (const piece of splitAtEndings(added)) {
       reader.settle(at, receiver);
       if ('ending' in piece) end(piece.ending, at);
-      else type(appending(shown(), piece.text), at);
+      else (echo ? press : type)(appending(shown(), piece.text), at);
     }
   }
 

@@ -59,7 +59,7 @@ async function assemble(): Promise<Stocktake> {
     const failure = database.lastFailure.get();
     if (failure) noteFailure(settings, failure);
   });
-  const repository = createRepository(createSqliteStore(database), {
+  const repository = createRepository(await createSqliteStore(database), {
     uuid: randomUUID,
     now: () => new Date().toISOString(),
   });

@@ -50,7 +50,13 @@ function memoryTables(held: Contents): Tables {
     return records[0] ? { name: records[0].location, items: records.length, units } : null;
   }
 
+  function put(record: StoredRecord, over: { seq: number } | null): Promise<void> {
+    const others = held.records.filter((r) => r.seq !== over?.seq);
+    return change({ records: [record, ...others].sort((a, b) => b.seq - a.seq) });
+  }
+
   return {
+    put,
     get: async (id) => get(id),
     place: async (location) => place(location),
     slot: async (barcode, only) => ({
@@ -59,10 +65,6 @@ function memoryTables(held: Contents): Tables {
       nextSeq: (held.records[0]?.seq ?? 0) + 1,
       nextLineId: (held.lines[0]?.id ?? 0) + 1,
     }),
-    put(record, over) {
-      const others = held.records.filter((r) => r.seq !== over?.seq);
-      return change({ records: [record, ...others].sort((a, b) => b.seq - a.seq) });
-    },
     remove: ({ seq }) => change({ records: held.records.filter((r) => r.seq !== seq) }),
     async summary(location) {
       const times = within(location)
@@ -96,10 +98,11 @@ function memoryTables(held: Contents): Tables {
     },
     lines: async (limit) =>
       held.lines.slice(0, limit).map((line) => ({ ...line, record: get(line.record.id)! })),
-    addLine: (line) =>
-      change({
-        lines: [line, ...held.lines].sort((a, b) => b.id - a.id).slice(0, MAX_RECENT_COUNTS),
-      }),
+    async putSave(line) {
+      await put(line.record, line.replaced);
+      const lines = [line, ...held.lines].sort((a, b) => b.id - a.id);
+      await change({ lines: lines.slice(0, MAX_RECENT_COUNTS) });
+    },
     removeLine: ({ id }) => change({ lines: held.lines.filter((line) => line.id !== id) }),
     removeLinesOf: ({ id }) => change({ lines: held.lines.filter((l) => l.record.id !== id) }),
     recentLocations: async () => held.recent,
@@ -136,6 +139,7 @@ export function createMemoryRepository(source: IdsAndTime): MemoryRepository {
   const store: TableStore = {
     read: runner('read', false),
     write: runner('write', true),
+    writeOnce: runner('write', true),
     rehearse: runner('write', false),
     wipeDeleted: () => store.write(async () => {}),
   };

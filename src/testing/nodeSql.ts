@@ -60,5 +60,5 @@ export async function openFile(
 ): Promise<OpenFile> {
   const database = await openDatabase(connection);
   const sql = await database.run(async (own) => own);
-  return { sql, database, repository: createRepository(createSqliteStore(database), source) };
+  return { sql, database, repository: createRepository(await createSqliteStore(database), source) };
 }

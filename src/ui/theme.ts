@@ -1,4 +1,5 @@
-import { StyleSheet, useColorScheme, type TextStyle } from 'react-native';
+import { createContext, use } from 'react';
+import { StyleSheet, type TextStyle, type ViewStyle } from 'react-native';
 
 const light = {
   page: '#F5F6F9',
@@ -85,6 +86,26 @@ export const layout = StyleSheet.create({
   centredText: { textAlign: 'center' },
 });
 
-export function usePalette(): Palette {
-  return useColorScheme() === 'dark' ? dark : light;
+/** A palette, with a ready style for each colour, so that drawing makes no style of its own. */
+interface Look {
+  palette: Palette;
+  ink: Record<Tone, TextStyle>;
+  ground: Record<Tone, Pick<ViewStyle, 'backgroundColor'>>;
 }
+
+function lookOf(palette: Palette): Look {
+  const each = (property: string): Record<Tone, object> =>
+    StyleSheet.create(
+      Object.fromEntries(
+        Object.entries(palette).map(([tone, colour]) => [tone, { [property]: colour }]),
+      ),
+    ) as Record<Tone, object>;
+  return { palette, ink: each('color'), ground: each('backgroundColor') };
+}
+
+export const looks = { light: lookOf(light), dark: lookOf(dark) };
+
+export const LookContext = createContext(looks.light);
+
+export const useLook = (): Look => use(LookContext);
+export const usePalette = (): Palette => useLook().palette;

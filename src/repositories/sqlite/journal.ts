@@ -3,7 +3,7 @@ import type { StoredRecord } from '@/core/record';
 import { assertSound } from '@/db/integrity';
 import type { Sql } from '@/db/sql';
 
-import { RECORD_COLUMNS, rowWithId } from './records';
+import { RECORD_COLUMNS, rowWithId, STORED_COLUMNS, storedValues } from './records';
 
 interface LineRow extends StoredRecord {
   lineId: number;
@@ -46,16 +46,35 @@ export async function selectLines(sql: Sql, limit: number): Promise<RecentCount[
   });
 }
 
-export async function insertLine(sql: Sql, line: RecentCount): Promise<void> {
-  const { replaced } = line;
-  await sql.query('INSERT INTO journal VALUES (?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?)', [
-    line.id,
-    line.record.id,
-    line.seq,
-    line.location,
-    line.quantity,
-    line.savedAt,
-    Number(line.correction),
+const SAVE_COLUMNS = `${STORED_COLUMNS}, line_id, correction,
+  replaced_seq, replaced_quantity, replaced_updated_at, replaced_times_counted`;
+
+const NEW_VALUES = STORED_COLUMNS.replace(/\w+/g, 'NEW.$&');
+
+/**
+ * Lets one statement write a record and its line, which makes a save one trip to the database's
+ * thread and one commit. It belongs to the connection, and is not in the file.
+ */
+export const SAVES_VIEW = `
+  CREATE TEMP VIEW IF NOT EXISTS saves (${SAVE_COLUMNS}) AS SELECT ${SAVE_COLUMNS.replace(/\w+/g, 'NULL')};
+  CREATE TEMP TRIGGER IF NOT EXISTS save_added INSTEAD OF INSERT ON saves BEGIN
+    UPDATE records SET (${STORED_COLUMNS}) = (${NEW_VALUES}) WHERE seq = NEW.replaced_seq;
+    INSERT INTO records (${STORED_COLUMNS}) SELECT ${NEW_VALUES} WHERE NEW.replaced_seq IS NULL;
+    INSERT INTO journal VALUES (NEW.line_id, NEW.id, NEW.seq, NEW.location, NEW.quantity,
+      NEW.updated_at, NEW.correction, NEW.replaced_seq, NEW.replaced_quantity,
+      NEW.replaced_updated_at, NEW.replaced_times_counted);
+  END`;
+
+const INSERT_SAVE = `INSERT INTO saves VALUES (${SAVE_COLUMNS.replace(/\w+/g, '?')})`;
+
+export async function insertSave(
+  sql: Sql,
+  { id, correction, record, replaced }: RecentCount,
+): Promise<void> {
+  await sql.query(INSERT_SAVE, [
+    ...storedValues(record),
+    id,
+    Number(correction),
     replaced && replaced.seq,
     replaced && replaced.quantity,
     replaced && replaced.updatedAt,

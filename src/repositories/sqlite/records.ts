@@ -49,10 +49,10 @@ export async function selectSlot(sql: Sql, barcode: string, location: Location):
   return { records, place: items === null ? null : { name, items, units }, nextSeq, nextLineId };
 }
 
-const STORED_COLUMNS = `seq, id, barcode, barcode_key, twin, barcode_folded, format, location,
+export const STORED_COLUMNS = `seq, id, barcode, barcode_key, twin, barcode_folded, format, location,
   location_key, quantity, created_at, updated_at, times_counted`;
 
-const storedValues = (record: StoredRecord): Bindings => [
+export const storedValues = (record: StoredRecord): Bindings => [
   record.seq,
   record.id,
   record.barcode,
@@ -71,18 +71,11 @@ const storedValues = (record: StoredRecord): Bindings => [
 const VALUES = STORED_COLUMNS.replace(/\w+/g, '?');
 const JSON_VALUES = STORED_COLUMNS.split(',').map((_, i) => `value ->> ${i}`);
 
-export async function putRecord(
-  sql: Sql,
-  record: StoredRecord,
-  over: StoredRecord | undefined,
-): Promise<void> {
-  const values = storedValues(record);
-  await (over
-    ? sql.query(`UPDATE records SET (${STORED_COLUMNS}) = (${VALUES}) WHERE seq = ?`, [
-        ...values,
-        over.seq,
-      ])
-    : sql.query(`INSERT INTO records (${STORED_COLUMNS}) VALUES (${VALUES})`, values));
+export async function putRecord(sql: Sql, record: StoredRecord, over: StoredRecord): Promise<void> {
+  await sql.query(`UPDATE records SET (${STORED_COLUMNS}) = (${VALUES}) WHERE seq = ?`, [
+    ...storedValues(record),
+    over.seq,
+  ]);
 }
 
 /** Many new records in one statement. */

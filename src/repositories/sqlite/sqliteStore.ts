@@ -1,9 +1,9 @@
 import { locationKey, MAX_RECENT_LOCATIONS, type Location } from '@/core/location';
 import type { Database } from '@/db/database';
 import { emptyLog, inTransaction, readValue, type Bindings, type Sql } from '@/db/sql';
-import type { Place, Tables, TableStore } from '@/repositories/tables';
+import type { Place, Slot, Tables, TableStore } from '@/repositories/tables';
 
-import { insertLine, selectLines } from './journal';
+import { insertSave, SAVES_VIEW, selectLines } from './journal';
 import { selectForExport, selectPage, selectSummary } from './listings';
 import { deleteAllRecords, deleteRow, putRecord, selectById, selectSlot } from './records';
 
@@ -24,7 +24,7 @@ export function sqliteTables(sql: Sql): Tables {
     exportRows: (location, take) => selectForExport(sql, location, take),
 
     lines: (limit) => selectLines(sql, limit),
-    addLine: (line) => insertLine(sql, line),
+    putSave: (line) => insertSave(sql, line),
     removeLine: ({ id }) => run('DELETE FROM journal WHERE id = ?', [id]),
     removeLinesOf: ({ id }) => run('DELETE FROM journal WHERE record_id = ?', [id]),
 
@@ -57,11 +57,28 @@ export function sqliteTables(sql: Sql): Tables {
   };
 }
 
-export function createSqliteStore({ run }: Database): TableStore {
+export async function createSqliteStore({ run }: Database): Promise<TableStore> {
+  const tables = await run((sql) => sql.script(SAVES_VIEW).then(() => sqliteTables(sql)));
+
+  /** What the last lookup found. Until something is written, its save need not look again. */
+  let known: { barcode: string; location: Location; slot: Slot } | undefined;
+  const remembering: Tables = {
+    ...tables,
+    async slot(barcode, location) {
+      if (known?.barcode !== barcode || known.location !== location) {
+        known = { barcode, location, slot: await tables.slot(barcode, location) };
+      }
+      return known.slot;
+    },
+  };
+  const writing = <T>(work: (sql: Sql) => Promise<T>): Promise<T> =>
+    run((sql) => work(sql).finally(() => (known = undefined)));
+
   return {
-    read: (work) => run((sql) => work(sqliteTables(sql))),
-    write: (work) => run((sql) => inTransaction(sql, () => work(sqliteTables(sql)))),
-    rehearse: (work) => run((sql) => inTransaction(sql, () => work(sqliteTables(sql)), 'ROLLBACK')),
+    read: (work) => run(() => work(remembering)),
+    writeOnce: (work) => writing(() => work(remembering)),
+    write: (work) => writing((sql) => inTransaction(sql, () => work(tables))),
+    rehearse: (work) => writing((sql) => inTransaction(sql, () => work(tables), 'ROLLBACK')),
     wipeDeleted: () =>
       run(async (sql) => {
         await emptyLog(sql);

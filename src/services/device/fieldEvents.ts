@@ -4,7 +4,7 @@ import type { TextInput, TextInputProps } from 'react-native';
 import type { Store } from '@/core/store';
 import { createKeyField, type KeyField, type KeyFieldParts } from '@/services/keyField';
 
-import { FIELD_MAY_MISS_TEXT, NEEDS_TAB_STOP, NO_SYSTEM_KEYBOARD } from './keyFocus';
+import { FIELD_MAY_MISS_TEXT, NEEDS_TAB_STOP, NO_SYSTEM_KEYBOARD, takeCharacter } from './keyFocus';
 
 interface NativeState {
   element: Store<TextInput | null>;
@@ -15,6 +15,7 @@ interface NativeState {
 interface BoundField extends Pick<KeyField, 'text' | 'tap'> {
   events: TextInputProps & { ref: Ref<TextInput> };
   tabStop: TextInputProps | null;
+  unseen: TextInputProps;
   noKeyboard: TextInputProps;
 }
 
@@ -32,6 +33,12 @@ export function bindField(
   let change: { timeStamp: number } | undefined;
   let strayed = '';
 
+  const onKeyPress: TextInputProps['onKeyPress'] = (event) => {
+    if (event.nativeEvent.key !== 'Tab' || !reader.expectsSuffix(timeOf(event))) return;
+    event.preventDefault();
+    field.end('tab', timeOf(event));
+  };
+
   return {
     text: field.text,
     tap: field.tap,
@@ -47,13 +54,16 @@ export function bindField(
         change = undefined;
       },
       onSubmitEditing,
-      onKeyPress(event) {
-        if (event.nativeEvent.key !== 'Tab' || !reader.expectsSuffix(timeOf(event))) return;
-        event.preventDefault();
-        field.end('tab', timeOf(event));
-      },
+      onKeyPress,
       onFocus: () => focused.set(true),
       onBlur: () => focused.set(false),
+    },
+    unseen: {
+      onKeyPress(event) {
+        const character = takeCharacter(event);
+        if (character) field.add(character, timeOf(event), 'unseen');
+        else onKeyPress(event);
+      },
     },
     tabStop: !NEEDS_TAB_STOP
       ? null

@@ -1,4 +1,9 @@
-import { AppState, type TextInput, type TextInputProps } from 'react-native';
+import {
+  AppState,
+  type TextInput,
+  type TextInputKeyPressEvent,
+  type TextInputProps,
+} from 'react-native';
 
 import type { Watchable } from '@/core/store';
 
@@ -49,4 +54,9 @@ export function holdKeyFocus(field: TextInput, focused: Watchable<boolean>): () 
 /** On a phone, a button that has been tapped does not take the focus. */
 export function shieldButtons(): () => void {
   return () => {};
+}
+
+/** A phone tells of a hardware key only through the text that it leaves in the field. */
+export function takeCharacter(_event: TextInputKeyPressEvent): string | null {
+  return null;
 }

@@ -1,4 +1,4 @@
-import type { TextInput, TextInputProps } from 'react-native';
+import type { TextInput, TextInputKeyPressEvent, TextInputProps } from 'react-native';
 
 import { PAUSE_MS } from '@/core/keys';
 
@@ -50,4 +50,12 @@ export function shieldButtons(): () => void {
       event.stopPropagation();
     },
   });
+}
+
+/** Takes a key's character before the browser spends an edit, a layout and a paint on it. */
+export function takeCharacter(event: TextInputKeyPressEvent): string | null {
+  const key = event.nativeEvent as unknown as KeyboardEvent;
+  if (!isCharacter(key) || key.isComposing) return null;
+  event.preventDefault();
+  return key.key;
 }

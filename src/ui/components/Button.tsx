@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { corner, layout, space, usePalette, type Tone } from '@/ui/theme';
+import { corner, layout, space, useLook, usePalette, type Tone } from '@/ui/theme';
 
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -34,15 +34,11 @@ export function Button({
   style,
   ...rest
 }: ButtonProps): ReactNode {
-  const palette = usePalette();
+  const { palette, ground: grounds } = useLook();
   const ground = LOOKS[look].ground && (rest.disabled ? 'well' : LOOKS[look].ground);
   const ink = rest.disabled ? 'muted' : LOOKS[look].ink;
   return (
-    <Touchable
-      {...rest}
-      aria-busy={busy}
-      style={[styles.button, ground && { backgroundColor: palette[ground] }, style]}
-    >
+    <Touchable {...rest} aria-busy={busy} style={[styles.button, ground && grounds[ground], style]}>
       {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
       {icon && !busy && <Icon name={icon} color={palette[ink]} size={20} />}
       <AppText size={size} tone={ink} style={[layout.shrink, layout.centredText]}>

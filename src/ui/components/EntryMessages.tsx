@@ -1,13 +1,10 @@
 import { memo, type ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { noteOn, type Label } from '@/core/barcode';
 import { isHoldingDigits, scannedItem, type Entry, type Lookup } from '@/core/entry';
 import { strings } from '@/i18n/strings';
-import { layout, usePalette } from '@/ui/theme';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { Message } from './Message';
 
 const words = strings.entry;
@@ -35,7 +32,6 @@ export const EarlierCount = memo(function EarlierCount({
   lookup: Lookup;
   onRetry(): void;
 }): ReactNode {
-  const { muted, success } = usePalette();
   if (lookup.status === 'failed') {
     return (
       <Message
@@ -57,12 +53,9 @@ export const EarlierCount = memo(function EarlierCount({
   }
   const isNew = lookup.status === 'answered';
   return (
-    <View style={layout.row}>
-      <Icon name={isNew ? 'check' : 'recent'} size={20} color={isNew ? success : muted} />
-      <AppText size="tag" tone={isNew ? 'success' : 'muted'} style={layout.shrink}>
-        {isNew ? words.isNew : words.checking}
-      </AppText>
-    </View>
+    <AppText size="strong" tone={isNew ? 'success' : 'muted'}>
+      {isNew ? words.isNew : words.checking}
+    </AppText>
   );
 });
 

@@ -15,6 +15,8 @@ export interface FieldBinding {
   events: TextInputProps & { ref: Ref<TextInput> };
   /** The events of an unseen field that follows this one, where a Tab cannot be stopped. */
   tabStop: TextInputProps | null;
+  /** Events for a field that nobody sees, in place of the usual ones. */
+  unseen: TextInputProps;
   /** Keeps the system's keyboard away. */
   noKeyboard: TextInputProps;
   /** For a keypad, or a button that does what Enter does. */
@@ -41,7 +43,7 @@ export function KeyInput({ name, field, ...rest }: KeyInputProps): ReactNode {
   const value = useWatchable(field.text);
   return (
     <>
-      <TextInput {...LITERAL_INPUT} aria-label={name} {...rest} {...field.events} value={value} />
+      <TextInput {...LITERAL_INPUT} aria-label={name} {...field.events} {...rest} value={value} />
       {/* A scanner's Tab, and any Enter after it, land here and not on a button. */}
       {field.tabStop && (
         <TextInput

@@ -6,7 +6,6 @@ const SYMBOLS = {
   about: ['info.circle', 'info'],
   alert: ['exclamationmark.triangle', 'warning'],
   back: ['chevron.left', 'arrow_back'],
-  backspace: ['delete.left', 'backspace'],
   camera: ['camera', 'photo_camera'],
   check: ['checkmark', 'check'],
   close: ['xmark', 'close'],

@@ -12,6 +12,7 @@ export const KeyCatcher = memo(function KeyCatcher({ field }: { field: FieldBind
     <View style={styles.corner}>
       <KeyInput
         {...field.noKeyboard}
+        {...field.unseen}
         name={strings.scanner.hardware}
         field={field}
         caretHidden

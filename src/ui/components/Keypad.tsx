@@ -1,15 +1,11 @@
 import { memo, useState, type ReactNode } from 'react';
-import { ActivityIndicator, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ActivityIndicator, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
 import type { PadKey } from '@/core/keys';
 import { strings } from '@/i18n/strings';
-import { corner, layout, space, target, usePalette } from '@/ui/theme';
+import { corner, space, target, typeScale, useLook, type Tone } from '@/ui/theme';
 
-import { AppText } from './AppText';
-import { Icon } from './Icon';
-import { Touchable } from './Touchable';
-
-const DIGIT_ROWS = ['123', '456', '789'];
+import { Touchable, type TouchableProps } from './Touchable';
 
 /** Keys grow on a tall phone, up to where the top row would leave the thumb's reach. */
 const KEY_SHARE_OF_SCREEN = 0.08;
@@ -35,99 +31,85 @@ interface KeypadProps {
   item?: number;
 }
 
+/** Mounted for every item, so each key is as few components as it can be, and none is an icon. */
 export const Keypad = memo(function Keypad(props: KeypadProps): ReactNode {
   const { onKey, status = 'ready' } = props;
-  const palette = usePalette();
+  const { ink, ground, palette } = useLook();
   const { height } = useWindowDimensions();
   const [own] = useState(Symbol);
-  const surface = props.item ?? own;
-  const minHeight = Math.min(Math.max(target.key, height * KEY_SHARE_OF_SCREEN), TALLEST_KEY);
-  const row = [styles.row, { minHeight }];
-  const digit = (text: string): ReactNode => (
-    <TextKey key={text} name={text} text={text} {...{ surface, onKey }} ground={palette.well} />
+  const tall = Math.min(Math.max(target.key, height * KEY_SHARE_OF_SCREEN), TALLEST_KEY);
+
+  const key = (text: string, wash: Tone, more?: Partial<TouchableProps>): ReactNode => (
+    <Touchable
+      key={text}
+      surface={props.item ?? own}
+      onPress={() => onKey({ text })}
+      {...more}
+      style={[styles.key, ground[wash], more?.style]}
+    >
+      {more?.['aria-busy'] && <ActivityIndicator aria-hidden color={palette.onAccent} />}
+      <Text
+        maxFontSizeMultiplier={LARGEST_KEY_TEXT}
+        style={[
+          text.length > 1 ? styles.word : styles.sign,
+          wash === 'accent' ? ink.onAccent : ink.ink,
+        ]}
+      >
+        {text}
+      </Text>
+    </Touchable>
+  );
+  const digits = (row: string): ReactNode => (
+    <View style={styles.row}>{[...row].map((d) => key(d, 'well'))}</View>
   );
 
   return (
-    <View style={styles.pad}>
-      <View style={styles.row}>
-        <View style={styles.digits}>
-          {DIGIT_ROWS.map((digits) => (
-            <View key={digits} style={row}>
-              {[...digits].map(digit)}
-            </View>
-          ))}
+    <View style={[styles.pad, { height: 4 * tall + 3 * space.sm }]}>
+      <View style={[styles.row, styles.three]}>
+        <View style={[styles.pad, styles.three]}>
+          {digits('123')}
+          {digits('456')}
+          {digits('789')}
         </View>
-        <View style={styles.side}>
-          {props.sideKeys.map((key) => (
-            <TextKey key={key.name} {...key} {...{ surface, onKey }} ground={palette.accentWash} />
-          ))}
+        <View style={styles.column}>
+          {props.sideKeys.map(({ name, text, ...action }) =>
+            key(text, 'accentWash', { 'aria-label': name, ...action }),
+          )}
         </View>
       </View>
-      <View style={row}>
-        <View style={styles.half}>
-          <Touchable
-            aria-label={strings.keypad.backspace}
-            surface={surface}
-            onPress={() => onKey('backspace')}
-            onLongPress={() => onKey('clear')}
-            style={[styles.key, { backgroundColor: palette.well }]}
-          >
-            <Icon name="backspace" color={palette.ink} />
-          </Touchable>
-          {digit('0')}
-        </View>
-        <Touchable
-          surface={surface}
-          disabled={status === 'blocked'}
-          aria-busy={status === 'busy'}
-          onPress={() => onKey('enter')}
-          style={[
-            styles.key,
-            styles.confirm,
-            { backgroundColor: status === 'blocked' ? palette.well : palette.accent },
-          ]}
-        >
-          {status === 'busy' && <ActivityIndicator aria-hidden color={palette.onAccent} />}
-          <AppText
-            size="title"
-            tone={status === 'blocked' ? 'muted' : 'onAccent'}
-            maxFontSizeMultiplier={LARGEST_KEY_TEXT}
-          >
-            {props.confirm}
-          </AppText>
-        </Touchable>
+      <View style={styles.row}>
+        {key(strings.keypad.backspaceSign, 'well', {
+          'aria-label': strings.keypad.backspace,
+          onPress: () => onKey('backspace'),
+          onLongPress: () => onKey('clear'),
+        })}
+        {key('0', 'well')}
+        {key(props.confirm, status === 'blocked' ? 'well' : 'accent', {
+          'aria-busy': status === 'busy',
+          disabled: status === 'blocked',
+          onPress: () => onKey('enter'),
+          style: styles.two,
+        })}
       </View>
     </View>
   );
 });
 
-interface TextKeyProps extends SideKey, Pick<KeypadProps, 'onKey'> {
-  surface: unknown;
-  ground: string;
-}
-
-const TextKey = memo(function TextKey({ name, text, ...props }: TextKeyProps): ReactNode {
-  return (
-    <Touchable
-      aria-label={name}
-      surface={props.surface}
-      onPress={props.onPress ?? (() => props.onKey({ text }))}
-      style={[styles.key, { backgroundColor: props.ground }]}
-    >
-      <AppText size={text.length > 1 ? 'strong' : 'key'} maxFontSizeMultiplier={LARGEST_KEY_TEXT}>
-        {text}
-      </AppText>
-    </Touchable>
-  );
-});
-
 const styles = StyleSheet.create({
-  pad: layout.stack,
-  row: { flexDirection: 'row', gap: space.sm },
-  // Three keys and the two gaps between them.
-  digits: { flexGrow: 3, flexBasis: 2 * space.sm, gap: space.sm },
-  side: { flex: 1, gap: space.sm },
-  half: { flex: 1, flexDirection: 'row', gap: space.sm },
-  key: { flex: 1, alignItems: 'center', borderRadius: corner.control },
-  confirm: { flexDirection: 'row', gap: space.sm },
+  pad: { gap: space.sm },
+  row: { flexGrow: 1, flexBasis: 0, flexDirection: 'row', gap: space.sm },
+  column: { flexGrow: 1, flexBasis: 0, gap: space.sm },
+  key: {
+    flexGrow: 1,
+    flexBasis: 0,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    borderRadius: corner.control,
+  },
+  // Several keys across or down, with the gaps between them.
+  two: { flexGrow: 2, flexBasis: space.sm },
+  three: { flexGrow: 3, flexBasis: 2 * space.sm },
+  sign: typeScale.key,
+  word: typeScale.title,
 });

@@ -48,11 +48,15 @@ export const LastSaveLine = memo(function LastSaveLine(props: LastSaveLineProps)
           )}
         </View>
         <View style={layout.fill}>
-          <Button title={strings.scanner.countAgain} look="plain" onPress={props.onCountAgain} />
+          <CountAgain onPress={props.onCountAgain} />
         </View>
       </View>
     </Card>
   );
+});
+
+const CountAgain = memo(function CountAgain({ onPress }: { onPress(): void }): ReactNode {
+  return <Button title={strings.scanner.countAgain} look="plain" onPress={onPress} />;
 });
 
 const styles = StyleSheet.create({

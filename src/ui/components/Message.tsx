@@ -1,7 +1,7 @@
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 
-import { corner, layout, space, usePalette, type Tone } from '@/ui/theme';
+import { corner, layout, space, useLook, type Tone } from '@/ui/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -42,11 +42,11 @@ export function Message({ text, ...rest }: MessageProps): ReactNode {
 }
 
 function Banner({ text, detail, look = 'error', action, occasion }: MessageProps): ReactNode {
-  const palette = usePalette();
+  const grounds = useLook().ground;
   const { ground, ink, role } = LOOKS[look];
   useAnnouncement(detail ? `${text}. ${detail}` : text, occasion);
   return (
-    <View style={[styles.banner, { backgroundColor: palette[ground] }]}>
+    <View style={[styles.banner, grounds[ground]]}>
       <View role={role as 'alert' | 'status'} style={styles.words}>
         <AppText size="strong" tone={ink}>
           {text}

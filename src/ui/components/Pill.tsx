@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 
 import type { Location } from '@/core/location';
 import { strings } from '@/i18n/strings';
-import { corner, space, usePalette, type Tone } from '@/ui/theme';
+import { corner, space, useLook, type Tone } from '@/ui/theme';
 
 import { AppText, type AppTextProps } from './AppText';
 
@@ -12,8 +12,8 @@ interface PillProps extends AppTextProps {
 }
 
 export function Pill({ ground = 'well', size = 'tag', style, ...rest }: PillProps): ReactNode {
-  const backgroundColor = usePalette()[ground];
-  return <AppText {...rest} size={size} style={[styles.pill, { backgroundColor }, style]} />;
+  const wash = useLook().ground[ground];
+  return <AppText {...rest} size={size} style={[styles.pill, wash, style]} />;
 }
 
 /** Grey for no location, so that it differs from a place that is called "No location". */

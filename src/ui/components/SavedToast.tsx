@@ -5,11 +5,10 @@ import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { Progress } from '@/core/phase';
 import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
-import { corner, layout, space, usePalette } from '@/ui/theme';
+import { corner, space, useLook } from '@/ui/theme';
 import { useWatchable } from '@/ui/useWatchable';
 
 import { AppText } from './AppText';
-import { Icon } from './Icon';
 import { useAnnouncement } from './Message';
 
 const SHOWN_MS = 1000;
@@ -23,7 +22,7 @@ export const SavedToast = memo(function SavedToast({
 }: {
   progress: Watchable<Progress>;
 }): ReactNode {
-  const palette = usePalette();
+  const { ground } = useLook();
   const isStill = useReducedMotion();
   const { justSaved } = useWatchable(progress);
   const [expired, setExpired] = useState(justSaved);
@@ -39,11 +38,7 @@ export const SavedToast = memo(function SavedToast({
   return (
     <View role="status" style={styles.place}>
       {current && (
-        <Animated.View
-          key={current.seq}
-          style={[styles.toast, { backgroundColor: palette.success }, !isStill && POP]}
-        >
-          <Icon name="check" color={palette.onSuccess} />
+        <Animated.View key={current.seq} style={[styles.toast, ground.success, !isStill && POP]}>
           <AppText size="title" tone="onSuccess">
             {strings.scanner.saved}
           </AppText>
@@ -56,7 +51,6 @@ export const SavedToast = memo(function SavedToast({
 const styles = StyleSheet.create({
   place: { alignSelf: 'center' },
   toast: {
-    ...layout.row,
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
     borderRadius: corner.round,

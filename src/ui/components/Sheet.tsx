@@ -1,10 +1,10 @@
-import { useMemo, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { BACKDROP, corner, layout, space, usePalette } from '@/ui/theme';
+import { BACKDROP, corner, layout, space, useLook } from '@/ui/theme';
 
 import { AppText } from './AppText';
 import { Button } from './Button';
@@ -25,7 +25,7 @@ interface SheetProps {
  * handle down dismisses it. A tap beside it does not, since that would lose typed digits.
  */
 export function Sheet({ name, tall, onDismiss, children }: SheetProps): ReactNode {
-  const { card, line } = usePalette();
+  const { ground } = useLook();
   const { top, bottom } = useSafeAreaInsets();
   const drop = useSharedValue(0);
   const dropped = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
@@ -42,6 +42,14 @@ export function Sheet({ name, tall, onDismiss, children }: SheetProps): ReactNod
     [drop, onDismiss],
   );
 
+  // The gesture is slow to attach, and nobody drags a sheet that they have yet to see.
+  const isDrawn = useDeferredValue(true, false);
+  const grip = (
+    <View collapsable={false} style={styles.grip}>
+      <View style={[styles.handle, ground.line]} />
+    </View>
+  );
+
   return (
     <GestureHandlerRootView style={[styles.backdrop, { paddingTop: top }]}>
       <Animated.View
@@ -49,15 +57,12 @@ export function Sheet({ name, tall, onDismiss, children }: SheetProps): ReactNod
         style={[
           styles.sheet,
           tall && styles.tall,
-          { backgroundColor: card, paddingBottom: bottom + space.md },
+          ground.card,
+          { paddingBottom: bottom + space.md },
           dropped,
         ]}
       >
-        <GestureDetector gesture={drag}>
-          <View collapsable={false} style={styles.grip}>
-            <View style={[styles.handle, { backgroundColor: line }]} />
-          </View>
-        </GestureDetector>
+        {isDrawn ? <GestureDetector gesture={drag}>{grip}</GestureDetector> : grip}
         {children}
       </Animated.View>
     </GestureHandlerRootView>

@@ -1,16 +1,15 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
 
 import { strings } from '@/i18n/strings';
 import { Page } from '@/ui/components/Page';
 import { StatusPanel } from '@/ui/components/StatusPanel';
-import { layout } from '@/ui/theme';
+import { SystemLook } from '@/ui/components/SystemLook';
 
 /** The error's own text is not shown: it could hold a barcode, and would not help. */
 export function Crash({ onRestart }: { onRestart(): void }): ReactNode {
   const { title, help, restart } = strings.crash;
   return (
-    <View role="main" style={layout.fill}>
+    <SystemLook>
       <Page header={{ title: strings.appName }}>
         <StatusPanel
           icon="alert"
@@ -19,6 +18,6 @@ export function Crash({ onRestart }: { onRestart(): void }): ReactNode {
           action={{ title: restart, onPress: onRestart }}
         />
       </Page>
-    </View>
+    </SystemLook>
   );
 }

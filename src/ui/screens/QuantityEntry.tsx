@@ -25,6 +25,8 @@ interface EntryActions {
 
 export interface QuantityEntryProps {
   entry: Entry;
+  /** Done has been pressed, and the save is taking long enough to notice. */
+  waiting: boolean;
   field: FieldBinding;
   actions: EntryActions;
 }
@@ -37,8 +39,8 @@ const SIGNS: SideKey[] = [
 /** A longer barcode is set smaller, to leave room for what is said about it. */
 const LONGEST_TITLE = 20;
 
-export function QuantityEntry({ entry, field, actions }: QuantityEntryProps): ReactNode {
-  const { label, location, corrects, lookup, refusal, saving } = entry;
+export function QuantityEntry({ entry, waiting, field, actions }: QuantityEntryProps): ReactNode {
+  const { label, location, corrects, lookup, refusal } = entry;
   const details = useRef<ScrollView>(null);
   return (
     <Sheet name={strings.entry.title} onDismiss={actions.onCancel}>
@@ -50,31 +52,30 @@ export function QuantityEntry({ entry, field, actions }: QuantityEntryProps): Re
         style={styles.details}
         contentContainerStyle={layout.tight}
       >
-        <Heading {...{ label, location, corrects, saving, actions }} />
+        <Heading {...{ label, location, corrects, waiting, actions }} />
         <LabelNote label={label} onEdit={corrects ? undefined : actions.onEditBarcode} />
         <EarlierCount lookup={lookup} onRetry={actions.onRetryLookup} />
         <Message text={refusal && strings.explain(refusal)} occasion={refusal} />
-        {!saving && <Interrupted entry={entry} {...actions} />}
+        {!waiting && <Interrupted entry={entry} {...actions} />}
       </ScrollView>
       <QuantityField field={field} invalid={refusal !== null} />
       <Keypad
         onKey={field.tap}
         sideKeys={SIGNS}
         confirm={strings.entry.done}
-        status={saving ? 'busy' : lookup.status === 'failed' ? 'blocked' : 'ready'}
+        status={waiting ? 'busy' : lookup.status === 'failed' ? 'blocked' : 'ready'}
         item={entry.serial}
       />
     </Sheet>
   );
 }
 
-type HeadingProps = Pick<Entry, 'label' | 'location' | 'corrects' | 'saving'> & {
-  actions: EntryActions;
-};
+type HeadingProps = Pick<Entry, 'label' | 'location' | 'corrects'> &
+  Pick<QuantityEntryProps, 'waiting' | 'actions'>;
 
 const Heading = memo(function Heading({
   label,
-  saving,
+  waiting,
   actions,
   ...entry
 }: HeadingProps): ReactNode {
@@ -86,7 +87,7 @@ const Heading = memo(function Heading({
           <Button
             title={strings.action.changeLocation}
             look="link"
-            disabled={saving}
+            disabled={waiting}
             onPress={actions.onChangeLocation}
           />
         )}
@@ -103,7 +104,7 @@ const Heading = memo(function Heading({
         <Button
           title={strings.action.cancel}
           look="link"
-          disabled={saving}
+          disabled={waiting}
           onPress={actions.onCancel}
         />
       </View>
