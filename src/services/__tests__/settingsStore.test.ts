@@ -1,6 +1,7 @@
 import { loadSettings } from '@/services/settingsStore';
 import { createKeyValueStorage } from '@/testing/countingRig';
-import released from '@/testing/released/1.0.0.json';
+import first from '@/testing/released/1.0.0.json';
+import latest from '@/testing/released/1.1.0.json';
 
 const DEFAULTS = {
   lastLocation: null,
@@ -13,7 +14,10 @@ const DEFAULTS = {
   protectForSpreadsheets: true,
 };
 
-test('settings stored by 1.0.0 are read', async () => {
+test.each([
+  ['1.0.0', first],
+  ['1.1.0', latest],
+])('settings stored by %s are read', async (_, released) => {
   const settings = await loadSettings(createKeyValueStorage(released.storedSettings));
   expect(settings.get()).toEqual({ ...DEFAULTS, ...released.settings });
 });
@@ -25,7 +29,7 @@ test('a location that spells null is still a location after a restart', async ()
 });
 
 test('nonsense falls back to the defaults', async () => {
-  const nonsense = Object.keys(released.storedSettings).map((key) => [key, '{'.repeat(99)]);
+  const nonsense = Object.keys(latest.storedSettings).map((key) => [key, '{'.repeat(99)]);
   expect((await loadSettings(createKeyValueStorage(Object.fromEntries(nonsense)))).get()).toEqual(
     DEFAULTS,
   );
