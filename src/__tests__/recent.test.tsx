@@ -70,6 +70,18 @@ describe('after four saves', () => {
     expect(app.button('Bay 10, change')).toBeVisible();
   });
 
+  test('a scan is refused before Move, and kept whole if the move ends in the middle of it', async () => {
+    await app.tap('Recent counts');
+    await app.press(inRow(0, /Move from here/));
+    await app.play(['tap Bay_10', 'scan DDDD⏎']);
+    expect([app.path(), app.shows(/“DDDD” was scanned/)]).toEqual(['/move', true]);
+    const commit = app.holdSql(/COMMIT/);
+    await app.play(['tap Move', 'scan SKU-'], 0);
+    await commit();
+    await app.play(['scan 1234⏎', 'tap 1 Done']);
+    expect(await stock()).toContain('SKU-1234@Bay 10=1');
+  });
+
   test('Count again, then Change Location, moves that save', async () => {
     await app.play(['tap Count_again Change_Location Bay_10 9 Done']);
     expect(await stock()).toEqual(['AAAA@Bay 9=7', 'BBBB@Bay 9=6', 'CCCC@Bay 10=9']);

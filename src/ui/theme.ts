@@ -78,7 +78,7 @@ export const layout = StyleSheet.create({
   grow: { flexGrow: 1 },
   centred: { alignItems: 'center' },
   unseen: { position: 'absolute', top: 0, width: 1, height: 1, padding: 0, opacity: 0 },
-  shrink: { flexShrink: 1 },
+  shrink: { minWidth: 0, flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.sm },
   stack: { gap: space.sm },

@@ -5,6 +5,7 @@ import type { Phase } from '@/core/phase';
 import { attempt } from '@/core/storageError';
 import { useSingleFlight } from '@/hooks/data/useSingleFlight';
 import { useStoreValue } from '@/hooks/data/useStoreValue';
+import { useKeyField } from '@/hooks/input/useKeyField';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { MoveCountsProps } from '@/ui/screens/MoveCounts';
 
@@ -32,12 +33,16 @@ export function useMove(): MoveCountsProps | null {
       if (report.ok) setPlan({ from, to, report: report.value });
     });
   const chooser = useLocationPrompt(from, preview);
+  const hardware = useKeyField(session.partialCode, session.takeKeys, 'held');
+  const notice = useStoreValue(session.notice, (now) => now);
 
   return (
     moving && {
       chooser,
       plan,
       setback,
+      hardware,
+      notice,
       busy: moving.busy,
       onCancel: session.back,
       onMove: () =>

@@ -9,6 +9,9 @@ import { bindField } from '@/services/device/fieldEvents';
 import { holdKeyFocus } from '@/services/device/keyFocus';
 import type { FieldBinding } from '@/ui/components/Field';
 
+/** Rises as a held field goes. The navigator tells the one beneath only after a paint, and keys would be lost. */
+const departures = createStore(0);
+
 /**
  * Every text field in the app. Its keys, and those of a keypad that feeds it, go to the one reader,
  * and reach `receiver` as runs. Both arguments must keep their identity between renders.
@@ -37,10 +40,14 @@ export function useKeyField(
     holdWhileInFront();
     const stops = [
       element.subscribe(holdWhileInFront),
+      departures.subscribe(holdWhileInFront),
       navigation.addListener('focus', holdWhileInFront),
       navigation.addListener('blur', holdWhileInFront),
     ];
-    return () => [...stops, release].forEach((stop) => stop?.());
+    return () => {
+      [...stops, release].forEach((stop) => stop?.());
+      departures.set(departures.get() + 1);
+    };
   }, [focus, element, focused, navigation]);
 
   return binding;

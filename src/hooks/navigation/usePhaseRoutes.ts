@@ -37,7 +37,12 @@ export function usePhaseRoutes(): void {
     let raised = 0;
 
     function present(): string[] | null {
-      const names = navigation.getState().routes.map((route) => route.name);
+      // `getState` can be as old as the last render. A dispatch is given the latest, and may do nothing.
+      let names: string[] = [];
+      navigation.dispatch((state) => {
+        names = state.routes.map((route) => route.name);
+        return undefined as never;
+      });
       return names.includes('scan') ? names.slice(names.indexOf('scan') + 1) : null;
     }
 

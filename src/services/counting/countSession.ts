@@ -1,6 +1,6 @@
 import type { Label } from '@/core/barcode';
 import type { CountOrigin, JournalLine, MoveReport, RecentCount } from '@/core/journal';
-import type { KeyReceiver, KeyRun } from '@/core/keys';
+import { isScan, type KeyReceiver, type KeyRun } from '@/core/keys';
 import { sameLocation, type Location } from '@/core/location';
 import { entryOf, type Notice, type Phase, type Progress, type VibrationKind } from '@/core/phase';
 import type { Checked } from '@/core/problem';
@@ -84,6 +84,7 @@ export function createCountSession(given: CountingParts): CountSession {
     if (now.name === 'quantity') entries.takeKeys(now.entry, run);
     else if (now.name === 'typing') barcodeKeys.inPrompt(now, run);
     else if (isIn('scanning', 'recent')) barcodeKeys.onScanner(run);
+    else if (isScan(run, 'scanner')) parts.warn({ kind: 'scan-ignored', typed: run.text });
   }
 
   /** Storing the choice is a convenience. A full disk is reported when a count is saved. */

@@ -4,7 +4,13 @@ import type { TextInput, TextInputProps } from 'react-native';
 import type { Store } from '@/core/store';
 import { createKeyField, type KeyField, type KeyFieldParts } from '@/services/keyField';
 
-import { FIELD_MAY_MISS_TEXT, NEEDS_TAB_STOP, NO_SYSTEM_KEYBOARD, takeCharacter } from './keyFocus';
+import {
+  CHANGE_IS_STAMPED_LATE,
+  FIELD_MAY_MISS_TEXT,
+  NEEDS_TAB_STOP,
+  NO_SYSTEM_KEYBOARD,
+  takeCharacter,
+} from './keyFocus';
 
 interface NativeState {
   element: Store<TextInput | null>;
@@ -29,12 +35,15 @@ export function bindField(
   const timeOf = (event?: { timeStamp: number }): number => event?.timeStamp ?? clock.now();
   const onSubmitEditing: TextInputProps['onSubmitEditing'] = (event) =>
     field.end('enter', timeOf(event));
-  /** `onChange` has the time, and comes just before `onChangeText`. */
+  /** `onChangeText` has no time, so it takes that of the event which announced it. */
   let change: { timeStamp: number } | undefined;
   let strayed = '';
 
   const onKeyPress: TextInputProps['onKeyPress'] = (event) => {
-    if (event.nativeEvent.key !== 'Tab' || !reader.expectsSuffix(timeOf(event))) return;
+    const { key } = event.nativeEvent;
+    const isEdit = key.length === 1 || key === 'Backspace';
+    if (CHANGE_IS_STAMPED_LATE) change = isEdit ? { timeStamp: event.timeStamp } : undefined;
+    if (key !== 'Tab' || !reader.expectsSuffix(timeOf(event))) return;
     event.preventDefault();
     field.end('tab', timeOf(event));
   };
@@ -48,7 +57,7 @@ export function bindField(
         if (!input) focused.set(false);
         element.set(input);
       },
-      onChange: (event) => void (change = { timeStamp: event.timeStamp }),
+      onChange: (event) => void (change ??= { timeStamp: event.timeStamp }),
       onChangeText(text) {
         field.changed(text, timeOf(change));
         change = undefined;

@@ -10,6 +10,9 @@ import type { Watchable } from '@/core/store';
 /** A phone ignores a field's new text if a key press is on its way at that moment. */
 export const FIELD_MAY_MISS_TEXT: boolean = true;
 
+/** A phone stamps a change of text with the time of its key. */
+export const CHANGE_IS_STAMPED_LATE: boolean = false;
+
 /** On a phone a Tab moves the focus before the app hears of it, so a field must be there to take it. */
 export const NEEDS_TAB_STOP: boolean = true;
 

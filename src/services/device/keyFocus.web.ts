@@ -3,6 +3,8 @@ import type { TextInput, TextInputKeyPressEvent, TextInputProps } from 'react-na
 import { PAUSE_MS } from '@/core/keys';
 
 export const FIELD_MAY_MISS_TEXT: boolean = false;
+/** A browser stamps a change when it gets round to it. Only the key press before has the true time. */
+export const CHANGE_IS_STAMPED_LATE: boolean = true;
 export const NEEDS_TAB_STOP: boolean = false;
 export const NO_SYSTEM_KEYBOARD: TextInputProps = { inputMode: 'none' };
 

@@ -64,7 +64,7 @@ export const Keypad = memo(function Keypad(props: KeypadProps): ReactNode {
   );
 
   return (
-    <View style={[styles.pad, { height: 4 * tall + 3 * space.sm }]}>
+    <View testID="keypad" style={[styles.pad, { height: 4 * tall + 3 * space.sm }]}>
       <View style={[styles.row, styles.three]}>
         <View style={[styles.pad, styles.three]}>
           {digits('123')}

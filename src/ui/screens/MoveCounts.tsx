@@ -3,10 +3,14 @@ import type { ReactNode } from 'react';
 import type { MoveReport } from '@/core/journal';
 import type { Location } from '@/core/location';
 import type { WriteFailure } from '@/core/outcomes';
+import type { Notice } from '@/core/phase';
 import type { Problem } from '@/core/problem';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
+import type { FieldBinding } from '@/ui/components/Field';
+import { NoticeBanner } from '@/ui/components/Guidance';
+import { KeyCatcher } from '@/ui/components/KeyCatcher';
 import { Message } from '@/ui/components/Message';
 import { Prompt, PromptButtons } from '@/ui/components/Prompt';
 
@@ -17,6 +21,9 @@ export interface MoveCountsProps {
   /** Null until the new location has been chosen. */
   plan: { from: Location; to: Location; report: MoveReport } | null;
   setback: Problem | WriteFailure | null;
+  /** Without it, a scan that began as the move ended would reach the Scanner with its start missing. */
+  hardware: FieldBinding;
+  notice: Notice | null;
   busy: boolean;
   onMove(): void;
   onCancel(): void;
@@ -28,6 +35,8 @@ export function MoveCounts({
   chooser,
   plan,
   setback,
+  hardware,
+  notice,
   busy,
   onMove,
   onCancel,
@@ -49,6 +58,8 @@ export function MoveCounts({
       />
       <AppText>{words.help(report, from, to)}</AppText>
       {failure}
+      <NoticeBanner notice={notice} />
+      <KeyCatcher field={hardware} />
       <PromptButtons onCancel={onCancel} busy={busy}>
         <Button
           title={words.confirm}

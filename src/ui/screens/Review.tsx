@@ -1,5 +1,12 @@
 import { useCallback, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View, type ListRenderItem, type ViewStyle } from 'react-native';
+import {
+  FlatList,
+  ScrollView,
+  StyleSheet,
+  View,
+  type ListRenderItem,
+  type ViewStyle,
+} from 'react-native';
 
 import type { Problem } from '@/core/problem';
 import type { CountRecord } from '@/core/record';
@@ -81,13 +88,13 @@ export function Review(props: ReviewProps): ReactNode {
         style={styles.steady}
       />
       {saved && (
-        <View style={styles.saved}>
+        <ScrollView tabIndex={0} style={styles.foot} contentContainerStyle={styles.saved}>
           <Message
             look="note"
             text={strings.review.saved(saved)}
             detail={strings.review.savedHelp}
           />
-        </View>
+        </ScrollView>
       )}
     </View>
   );
@@ -122,5 +129,6 @@ const styles = StyleSheet.create({
   list: { flexGrow: 1 },
   // A browser would otherwise scroll after an edited row, which moves to the top.
   steady: { overflowAnchor: 'none' } as ViewStyle,
+  foot: { flexGrow: 0, maxHeight: '35%' },
   saved: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

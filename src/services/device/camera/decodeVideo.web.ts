@@ -21,6 +21,15 @@ export function loadDecoder(): void {
   decoder();
 }
 
+/** Null while a stream is starting or ending, which `readyState` does not always show. */
+function pictureOf(video: HTMLVideoElement): VideoFrame | null {
+  try {
+    return new VideoFrame(video);
+  } catch {
+    return null;
+  }
+}
+
 /** Decodes each new picture that the decoder has time for, until the returned function is called. */
 export function decodeVideo(
   video: HTMLVideoElement,
@@ -34,9 +43,9 @@ export function decodeVideo(
   let hasNewPicture = false;
 
   function send(): void {
-    if (isBusy || !hasNewPicture || !view?.width || video.readyState < video.HAVE_CURRENT_DATA)
-      return;
-    const frame = new VideoFrame(video);
+    if (isBusy || !hasNewPicture || !view?.width) return;
+    const frame = pictureOf(video);
+    if (!frame) return;
     [isBusy, hasNewPicture] = [true, false];
     decoder().postMessage({ frame, view } satisfies DecoderRequest, [frame]);
   }
