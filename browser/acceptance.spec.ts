@@ -65,12 +65,12 @@ test('5. Manual entry', async ({ counter, context }) => {
   expect((await counter.export()).text).toContain('\r\n"ABC-001",,5,manual,');
 });
 
-test('6. Quantity validation', async ({ counter, page }) => {
+test('6. Quantity validation', async ({ counter }) => {
   await counter.open();
   await counter.start();
   await counter.scan(EAN);
   for (const typed of ['abc', '-1']) {
-    await page.keyboard.type(`${typed}\n`);
+    await counter.play([`keys ${typed}⏎`], 0);
     await expect(counter.text(`Enter a whole number, not “${typed}”`)).toBeVisible();
   }
   await counter.tap('Cancel');

@@ -1,11 +1,10 @@
 import { readFileSync } from 'node:fs';
 
-import released from '@/testing/released/1.0.0.json';
-import { variedCounts } from '@/testing/stockFile';
+import { variedCount, variedCounts } from '@/testing/stockFile';
 
 import { EAN, expect, test } from './fixtures';
 import { Counter } from './support/counter';
-import { databaseOf } from './support/storage';
+import { damagedDatabase, databaseOf, releasedDatabase, storedText } from './support/storage';
 
 test('a second tab says why it cannot open, and opens once the first has closed', async ({
   counter,
@@ -22,23 +21,36 @@ test('a second tab says why it cannot open, and opens once the first has closed'
   await expect(second.text('3 records')).toBeVisible();
 });
 
-test('a database from the first release opens', async ({ counter }) => {
-  const bytes = readFileSync('src/testing/released/1.0.0.db');
-  // The browser's SQLite has no write-ahead log, and these header bytes ask for one.
-  await counter.open(bytes.fill(1, 18, 20));
-  await expect(counter.text(`${released.records.length} records`)).toBeVisible();
+for (const release of ['1.0.0', '1.0.0-spellings', '1.1.0']) {
+  test(`a database from release ${release} opens whole`, async ({ counter }) => {
+    const { records } = JSON.parse(readFileSync(`src/testing/released/${release}.json`, 'utf8'));
+    await counter.open(releasedDatabase(release));
+    await expect(counter.text(`${records.length} records`)).toBeVisible();
+  });
+}
+
+test('a database from a newer version is left alone', async ({ counter }) => {
+  await counter.open((await databaseOf(variedCounts(3))).fill(9, 63, 64));
+  await expect(counter.text(/newer version/)).toBeVisible();
+  await expect(counter.button('Rescue counts')).toBeHidden();
 });
 
-test('a database from a newer version, or damaged inside, is refused', async ({
-  counter,
-  page,
-}) => {
-  const bytes = await databaseOf(variedCounts(2000));
-  await counter.open(Buffer.from(bytes).fill(9, 63, 64));
-  await expect(counter.text(/newer version/)).toBeVisible();
-  await counter.replace(bytes.fill(7, 200_000, 220_000));
-  await expect(counter.text(/is damaged/)).toBeVisible();
-  await expect(page.getByRole('tab')).toHaveCount(0);
+test('a damaged database is rescued, and kept until Clear', async ({ counter, page }) => {
+  await counter.open(await damagedDatabase(2000));
+  await counter.tap('Rescue counts');
+  await expect(counter.text('2,000 records rescued')).toBeVisible();
+  await counter.look();
+  await counter.tap('Continue');
+  await counter.start();
+  await counter.count(EAN.text, 1);
+  const { barcode } = variedCount(1000);
+  const copies = async () => (await storedText(page)).split('SQLite format 3').length - 1;
+  expect([await copies(), await storedText(page)]).toEqual([2, expect.stringContaining(barcode)]);
+
+  await page.goto('/');
+  await expect(counter.text('2,001 records')).toBeVisible();
+  await counter.clearAll();
+  expect((await storedText(page)).includes(barcode)).toBe(false);
 });
 
 test('with no room left a save fails visibly, and works on retry', async ({
@@ -102,6 +114,8 @@ test('a megabyte pasted into any field is refused', async ({ counter, page }) =>
 for (const [url, action, landing] of [
   ['/quantity', null, '/'],
   ['/type-barcode', null, '/'],
+  ['/recent', null, '/'],
+  ['/move', null, '/'],
   ['/nowhere', null, '/'],
   ['/scan', 'Close', '/'],
   ['/location', 'Continue', '/scan'],

@@ -35,15 +35,18 @@ const VALUES = [
 ];
 const TEXTS = [...cases.map((c) => c.barcode), ...FORMULAS, ...VALUES];
 
-/** The cells that LibreOffice shows, having opened a file as comma-separated with its defaults. */
-function openInCalc(text) {
+/** The import dialog's defaults, up to its last box, "Evaluate formulas". */
+const DIALOG = '44,34,76,1,,0,false,false,false,false,false,0';
+
+/** The cells that LibreOffice shows, having opened a file as comma-separated. */
+function openInCalc(text, evaluate = true) {
   const scratch = createScratch();
   const file = join(scratch.folder, 'export.csv');
   writeFileSync(file, text);
   execFileSync('soffice', [
     `-env:UserInstallation=${pathToFileURL(scratch.folder)}/profile`,
     '--headless',
-    '--infilter=Text - txt - csv (StarCalc):44,34,76',
+    `--infilter=Text - txt - csv (StarCalc):${DIALOG},${evaluate}`,
     '--convert-to',
     'csv:Text - txt - csv (StarCalc):44,34,76',
     '--outdir',
@@ -66,16 +69,31 @@ test.beforeEach(async ({ counter }) => {
   await counter.goTo('Share');
 });
 
-test('a spreadsheet shows every barcode and location exactly', async ({ counter }) => {
+test('with Evaluate formulas, Calc shows every barcode and location exactly', async ({
+  counter,
+}) => {
   const rows = openInCalc((await counter.export()).text).sort((a, b) => a[2] - b[2]);
   expect(rows.map((row) => row.slice(0, 2))).toEqual(TEXTS.map((text) => [text, text]));
 });
 
+test('without it, Calc shows the wrapper, but runs nothing and loses no zero', async ({
+  counter,
+}) => {
+  const { text } = await counter.export();
+  const texts = (rows) => rows.map((row) => row.slice(0, 2));
+  const shown = texts(openInCalc(text, false));
+  expect(shown).toEqual(texts(parse(text, { bom: true }).slice(1)));
+  expect(shown.flat()).toContain('="036000291452"');
+});
+
 test('nothing runs when the file is opened with the other delimiter', async ({ counter, page }) => {
   await page.getByRole('radio', { name: 'Semicolon' }).click();
-  const cells = openInCalc((await counter.export()).text).flat();
-  expect(cells.length).toBeGreaterThanOrEqual(TEXTS.length);
-  expect(cells).not.toContain('42');
+  const { text } = await counter.export();
+  for (const evaluate of [true, false]) {
+    const cells = openInCalc(text, evaluate).flat();
+    expect(cells.length).toBeGreaterThanOrEqual(TEXTS.length);
+    expect(cells).not.toContain('42');
+  }
 });
 
 test('without protection the same spreadsheet does drop zeros and run formulas', async ({

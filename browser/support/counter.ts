@@ -57,6 +57,11 @@ export class Counter {
     return this.page.getByTestId('recent-row');
   }
 
+  /** A button in the nth recent count. */
+  inRecent(n: number, name: string): Locator {
+    return this.recentRows.nth(n).getByRole('button', { name });
+  }
+
   async slowDown(rate: number): Promise<void> {
     const devtools = await this.page.context().newCDPSession(this.page);
     await devtools.send('Emulation.setCPUThrottlingRate', { rate });
@@ -96,6 +101,24 @@ export class Counter {
 
   async tap(name: string): Promise<void> {
     await this.button(name).click();
+  }
+
+  /** The taps are stamped 200 ms apart, and the second is sent once the page has dealt with the first. */
+  async doubleTap(control: Locator): Promise<void> {
+    await control.click({ trial: true });
+    const { x, y, width, height } = (await control.boundingBox())!;
+    const devtools = await this.page.context().newCDPSession(this.page);
+    const start = Date.now();
+    for (const after of [0, 200]) {
+      await setTimeout(after);
+      for (const type of ['mousePressed', 'mouseReleased'] as const) {
+        await devtools.send('Input.dispatchMouseEvent', {
+          ...{ type, x: x + width / 2, y: y + height / 2, button: 'left', clickCount: 1 },
+          timestamp: (start + after) / 1000,
+        });
+      }
+    }
+    await devtools.detach();
   }
 
   async goTo(tab: string): Promise<void> {

@@ -16,6 +16,11 @@ export async function databaseOf(counts: Count[], write = writeStockFile): Promi
   return bytes;
 }
 
+/** A file that a release wrote. The browser's SQLite has no write-ahead log, so its header asks for none. */
+export function releasedDatabase(name: string): Buffer {
+  return readFileSync(`src/testing/released/${name}.db`).fill(1, 18, 20);
+}
+
 /** A page on the app's origin that is not the app, so that the database is free. */
 async function stepOutside(page: Page): Promise<void> {
   await page.goto(new URL('/metadata.json', page.url()).href);

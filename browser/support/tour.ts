@@ -75,7 +75,7 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await at('scanner-undone', /^Undone/);
   await counter.tap('Recent counts');
   await at('recent', 'Move from here');
-  await counter.recentRows.first().getByRole('button', { name: 'Move from here' }).click();
+  await counter.inRecent(0, 'Move from here').click();
   await at('move-location', 'Where were these counted?');
   await counter.chooseLocation('Backroom 1');
   await at('move', /^This replaces 1 count/);
@@ -125,7 +125,7 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await at('rescued', '2,000 records rescued');
 }
 
-/** Doubles all text, as a phone's largest setting does. Icons keep their size. */
+/** Doubles all text, as a phone's largest setting does. Icons keep their size, and keys stop at their cap. */
 export function doubleText(): void {
   const doubled = new WeakSet<Element>();
   new MutationObserver(() => {
@@ -133,7 +133,8 @@ export function doubleText(): void {
       const { fontSize, fontFamily } = getComputedStyle(element);
       if (doubled.has(element) || fontFamily.includes('MaterialSymbols')) continue;
       doubled.add(element);
-      element.style.fontSize = `${parseFloat(fontSize) * 2}px`;
+      const scale = element.closest('[data-testid="keypad"]') ? 1.6 : 2;
+      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
     }
   }).observe(document, { childList: true, subtree: true });
 }
