@@ -9,6 +9,8 @@ import { readValue, withPreparedStatements, type Connection, type Sql } from './
 export interface Database {
   /** Rejects with a StorageError. Once damage has been found, no more work is run. */
   run<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
+  /** How many pieces of work have been asked for. */
+  turns(): number;
   lastFailure: Watchable<StorageError | null>;
   close(): Promise<void>;
 }
@@ -53,8 +55,10 @@ export async function openDatabase(
 
   const lastFailure = createStore<StorageError | null>(null);
   let lastTurn: Promise<unknown> = Promise.resolve();
+  let turns = 0;
 
   function inTurn<T>(work: () => Promise<T>): Promise<T> {
+    turns += 1;
     const turn = lastTurn.then(work);
     lastTurn = turn.catch(() => {});
     return turn;
@@ -62,6 +66,7 @@ export async function openDatabase(
 
   return {
     lastFailure,
+    turns: () => turns,
     run: (work) =>
       inTurn(async () => {
         const earlier = lastFailure.get();

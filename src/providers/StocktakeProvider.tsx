@@ -4,8 +4,9 @@ import type { RescueReport } from '@/core/outcomes';
 import { attempt, type StorageError } from '@/core/storageError';
 import { loadDecoder } from '@/services/device/camera/CameraFeed';
 import { shieldButtons } from '@/services/device/keyFocus';
-import { closeStocktake, openStocktake, startUpkeep, type Stocktake } from '@/services/stocktake';
+import { closeStocktake, openStocktake, type Stocktake } from '@/services/stocktake';
 import { rescueDatabase } from '@/services/storage/databaseFile';
+import { startUpkeep } from '@/services/storage/upkeep';
 import { Damaged, Opening, OpeningFailed, Rescued } from '@/ui/screens/Opening';
 
 type Gate =

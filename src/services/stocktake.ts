@@ -7,7 +7,6 @@ import type { StoredRecord } from '@/core/record';
 import { attempt } from '@/core/storageError';
 import { createStore, type Store } from '@/core/store';
 import type { Database } from '@/db/database';
-import { checkInSteps } from '@/db/integrity';
 import type { CountRepository } from '@/repositories/countRepository';
 import { createRepository } from '@/repositories/createRepository';
 import { createSqliteStore } from '@/repositories/sqlite/sqliteStore';
@@ -15,7 +14,6 @@ import { createSqliteStore } from '@/repositories/sqlite/sqliteStore';
 import { createCounting, type Counting } from './counting/counting';
 import { claimStorage } from './device/storageClaim';
 import { vibrate } from './device/vibration';
-import { removeOldExports } from './export/exportCounts';
 import { loadSettings, noteFailure, type SettingsStore } from './settingsStore';
 import { finishClear } from './storage/clearAllData';
 import { openCurrentDatabase } from './storage/databaseFile';
@@ -32,9 +30,6 @@ export interface Stocktake extends Counting {
   /** What Record Detail saved last, for Review to confirm. */
   lastEdit: Store<StoredRecord | null>;
 }
-
-/** The rest before each step of the check, which leaves storage and the screen to the Counter. */
-const CHECK_REST_MS = 50;
 
 const clock: Clock = {
   now: () => performance.now(),
@@ -76,26 +71,6 @@ async function assemble(): Promise<Stocktake> {
   const unfinished = await attempt(repository.isClearUnfinished);
   if (unfinished.ok && unfinished.value) await finishClear(stocktake);
   return stocktake;
-}
-
-/**
- * Checks the file and tidies up, a little at a time, until the returned function is called.
- * Damage is reported through the database's `lastFailure`.
- */
-export function startUpkeep({ database }: Stocktake): () => void {
-  let cancelRest: (() => void) | undefined;
-  let stopped = false;
-  const rest = (): Promise<void> =>
-    new Promise(
-      (resume) => (cancelRest = stopped ? undefined : clock.after(CHECK_REST_MS, resume)),
-    );
-  void attempt(() => checkInSteps((work) => rest().then(() => database.run(work)))).then(
-    removeOldExports,
-  );
-  return () => {
-    stopped = true;
-    cancelRest?.();
-  };
 }
 
 let running: Promise<Stocktake> | undefined;
