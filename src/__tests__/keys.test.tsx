@@ -3,7 +3,7 @@ import { Vibration } from 'react-native';
 
 import * as app from '@/testing/app/counter';
 import { phone } from '@/testing/app/phone';
-import { loseFocus, pressKey } from '@/testing/app/textInput';
+import { loseFocus } from '@/testing/app/textInput';
 import { cases } from '@/testing/cases/keys.json';
 import { cases as moreCases } from '@/testing/cases/more-keys.json';
 
@@ -145,14 +145,16 @@ describe('at the Location prompt', () => {
       expect(app.button(`${EAN}, change`)).toBeVisible();
     },
   );
+});
 
-  test('two presses of Continue or Cancel leave only the prompt', async () => {
-    await app.play(['tap Cancel Close Start_Counting']);
-    act(() => [...'\r\r'].forEach(pressKey));
-    await app.play(['tap Close Menu About']);
-    const back = app.button('Back');
-    act(() => [back, back].forEach((button) => fireEvent.press(button)));
-    await app.wait();
-    expect([app.path(), app.shows('Start Counting')]).toEqual(['/', true]);
-  });
+test.each([
+  ['Menu', ['About', 'Clear All Data'], '/about'],
+  ['Start_Counting', ['Continue', 'Cancel'], '/scan'],
+  ['Menu About', ['Back', 'Back'], '/'],
+])('after %s, only the first of %j leaves the screen', async (opening, names, landing) => {
+  await app.play([`tap ${opening}`]);
+  const buttons = names.map((name) => app.button(name));
+  act(() => buttons.forEach((button) => fireEvent.press(button)));
+  await app.wait();
+  expect(app.path()).toBe(landing);
 });
