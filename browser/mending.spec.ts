@@ -39,6 +39,13 @@ test('a plain quantity takes its digits and Done, and a sum shows its result', a
   await expect(counter.text('2 items · 63 units')).toBeVisible();
 });
 
+test('the end of a long sum stays in view', async ({ counter }) => {
+  await counter.scan(EAN);
+  await counter.play(Array(12).fill('tap 1 2 Plus'), 0);
+  const hidden = (field) => field.scrollWidth - field.clientWidth - field.scrollLeft;
+  await expect.poll(() => counter.field('Quantity').evaluate(hidden)).toBeLessThan(2);
+});
+
 test('Count again and Undo mend the last count, after a restart too', async ({ counter, page }) => {
   await counter.count(EAN.text, 12);
   await counter.tap('Count again');
@@ -117,7 +124,7 @@ test('Review keeps its place after Save, and opens at the newest after more coun
   await counter.rows.nth(30).click();
   await counter.field('Quantity').fill('7');
   await counter.tap('Save');
-  await expect(counter.text(/^Saved .*: 7 in /)).toBeVisible();
+  await expect(counter.text(/^Saved .*: 7 in /)).toBeInViewport({ ratio: 0.99 });
   expect([place > 1000, await scrolled()]).toEqual([true, place]);
 
   await counter.look();

@@ -239,7 +239,11 @@ export const strings = {
     location: 'Current location',
     total: 'Counted so far',
     lastSaved: 'Last record',
-    howTo: 'Name a location, scan a barcode, enter its quantity, and move on.',
+    howTo: {
+      place: 'Name the shelf or room',
+      scan: 'Scan or type each barcode',
+      check: 'Enter its quantity, and tap Done',
+    },
     startFirst: 'That scan was not counted. Tap Start Counting first.',
     onDevice: 'Works offline. Counts stay on this device until you share them.',
   },

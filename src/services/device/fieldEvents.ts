@@ -9,6 +9,7 @@ import {
   FIELD_MAY_MISS_TEXT,
   NEEDS_TAB_STOP,
   NO_SYSTEM_KEYBOARD,
+  scrollToEnd,
   takeCharacter,
 } from './keyFocus';
 
@@ -50,7 +51,10 @@ export function bindField(
 
   return {
     text: field.text,
-    tap: field.tap,
+    tap(key) {
+      field.tap(key);
+      if (typeof key === 'object') scrollToEnd(element.get());
+    },
     noKeyboard: NO_SYSTEM_KEYBOARD,
     events: {
       ref(input) {

@@ -63,3 +63,6 @@ export function shieldButtons(): () => void {
 export function takeCharacter(_event: TextInputKeyPressEvent): string | null {
   return null;
 }
+
+/** A phone's field follows its caret, whoever set the text. */
+export function scrollToEnd(_field: TextInput | null): void {}

@@ -61,3 +61,9 @@ export function takeCharacter(event: TextInputKeyPressEvent): string | null {
   event.preventDefault();
   return key.key;
 }
+
+/** A browser follows the caret only for its own edits, so the keypad's would go out of view. */
+export function scrollToEnd(field: TextInput | null): void {
+  const input = field as unknown as HTMLInputElement | null;
+  requestAnimationFrame(() => input?.scrollTo(input.scrollWidth, 0));
+}

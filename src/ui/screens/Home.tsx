@@ -61,7 +61,7 @@ export function Home({ location, overview, ...props }: HomeProps): ReactNode {
                 {strings.records(overview.summary.records)}
               </AppText>
               <AppText tone="muted" style={layout.centredText}>
-                {overview.last ? words.total : words.howTo}
+                {words.total}
               </AppText>
             </Card>
           </>
@@ -74,6 +74,7 @@ export function Home({ location, overview, ...props }: HomeProps): ReactNode {
             <CountSummary {...overview.last} note={strings.time(overview.last.updatedAt)} />
           </Card>
         )}
+        {overview && !overview.last && <HowTo />}
         <Card style={styles.place}>
           <Badge icon="place" />
           <View style={layout.fill}>
@@ -89,6 +90,19 @@ export function Home({ location, overview, ...props }: HomeProps): ReactNode {
       </Page>
       <KeyCatcher field={props.hardware} />
     </View>
+  );
+}
+
+function HowTo(): ReactNode {
+  return (
+    <Card style={styles.steps}>
+      {(['place', 'scan', 'check'] as const).map((step) => (
+        <View key={step} style={styles.step}>
+          <Badge icon={step} />
+          <AppText style={layout.shrink}>{words.howTo[step]}</AppText>
+        </View>
+      ))}
+    </Card>
   );
 }
 
@@ -112,6 +126,8 @@ const styles = StyleSheet.create({
   },
   last: { gap: space.xs, paddingVertical: space.md },
   place: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
+  steps: { gap: space.sm, paddingVertical: space.md },
+  step: { ...layout.row, gap: space.md },
   badge: { padding: space.md, borderRadius: corner.control },
   promise: { ...layout.row, paddingHorizontal: space.xs },
 });

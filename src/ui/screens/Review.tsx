@@ -129,6 +129,6 @@ const styles = StyleSheet.create({
   list: { flexGrow: 1 },
   // A browser would otherwise scroll after an edited row, which moves to the top.
   steady: { overflowAnchor: 'none' } as ViewStyle,
-  foot: { flexGrow: 0, maxHeight: '35%' },
+  foot: { flexGrow: 0, flexShrink: 0, maxHeight: '35%' },
   saved: { paddingHorizontal: space.lg, paddingVertical: space.sm },
 });

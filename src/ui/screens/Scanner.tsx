@@ -139,5 +139,5 @@ const styles = StyleSheet.create({
   below: { gap: space.sm, paddingTop: space.xs },
   spread: { justifyContent: 'space-between' },
   footer: { ...layout.row, paddingHorizontal: space.md, paddingTop: space.sm },
-  type: { width: '49%', minHeight: target.key },
+  type: { width: '49%', minHeight: target.key, paddingHorizontal: space.xs },
 });
