@@ -1,14 +1,14 @@
 import { barcodeKey } from '@/core/barcode';
 import type { Sql } from '@/db/sql';
 
-const BATCH_SIZE = 5000;
+const ROWS_AT_ONCE = 5000;
 
 async function findNewKeys(sql: Sql): Promise<void> {
   await sql.script('CREATE TEMP TABLE new_keys (seq INTEGER PRIMARY KEY, key TEXT NOT NULL)');
   for (let after = 0; ;) {
     const rows = await sql.query<{ seq: number; barcode: string; key: string }>(
       `SELECT seq, barcode, barcode_key AS key FROM records
-       WHERE seq > ? ORDER BY seq LIMIT ${BATCH_SIZE}`,
+       WHERE seq > ? ORDER BY seq LIMIT ${ROWS_AT_ONCE}`,
       [after],
     );
     const changed = rows.flatMap(({ seq, barcode, key }) => {
@@ -18,8 +18,8 @@ async function findNewKeys(sql: Sql): Promise<void> {
     await sql.query('INSERT INTO new_keys SELECT value ->> 0, value ->> 1 FROM json_each(?)', [
       JSON.stringify(changed),
     ]);
-    if (rows.length < BATCH_SIZE) return;
-    after = rows[BATCH_SIZE - 1]?.seq ?? Infinity;
+    if (rows.length < ROWS_AT_ONCE) return;
+    after = rows[ROWS_AT_ONCE - 1]?.seq ?? Infinity;
   }
 }
 

@@ -9,7 +9,7 @@ import { insertRecords } from './records';
 import { readIfSound, salvageRecords } from './salvage';
 import { sqliteTables } from './sqliteStore';
 
-const BATCH_SIZE = 1000;
+const ROWS_AT_ONCE = 1000;
 
 const TALLIES = 'SELECT location_key, items, units FROM places ORDER BY location_key';
 
@@ -50,8 +50,8 @@ export async function rescueInto(database: Database, damaged: Sql): Promise<Resc
   return database.run((sql) =>
     withLargeCache(sql, () =>
       inTransaction(sql, async () => {
-        for (let done = 0; done < rows.length; done += BATCH_SIZE) {
-          await insertRecords(sql, rows.slice(done, done + BATCH_SIZE));
+        for (let done = 0; done < rows.length; done += ROWS_AT_ONCE) {
+          await insertRecords(sql, rows.slice(done, done + ROWS_AT_ONCE));
         }
         for (const { name, usedAt } of recent ?? []) {
           const location = checkLocation(String(name));

@@ -4,7 +4,7 @@ import { asStorageError } from '@/core/storageError';
 import { fold } from '@/core/text';
 import type { Bindings, Sql } from '@/db/sql';
 
-const BATCH_SIZE = 500;
+const ROWS_AT_ONCE = 500;
 
 /** The stride over damage grows by one part in this many, so that few good pages are skipped. */
 const STRIDE_GROWTH = 16;
@@ -77,7 +77,7 @@ export async function salvageRecords(sql: Sql): Promise<Salvage> {
 
   const records = new Map<string, CountRecord>();
   let hasGaps = false;
-  let limit = BATCH_SIZE;
+  let limit = ROWS_AT_ONCE;
   for (let from = 0; from < LAST_POSSIBLE_SEQ;) {
     const rows = await rowsFrom(from, limit);
     if (!rows && limit > 1) {
@@ -85,7 +85,7 @@ export async function salvageRecords(sql: Sql): Promise<Salvage> {
     } else if (!rows) {
       hasGaps = true;
       from = await pastDamage(from);
-      limit = BATCH_SIZE;
+      limit = ROWS_AT_ONCE;
     } else {
       for (const row of rows) {
         const { seq, key, folded, ...record } = row;

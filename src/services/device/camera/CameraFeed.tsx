@@ -42,7 +42,7 @@ export function loadDecoder(): void {}
 /** Mounted once and never paused: unsetting the callback would rebind the camera. */
 export const CameraFeed = memo(function CameraFeed(props: CameraFeedProps): ReactNode {
   const { onRead } = props;
-  const onScanned = useCallback(
+  const passOnRead = useCallback(
     (result: BarcodeScanningResult) => {
       // Despite the types, there may be no bounds.
       const { bounds } = result as Partial<BarcodeScanningResult>;
@@ -57,7 +57,7 @@ export const CameraFeed = memo(function CameraFeed(props: CameraFeedProps): Reac
       enableTorch={props.torch}
       zoom={lens().zoom[props.zoom]}
       barcodeScannerSettings={FORMATS}
-      onBarcodeScanned={onScanned}
+      onBarcodeScanned={passOnRead}
       onCameraReady={props.onReady}
       onMountError={props.onFailure}
       style={StyleSheet.absoluteFill}
