@@ -50,7 +50,7 @@ test('Count again and Undo mend the last count, after a restart too', async ({ c
   await counter.count(EAN.text, 12);
   await counter.tap('Count again');
   await counter.finish(9);
-  await page.reload();
+  await page.goto('/scan');
   await expect(counter.lastSave).toContainText('was 12');
   await counter.tap('Undo');
   await expect(counter.text(/^Undone: back to 12/)).toBeVisible();
