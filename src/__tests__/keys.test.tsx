@@ -11,6 +11,13 @@ const { EAN } = app;
 const records = async () => (await app.stored()).map((r) => [r.barcode, r.quantity]).reverse();
 const warned = () => Vibration.vibrate.mock.calls.some(([pattern]) => pattern.length === 3);
 
+/** A button is tapped once `sent` characters of a scan have arrived. */
+async function tapDuringScan(name, sent) {
+  await app.play([`scan ${EAN.slice(0, sent)}`], 0);
+  await act(async () => fireEvent.press(app.button(name)));
+  await app.play([`scan ${EAN.slice(sent)}⏎`]);
+}
+
 beforeEach(async () => {
   jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
   await app.launch();
@@ -24,6 +31,16 @@ describe('on the Scanner', () => {
     expect([await records(), phone.strayKeys]).toEqual([expected.records, []]);
     if (warns)
       expect([warned(), app.spoken().some((text) => text.includes('“'))]).toEqual([true, true]);
+  });
+
+  test.each([1, 3, 6])('Done after %d characters of a scan saves only the digits', async (sent) => {
+    await app.play(['scan ABCD⏎', 'tap 1 2']);
+    await tapDuringScan('Done', sent);
+    await app.play(['tap 7 Done']);
+    expect(await records()).toEqual([
+      ['ABCD', 12],
+      [EAN, 7],
+    ]);
   });
 
   test('no system keyboard opens, and punctuation is left as it is sent', async () => {
@@ -118,10 +135,29 @@ test('a scan on the home tab says to start counting first', async () => {
   expect([app.path(), app.shows(/Tap Start Counting first/)]).toEqual(['/', true]);
 });
 
+test('Save in the middle of a scan stores none of it in a record', async () => {
+  await app.start();
+  await app.play(['scan ABCD⏎', 'tap 1 2 Done']);
+  await app.review();
+  await app.press(app.rows()[0]);
+  await app.focusOn('Quantity');
+  await tapDuringScan('Save', 3);
+  expect(await records()).toEqual([['ABCD', 12]]);
+});
+
 describe('at the Location prompt', () => {
   beforeEach(async () => {
     await app.start('Aisle 4');
     await app.tap('Aisle 4, change');
+  });
+
+  test.each([
+    ['Continue', '/location'],
+    ['Aisle 5', '/scan'],
+    ['Cancel', '/scan'],
+  ])('%s in the middle of a scan makes no place or item of its halves', async (name, landing) => {
+    await tapDuringScan(name, 5);
+    expect([app.path(), app.shows(/^(Aisle 4)?50123$/)]).toEqual([landing, false]);
   });
 
   test.each(['keys Bay⏎', 'scan Aisle 4-B⏎', 'scan Bay⏎␊'])(

@@ -56,8 +56,8 @@ export interface KeyReader {
   press(key: Key, receiver: KeyReceiver, onHandedOver?: () => void): void;
   /** Hands over any keys that a key pressed `at` this time would not join. */
   settle(at: number, receiver: KeyReceiver): void;
-  /** Hands over the keys that are waiting for a pause. */
-  flush(): void;
+  /** Runs a tap's `task` once the keys before it have been handed over, so that it cuts no scan in two. */
+  afterKeys(task: () => void): void;
   /** Whether an Enter or Tab pressed now would be a scanner's. */
   expectsSuffix(at: number): boolean;
 }
@@ -121,12 +121,16 @@ function hasteWithin({ added, before, after }: Key): number {
   return Math.max(0, typed.length - 1);
 }
 
+/** Keys that come one by one may have more behind them. A paste is whole. */
+const isUnderWay = (keys: Gathering | null): keys is Gathering => keys?.last.added?.length === 1;
+
 const pauseAfter = (keys: Gathering): number => (isBurst(runOf(keys)) ? SCAN_PAUSE_MS : PAUSE_MS);
 
 export function createKeyReader(clock: Clock): KeyReader {
   let gathering: Gathering | null = null;
   let cancelPause: (() => void) | undefined;
-  /** The last run, if it came at machine speed and had an ending. */
+  const taps: (() => void)[] = [];
+  /** The last run, if more of its scan may follow. */
   let ended: { at: number; restBy: number } | null = null;
 
   function flush(): void {
@@ -141,6 +145,7 @@ export function createKeyReader(clock: Clock): KeyReader {
     ended = run.atMachineSpeed && run.ending ? { at: last.at, restBy } : null;
     receiver(run);
     waiting.forEach((onHandedOver) => onHandedOver());
+    taps.splice(0).forEach((task) => task());
   }
 
   function flushAfter(ms: number): void {
@@ -156,7 +161,11 @@ export function createKeyReader(clock: Clock): KeyReader {
     gathering !== null && at - gathering.last.at <= pauseAfter(gathering);
 
   function settle(at: number, receiver: KeyReceiver): void {
-    if (!joins(at) || gathering?.receiver !== receiver) flush();
+    if (joins(at) && gathering?.receiver === receiver) return;
+    // What is left of a scan when the screen changes under it is no code of its own.
+    const cut = joins(at) && isUnderWay(gathering) ? gathering.last.at : null;
+    flush();
+    if (cut !== null) ended = { at: cut, restBy: MACHINE_GAP_MS };
   }
 
   function press(key: Key, receiver: KeyReceiver, onHandedOver?: () => void): void {
@@ -194,7 +203,11 @@ export function createKeyReader(clock: Clock): KeyReader {
   return {
     press,
     settle,
-    flush,
+    afterKeys(task) {
+      if (isUnderWay(gathering)) return void taps.push(task);
+      flush();
+      task();
+    },
     expectsSuffix: (at) => (gathering ? joins(at) : isSuffix(at)),
   };
 }

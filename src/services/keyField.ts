@@ -83,14 +83,14 @@ export function createKeyField(parts: KeyFieldParts): KeyField {
       if (isIntact || edit.added === null) type(edit, at);
       else add(edit.added, at);
     },
-    tap(key) {
-      reader.flush();
-      const before = shown();
-      const edit =
-        key === 'backspace' || key === 'clear'
-          ? { before, after: key === 'clear' ? '' : before.slice(0, -1), added: null }
-          : appending(before, key === 'enter' ? '' : key.text);
-      press(edit, clock.now(), key === 'enter' ? 'enter' : null, 'keypad');
-    },
+    tap: (key) =>
+      reader.afterKeys(() => {
+        const before = shown();
+        const edit =
+          key === 'backspace' || key === 'clear'
+            ? { before, after: key === 'clear' ? '' : before.slice(0, -1), added: null }
+            : appending(before, key === 'enter' ? '' : key.text);
+        press(edit, clock.now(), key === 'enter' ? 'enter' : null, 'keypad');
+      }),
   };
 }

@@ -21,8 +21,8 @@ export interface TextField {
   binding: FieldBinding;
   /** Leaves out keys that may yet turn out to be a scan, so that those draw only the field. */
   text: string;
-  /** The text with every key so far. */
-  settle(): string;
+  /** The same, without waiting for a render. */
+  read(): string;
 }
 
 /** A key field that keeps its own text. */
@@ -47,9 +47,6 @@ export function useTextField(options: TextFieldOptions): TextField {
   return {
     binding,
     text: useStoreValue(value, (text) => text),
-    settle() {
-      binding.tap({ text: '' });
-      return value.get();
-    },
+    read: value.get,
   };
 }

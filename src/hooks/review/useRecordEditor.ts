@@ -16,7 +16,7 @@ function editOf(quantityText: string, locationText: string): RecordEdit | null {
 }
 
 export function useRecordEditor(record: StoredRecord, leave: () => void): RecordDetailProps {
-  const { repository, session, lastEdit } = useStocktake();
+  const { repository, session, lastEdit, keyReader } = useStocktake();
   const [tried, setTried] = useState(false);
   const [question, setQuestion] = useState<Question | null>(null);
   const [setback, setSetback] = useState<RecordDetailProps['setback']>(null);
@@ -32,7 +32,7 @@ export function useRecordEditor(record: StoredRecord, leave: () => void): Record
   } as const;
   const quantity = useTextField({ ...options, initial: String(record.quantity) });
   const location = useTextField({ ...options, initial: record.location ?? '' });
-  const settledEdit = (): RecordEdit | null => editOf(quantity.settle(), location.settle());
+  const presentEdit = (): RecordEdit | null => editOf(quantity.read(), location.read());
   const isSame = (edit: RecordEdit | null): boolean =>
     edit?.quantity === record.quantity && edit.location === record.location;
 
@@ -45,7 +45,7 @@ export function useRecordEditor(record: StoredRecord, leave: () => void): Record
       setQuestion(null);
       setSetback(null);
       setTried(true);
-      const edit = settledEdit();
+      const edit = presentEdit();
       if (!edit) return;
       if (isSame(edit)) return finish();
       const outcome = await attempt(() => repository.edit(record.id, edit, replacing));
@@ -80,7 +80,7 @@ export function useRecordEditor(record: StoredRecord, leave: () => void): Record
     busy,
     setback,
     question,
-    onSave: () => save(),
+    onSave: () => keyReader.afterKeys(save),
     onDelete: () => setQuestion({ about: 'delete' }),
     onConfirm() {
       if (question?.about === 'move') void save(question.other);
@@ -88,6 +88,9 @@ export function useRecordEditor(record: StoredRecord, leave: () => void): Record
       else void run(async () => finish());
     },
     onDecline: () => setQuestion(null),
-    onBack: () => (isSame(settledEdit()) ? run(async () => finish()) : askToDiscard()),
+    onBack: () =>
+      keyReader.afterKeys(() =>
+        isSame(presentEdit()) ? run(async () => finish()) : askToDiscard(),
+      ),
   };
 }
