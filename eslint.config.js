@@ -37,7 +37,7 @@ const BARRED_IMPORTS = {
   'src/repositories': [...FRAMEWORKS, ...layers('hooks', 'providers', 'ui', 'services')],
   'src/db': layers('hooks', 'providers', 'ui', 'services', 'repositories'),
   'src/i18n': layers('hooks', 'providers', 'ui', 'services', 'repositories', 'db'),
-  'src/core': [...FRAMEWORKS, '@/*'],
+  'src/core': [...FRAMEWORKS, '@/*', '!@/core'],
 };
 
 module.exports = defineConfig([

@@ -1,7 +1,7 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactNode } from 'react';
 
-import type { StoredRecord } from '@/core/record';
+import type { StoredRecord } from '@/core/records/record';
 import { useLeave } from '@/hooks/navigation/useLeave';
 import { useRecord } from '@/hooks/review/useRecord';
 import { useRecordEditor } from '@/hooks/review/useRecordEditor';

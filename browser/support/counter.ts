@@ -3,7 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 
 import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
 
-import { DOUBLE_TAP_MS } from '@/core/taps';
+import { DOUBLE_TAP_MS } from '@/core/input/taps';
 import { readStep, STEP_GAP_MS } from '@/testing/keyScript';
 
 import { show, stageCamera, type Print } from './camera';

@@ -2,7 +2,7 @@ import { readFileSync } from 'node:fs';
 
 import type { Page } from '@playwright/test';
 
-import type { Count } from '@/core/record';
+import type { Count } from '@/core/records/record';
 import { zeroLeaf } from '@/testing/damage';
 import { createScratch } from '@/testing/scratch';
 import { variedCounts, writeStockFile } from '@/testing/stockFile';

@@ -1,5 +1,6 @@
-import { checkLabel, type Label } from './barcode';
-import { compressUpcA, isValidGtin, withoutEanPadding } from './gtin';
+import { compressUpcA, isValidGtin, withoutEanPadding } from '@/core/barcode/gtin';
+import { checkLabel, type Label } from '@/core/barcode/label';
+
 import { accept, type Checked } from './problem';
 
 /** What the camera reports, on any platform. */

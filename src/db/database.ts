@@ -1,4 +1,4 @@
-import { asStorageError, StorageError } from '@/core/storageError';
+import { asStorageError, StorageError } from '@/core/storage/storageError';
 import { createStore, type Watchable } from '@/core/store';
 
 import { checkPages } from './integrity';

@@ -1,4 +1,4 @@
-import { StorageError } from '@/core/storageError';
+import { StorageError } from '@/core/storage/storageError';
 
 import { readValue, type Sql } from './sql';
 

@@ -1,18 +1,19 @@
-import { MAX_BARCODE_LENGTH, type Label, type LabelNote } from '@/core/barcode';
-import type { Interruption } from '@/core/entry';
-import type { MoveReport } from '@/core/journal';
+import { MAX_BARCODE_LENGTH, type Label, type LabelNote } from '@/core/barcode/label';
+import type { Interruption } from '@/core/counting/entry';
+import type { Notice } from '@/core/counting/phase';
+import type { MoveReport } from '@/core/records/journal';
 import {
   MAX_LOCATION_LENGTH,
   sameLocation,
   type Location,
   type LocationFilter,
-} from '@/core/location';
-import type { RescueReport } from '@/core/outcomes';
-import type { Notice } from '@/core/phase';
-import { MAX_QUANTITY, MAX_SUM_LENGTH } from '@/core/quantity';
-import { CLEAR_WORD, type CountRecord, type Tally } from '@/core/record';
-import { MAX_SEARCH_LENGTH } from '@/core/search';
-import type { StorageFault } from '@/core/storageError';
+} from '@/core/records/location';
+import { MAX_QUANTITY, MAX_SUM_LENGTH } from '@/core/records/quantity';
+import type { CountRecord, Tally } from '@/core/records/record';
+import { MAX_SEARCH_LENGTH } from '@/core/records/search';
+import { CLEAR_WORD } from '@/core/storage/clearWord';
+import type { RescueReport } from '@/core/storage/outcomes';
+import type { StorageFault } from '@/core/storage/storageError';
 
 import { date, time } from './time';
 

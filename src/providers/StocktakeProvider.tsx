@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 
-import type { RescueReport } from '@/core/outcomes';
-import { attempt, type StorageError } from '@/core/storageError';
+import type { RescueReport } from '@/core/storage/outcomes';
+import { attempt, type StorageError } from '@/core/storage/storageError';
 import { loadDecoder } from '@/services/device/camera/CameraFeed';
 import { shieldButtons } from '@/services/device/keyFocus';
 import { closeStocktake, openStocktake, type Stocktake } from '@/services/stocktake';

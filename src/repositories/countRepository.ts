@@ -1,6 +1,13 @@
-import type { JournalLine, LastCount, MoveReport, RecentCount } from '@/core/journal';
-import type { Location, LocationFilter } from '@/core/location';
-import type { Count, ExportRow, RecordEdit, StoredRecord, Summary, Tally } from '@/core/record';
+import type { JournalLine, LastCount, MoveReport, RecentCount } from '@/core/records/journal';
+import type { Location, LocationFilter } from '@/core/records/location';
+import type {
+  Count,
+  ExportRow,
+  RecordEdit,
+  StoredRecord,
+  Summary,
+  Tally,
+} from '@/core/records/record';
 import type { Watchable } from '@/core/store';
 
 /** What a save wrote, and what its location now holds. */

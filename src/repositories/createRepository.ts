@@ -1,4 +1,4 @@
-import { MAX_RECENT_COUNTS } from '@/core/journal';
+import { MAX_RECENT_COUNTS } from '@/core/records/journal';
 import { createStore } from '@/core/store';
 
 import type { CountRepository } from './countRepository';

@@ -1,5 +1,5 @@
-import { sameLocation } from '@/core/location';
-import { applyCount, type RecordEdit, type StoredRecord } from '@/core/record';
+import { sameLocation } from '@/core/records/location';
+import { applyCount, type RecordEdit, type StoredRecord } from '@/core/records/record';
 
 import type { EditOutcome } from './countRepository';
 import { targetOf, type IdsAndTime } from './saves';

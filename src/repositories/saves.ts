@@ -8,15 +8,15 @@ import {
   type JournalLine,
   type MoveReport,
   type RecentCount,
-} from '@/core/journal';
-import { sameLocation, type Location } from '@/core/location';
+} from '@/core/records/journal';
+import { sameLocation, type Location } from '@/core/records/location';
 import {
   applyCount,
   inOverwriteOrder,
   type Count,
   type StoredRecord,
   type Writing,
-} from '@/core/record';
+} from '@/core/records/record';
 
 import type { SaveReceipt, UndoOutcome } from './countRepository';
 import type { Slot, Tables } from './tables';

@@ -1,6 +1,6 @@
-import type { JournalLine, RecentCount } from '@/core/journal';
-import type { Location } from '@/core/location';
-import type { StoredRecord, Tally } from '@/core/record';
+import type { JournalLine, RecentCount } from '@/core/records/journal';
+import type { Location } from '@/core/records/location';
+import type { StoredRecord, Tally } from '@/core/records/record';
 
 import type { CountQueries } from './countRepository';
 

@@ -1,5 +1,5 @@
 import type { Clock } from '@/core/clock';
-import { appending, editBehind, splitAtEndings } from '@/core/fieldText';
+import { appending, editBehind, splitAtEndings } from '@/core/input/fieldText';
 import {
   CROSSING_MS,
   type Edit,
@@ -8,7 +8,7 @@ import {
   type KeyReceiver,
   type KeySource,
   type PadKey,
-} from '@/core/keys';
+} from '@/core/input/keys';
 import { createStore, type Watchable } from '@/core/store';
 
 /** Turns what happens in one text field into keys for the reader. */

@@ -1,5 +1,5 @@
-import type { CountRecord } from '@/core/record';
-import { PAGE_SIZE, type Listing, type Search } from '@/core/search';
+import type { CountRecord } from '@/core/records/record';
+import { PAGE_SIZE, type Listing, type Search } from '@/core/records/search';
 import type { CountRepository } from '@/repositories/countRepository';
 
 export interface Pager {

@@ -1,5 +1,5 @@
-import { readSettings, SETTING_NAMES, type Settings } from '@/core/settings';
-import { attempt, type Attempt, type StorageError } from '@/core/storageError';
+import { readSettings, SETTING_NAMES, type Settings } from '@/core/storage/settings';
+import { attempt, type Attempt, type StorageError } from '@/core/storage/storageError';
 import { createStore, type Watchable } from '@/core/store';
 
 /** The part of AsyncStorage that the app uses. */

@@ -2,9 +2,9 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { Clock } from '@/core/clock';
-import { createKeyReader, type KeyReader } from '@/core/keys';
-import type { StoredRecord } from '@/core/record';
-import { attempt } from '@/core/storageError';
+import { createKeyReader, type KeyReader } from '@/core/input/keys';
+import type { StoredRecord } from '@/core/records/record';
+import { attempt } from '@/core/storage/storageError';
 import { createStore, type Store } from '@/core/store';
 import type { Database } from '@/db/database';
 import type { CountRepository } from '@/repositories/countRepository';

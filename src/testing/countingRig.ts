@@ -1,5 +1,5 @@
-import { createKeyReader, type PadKey } from '@/core/keys';
-import { entryOf, type VibrationKind } from '@/core/phase';
+import { entryOf, type VibrationKind } from '@/core/counting/phase';
+import { createKeyReader, type PadKey } from '@/core/input/keys';
 import { partOf, type Watchable } from '@/core/store';
 import type { CountRepository } from '@/repositories/countRepository';
 import { createCounting, type Counting } from '@/services/counting/counting';

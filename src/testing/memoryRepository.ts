@@ -1,15 +1,15 @@
-import { barcodeKey } from '@/core/barcode';
-import { MAX_RECENT_COUNTS, type RecentCount } from '@/core/journal';
+import { barcodeKey } from '@/core/barcode/label';
+import { MAX_RECENT_COUNTS, type RecentCount } from '@/core/records/journal';
 import {
   locationKey,
   MAX_RECENT_LOCATIONS,
   sameLocation,
   type Location,
   type LocationFilter,
-} from '@/core/location';
-import { isOfItem, type StoredRecord } from '@/core/record';
-import { PAGE_SIZE, searchTerms } from '@/core/search';
-import { StorageError } from '@/core/storageError';
+} from '@/core/records/location';
+import { isOfItem, type StoredRecord } from '@/core/records/record';
+import { PAGE_SIZE, searchTerms } from '@/core/records/search';
+import { StorageError } from '@/core/storage/storageError';
 import { fold } from '@/core/text';
 import type { CountRepository } from '@/repositories/countRepository';
 import { createRepository } from '@/repositories/createRepository';

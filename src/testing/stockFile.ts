@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { copyFileSync } from 'node:fs';
 
-import { checkDigit, withoutEanPadding } from '@/core/gtin';
-import { locationKey } from '@/core/location';
-import { applyCount, type Count, type StoredRecord } from '@/core/record';
+import { checkDigit, withoutEanPadding } from '@/core/barcode/gtin';
+import { locationKey } from '@/core/records/location';
+import { applyCount, type Count, type StoredRecord } from '@/core/records/record';
 import { fold } from '@/core/text';
 import { inTransaction, withLargeCache } from '@/db/sql';
 import { insertRecords } from '@/repositories/sqlite/records';

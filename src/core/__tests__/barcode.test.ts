@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { barcodeKey, checkTypedLabel, noteOn } from '@/core/barcode';
-import { checkDigit } from '@/core/gtin';
+import { checkDigit } from '@/core/barcode/gtin';
+import { barcodeKey, checkTypedLabel, noteOn } from '@/core/barcode/label';
 import { strings } from '@/i18n/strings';
 import { cases } from '@/testing/cases/typed-barcodes.json';
 

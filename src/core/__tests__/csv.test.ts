@@ -2,8 +2,8 @@ import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 import { Settings } from 'luxon';
 
-import { csvHeader, csvLines, exportFileName } from '@/core/csv';
-import { protectCell } from '@/core/spreadsheet';
+import { csvHeader, csvLines, exportFileName } from '@/core/export/csv';
+import { protectCell } from '@/core/export/spreadsheet';
 import { cases } from '@/testing/cases/csv.json';
 
 const AT = '2027-01-06T09:30:00.000Z';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { barcodeKey, checkTypedLabel } from '@/core/barcode';
-import { checkDigit, compressUpcA } from '@/core/gtin';
+import { checkDigit, compressUpcA } from '@/core/barcode/gtin';
+import { barcodeKey, checkTypedLabel } from '@/core/barcode/label';
 import { readScan } from '@/core/scan';
 
 /** Fourteen digits. Runs of zeros make the short forms, where spellings could collide, common. */

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 
-import { appending, editBehind } from '@/core/fieldText';
-import { createKeyReader, isScan } from '@/core/keys';
-import { createTapGuard } from '@/core/taps';
+import { appending, editBehind } from '@/core/input/fieldText';
+import { createKeyReader, isScan } from '@/core/input/keys';
+import { createTapGuard } from '@/core/input/taps';
 import { createManualClock } from '@/testing/manualClock';
 
 /** Keys pressed `gaps` apart. With `heardLate`, the app is busy until the last has been pressed. */

@@ -1,6 +1,11 @@
 import * as fc from 'fast-check';
 
-import { checkLocation, doubtAboutLocation, nextInSeries, sameLocation } from '@/core/location';
+import {
+  checkLocation,
+  doubtAboutLocation,
+  nextInSeries,
+  sameLocation,
+} from '@/core/records/location';
 import { fold } from '@/core/text';
 
 test.each([

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { checkQuantity } from '@/core/quantity';
+import { checkQuantity } from '@/core/records/quantity';
 import { strings } from '@/i18n/strings';
 import { cases } from '@/testing/cases/quantities.json';
 

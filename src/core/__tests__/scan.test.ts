@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { checkDigit, compressUpcA, expandUpcE } from '@/core/gtin';
-import { placeCode } from '@/core/placement';
+import { checkDigit, compressUpcA, expandUpcE } from '@/core/barcode/gtin';
+import { placeCode } from '@/core/labelPicker/placement';
 import { readScan } from '@/core/scan';
 import { strings } from '@/i18n/strings';
 import { cases } from '@/testing/cases/scans.json';

@@ -1,4 +1,4 @@
-import { MAX_RECENT_COUNTS } from '@/core/journal';
+import { MAX_RECENT_COUNTS } from '@/core/records/journal';
 import type { Sql } from '@/db/sql';
 
 const ARRIVES = `INSERT INTO places VALUES (NEW.location_key, NEW.location, 1, NEW.quantity)

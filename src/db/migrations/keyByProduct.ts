@@ -1,4 +1,4 @@
-import { barcodeKey } from '@/core/barcode';
+import { barcodeKey } from '@/core/barcode/label';
 import type { Sql } from '@/db/sql';
 
 const ROWS_AT_ONCE = 5000;

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { entryOf } from '@/core/phase';
+import { entryOf } from '@/core/counting/phase';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { LocationPromptProps } from '@/ui/screens/LocationPrompt';
 

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useState } from 'react';
 
-import { isScan, type KeyRun } from '@/core/keys';
+import { isScan, type KeyRun } from '@/core/input/keys';
 import { createStore } from '@/core/store';
 import { useQuery } from '@/hooks/data/useQuery';
 import { useSetting } from '@/hooks/data/useStoreValue';

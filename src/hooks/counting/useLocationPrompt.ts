@@ -6,7 +6,7 @@ import {
   nextInSeries,
   sameLocation,
   type Location,
-} from '@/core/location';
+} from '@/core/records/location';
 import { useQuery } from '@/hooks/data/useQuery';
 import { useTextField } from '@/hooks/input/useTextField';
 import { useStocktake } from '@/providers/StocktakeProvider';

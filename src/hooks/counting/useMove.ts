@@ -1,8 +1,8 @@
 import { useState } from 'react';
 
-import { sameLocation, type Location } from '@/core/location';
-import type { Phase } from '@/core/phase';
-import { attempt } from '@/core/storageError';
+import type { Phase } from '@/core/counting/phase';
+import { sameLocation, type Location } from '@/core/records/location';
+import { attempt } from '@/core/storage/storageError';
 import { useSingleFlight } from '@/hooks/data/useSingleFlight';
 import { useStoreValue } from '@/hooks/data/useStoreValue';
 import { useKeyField } from '@/hooks/input/useKeyField';

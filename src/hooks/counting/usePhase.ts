@@ -1,7 +1,7 @@
 import { router } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
-import type { Phase } from '@/core/phase';
+import type { Phase } from '@/core/counting/phase';
 import type { Watchable } from '@/core/store';
 import { useStocktake } from '@/providers/StocktakeProvider';
 

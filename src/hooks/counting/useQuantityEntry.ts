@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 
-import type { Entry } from '@/core/entry';
-import { entryOf } from '@/core/phase';
+import type { Entry } from '@/core/counting/entry';
+import { entryOf } from '@/core/counting/phase';
 import { partOf, type Watchable } from '@/core/store';
 import { useStoreValue } from '@/hooks/data/useStoreValue';
 import { useKeyField } from '@/hooks/input/useKeyField';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
-import { originOf, type RecentCount } from '@/core/journal';
-import type { Phase } from '@/core/phase';
+import type { Phase } from '@/core/counting/phase';
+import { originOf, type RecentCount } from '@/core/records/journal';
 import { useQuery } from '@/hooks/data/useQuery';
 import { useStoreValue } from '@/hooks/data/useStoreValue';
 import { useKeyField } from '@/hooks/input/useKeyField';

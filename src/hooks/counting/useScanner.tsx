@@ -1,10 +1,10 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useRef, useState } from 'react';
 
-import { originOf } from '@/core/journal';
-import { placeCode, type Box, type Size } from '@/core/placement';
+import { placeCode, type Box, type Size } from '@/core/labelPicker/placement';
+import { originOf } from '@/core/records/journal';
 import type { ScanEvent } from '@/core/scan';
-import { nextZoom, zoomStep } from '@/core/settings';
+import { nextZoom, zoomStep } from '@/core/storage/settings';
 import { useSetting, useStoreValue } from '@/hooks/data/useStoreValue';
 import { useKeyField } from '@/hooks/input/useKeyField';
 import { useStocktake } from '@/providers/StocktakeProvider';

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 
-import type { Phase } from '@/core/phase';
+import type { Phase } from '@/core/counting/phase';
 import { partOf } from '@/core/store';
 import { useStoreValue } from '@/hooks/data/useStoreValue';
 import { useKeyField } from '@/hooks/input/useKeyField';

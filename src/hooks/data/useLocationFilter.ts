@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { sameLocation, type Location, type LocationFilter } from '@/core/location';
+import { sameLocation, type Location, type LocationFilter } from '@/core/records/location';
 import type { CountRepository } from '@/repositories/countRepository';
 import type { LocationChoice } from '@/ui/components/LocationFilterChip';
 

@@ -1,7 +1,7 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useRef, useState } from 'react';
 
-import { attempt, type StorageError } from '@/core/storageError';
+import { attempt, type StorageError } from '@/core/storage/storageError';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { CountRepository } from '@/repositories/countRepository';
 

@@ -1,6 +1,6 @@
 import { useCallback, useSyncExternalStore } from 'react';
 
-import type { Settings } from '@/core/settings';
+import type { Settings } from '@/core/storage/settings';
 import type { Watchable } from '@/core/store';
 import { useStocktake } from '@/providers/StocktakeProvider';
 

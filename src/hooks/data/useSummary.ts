@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
-import type { LocationFilter } from '@/core/location';
-import type { Summary } from '@/core/record';
+import type { LocationFilter } from '@/core/records/location';
+import type { Summary } from '@/core/records/record';
 
 import { useQuery, type Query } from './useQuery';
 

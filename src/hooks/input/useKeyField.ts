@@ -1,7 +1,7 @@
 import { useLayoutEffect, useMemo } from 'react';
 import type { TextInput } from 'react-native';
 
-import type { KeyReceiver } from '@/core/keys';
+import type { KeyReceiver } from '@/core/input/keys';
 import { createStore, type Watchable } from '@/core/store';
 import { useScreenNavigation } from '@/hooks/navigation/useScreenNavigation';
 import { useStocktake } from '@/providers/StocktakeProvider';

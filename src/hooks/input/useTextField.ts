@@ -1,6 +1,6 @@
 import { useCallback, useLayoutEffect, useRef, useState } from 'react';
 
-import { applyRun, isScan, type KeyRun } from '@/core/keys';
+import { applyRun, isScan, type KeyRun } from '@/core/input/keys';
 import { createStore } from '@/core/store';
 import { printable } from '@/core/text';
 import { useStoreValue } from '@/hooks/data/useStoreValue';

@@ -1,7 +1,7 @@
 import { StackActions } from 'expo-router/react-navigation';
 import { useEffect } from 'react';
 
-import type { Phase } from '@/core/phase';
+import type { Phase } from '@/core/counting/phase';
 import { useStocktake } from '@/providers/StocktakeProvider';
 
 import { useScreenNavigation } from './useScreenNavigation';

@@ -1,6 +1,6 @@
 import { useCallback, useState } from 'react';
 
-import type { StoredRecord } from '@/core/record';
+import type { StoredRecord } from '@/core/records/record';
 import { useQuery } from '@/hooks/data/useQuery';
 
 interface OpenRecord {

@@ -1,9 +1,9 @@
 import { useState } from 'react';
 
-import { checkLocation } from '@/core/location';
-import { checkQuantity } from '@/core/quantity';
-import type { RecordEdit, StoredRecord } from '@/core/record';
-import { attempt } from '@/core/storageError';
+import { checkLocation } from '@/core/records/location';
+import { checkQuantity } from '@/core/records/quantity';
+import type { RecordEdit, StoredRecord } from '@/core/records/record';
+import { attempt } from '@/core/storage/storageError';
 import { useSingleFlight } from '@/hooks/data/useSingleFlight';
 import { useTextField } from '@/hooks/input/useTextField';
 import { useGuardedExit } from '@/hooks/navigation/useGuardedExit';

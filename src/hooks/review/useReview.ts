@@ -2,7 +2,7 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Keyboard } from 'react-native';
 
-import { checkSearch, SEARCH_DELAY_MS } from '@/core/search';
+import { checkSearch, SEARCH_DELAY_MS } from '@/core/records/search';
 import { useLocationFilter } from '@/hooks/data/useLocationFilter';
 import { useQuery } from '@/hooks/data/useQuery';
 import { useStoreValue } from '@/hooks/data/useStoreValue';

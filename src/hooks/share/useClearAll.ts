@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { CLEAR_WORD } from '@/core/record';
+import { CLEAR_WORD } from '@/core/storage/clearWord';
 import { useSingleFlight } from '@/hooks/data/useSingleFlight';
 import { useStoreValue } from '@/hooks/data/useStoreValue';
 import { useSummary } from '@/hooks/data/useSummary';

@@ -1,6 +1,6 @@
 import { useState } from 'react';
 
-import { DOUBLE_TAP_MS } from '@/core/taps';
+import { DOUBLE_TAP_MS } from '@/core/input/taps';
 import { useLocationFilter } from '@/hooks/data/useLocationFilter';
 import { useSingleFlight } from '@/hooks/data/useSingleFlight';
 import { useSetting } from '@/hooks/data/useStoreValue';

@@ -1,4 +1,4 @@
-import { checkLocation } from '@/core/location';
+import { checkLocation } from '@/core/records/location';
 import { cases } from '@/testing/cases/identity.json';
 import { createMemoryRepository } from '@/testing/memoryRepository';
 import { realIdsAndTime, openFile } from '@/testing/nodeSql';

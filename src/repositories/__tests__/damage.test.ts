@@ -2,7 +2,7 @@ import { copyFileSync, readFileSync, statSync, truncateSync } from 'node:fs';
 
 import * as fc from 'fast-check';
 
-import { locationKey } from '@/core/location';
+import { locationKey } from '@/core/records/location';
 import { checkInSteps } from '@/db/integrity';
 import { rescueInto } from '@/repositories/sqlite/rescue';
 import { leavesOf, PAGE_BYTES, rewrite, zeroLeaf } from '@/testing/damage';

@@ -1,5 +1,5 @@
-import type { Overwritten, RecentCount } from '@/core/journal';
-import type { StoredRecord } from '@/core/record';
+import type { Overwritten, RecentCount } from '@/core/records/journal';
+import type { StoredRecord } from '@/core/records/record';
 import { assertSound } from '@/db/integrity';
 import type { Sql } from '@/db/sql';
 

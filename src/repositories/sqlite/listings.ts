@@ -1,12 +1,7 @@
-import { locationKey, type LocationFilter } from '@/core/location';
-import {
-  isOfItem,
-  isWellFormed,
-  type ExportRow,
-  type StoredRecord,
-  type Summary,
-} from '@/core/record';
-import { PAGE_SIZE, searchTerms } from '@/core/search';
+import { locationKey, type LocationFilter } from '@/core/records/location';
+import { isOfItem, type ExportRow, type StoredRecord, type Summary } from '@/core/records/record';
+import { PAGE_SIZE, searchTerms } from '@/core/records/search';
+import { isWellFormed } from '@/core/storage/wellFormed';
 import { assertSound, checkWholeFile } from '@/db/integrity';
 import { withLargeCache, type Bindings, type Sql } from '@/db/sql';
 

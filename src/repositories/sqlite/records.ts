@@ -1,6 +1,6 @@
-import { barcodeKey } from '@/core/barcode';
-import { locationKey, sameLocation, type Location } from '@/core/location';
-import { isOfItem, type StoredRecord } from '@/core/record';
+import { barcodeKey } from '@/core/barcode/label';
+import { locationKey, sameLocation, type Location } from '@/core/records/location';
+import { isOfItem, type StoredRecord } from '@/core/records/record';
 import { fold } from '@/core/text';
 import { assertSound } from '@/db/integrity';
 import { readValue, type Bindings, type Sql } from '@/db/sql';

@@ -1,7 +1,7 @@
-import { barcodeKey } from '@/core/barcode';
-import { checkLocation, locationKey } from '@/core/location';
-import type { CountRecord, StoredRecord } from '@/core/record';
-import type { RescueReport } from '@/core/outcomes';
+import { barcodeKey } from '@/core/barcode/label';
+import { checkLocation, locationKey } from '@/core/records/location';
+import type { CountRecord, StoredRecord } from '@/core/records/record';
+import type { RescueReport } from '@/core/storage/outcomes';
 import type { Database } from '@/db/database';
 import { inTransaction, withLargeCache, type Sql } from '@/db/sql';
 

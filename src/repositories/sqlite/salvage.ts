@@ -1,6 +1,7 @@
-import { barcodeKey } from '@/core/barcode';
-import { isInstant, isWellFormed, type CountRecord } from '@/core/record';
-import { asStorageError } from '@/core/storageError';
+import { barcodeKey } from '@/core/barcode/label';
+import type { CountRecord } from '@/core/records/record';
+import { asStorageError } from '@/core/storage/storageError';
+import { isInstant, isWellFormed } from '@/core/storage/wellFormed';
 import { fold } from '@/core/text';
 import type { Bindings, Sql } from '@/db/sql';
 

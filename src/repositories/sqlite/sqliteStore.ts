@@ -1,4 +1,4 @@
-import { locationKey, MAX_RECENT_LOCATIONS, type Location } from '@/core/location';
+import { locationKey, MAX_RECENT_LOCATIONS, type Location } from '@/core/records/location';
 import type { Database } from '@/db/database';
 import { emptyLog, inTransaction, readValue, type Bindings, type Sql } from '@/db/sql';
 import type { Place, Slot, Tables, TableStore } from '@/repositories/tables';

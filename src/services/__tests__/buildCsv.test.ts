@@ -1,8 +1,8 @@
 import { parse } from 'csv-parse/sync';
 import * as fc from 'fast-check';
 
-import { barcodeKey, checkLabel } from '@/core/barcode';
-import { checkLocation } from '@/core/location';
+import { barcodeKey, checkLabel } from '@/core/barcode/label';
+import { checkLocation } from '@/core/records/location';
 import { buildCsv } from '@/services/export/buildCsv';
 import { openFile } from '@/testing/nodeSql';
 

@@ -1,4 +1,4 @@
-import { entryOf } from '@/core/phase';
+import { entryOf } from '@/core/counting/phase';
 import { cases } from '@/testing/cases/keys.json';
 import { cases as moreCases } from '@/testing/cases/more-keys.json';
 import { createCountingRig } from '@/testing/countingRig';

@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
-import { isHoldingDigits, scannedItem } from '@/core/entry';
-import { entryOf } from '@/core/phase';
+import { isHoldingDigits, scannedItem } from '@/core/counting/entry';
+import { entryOf } from '@/core/counting/phase';
 import { createCountingRig } from '@/testing/countingRig';
 import { createMemoryRepository } from '@/testing/memoryRepository';
 import { realIdsAndTime } from '@/testing/nodeSql';

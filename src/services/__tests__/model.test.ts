@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { originOf } from '@/core/journal';
+import { originOf } from '@/core/records/journal';
 import { createCountingRig, createKeyValueStorage } from '@/testing/countingRig';
 import { openFile } from '@/testing/nodeSql';
 import { createScratch } from '@/testing/scratch';

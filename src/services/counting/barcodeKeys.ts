@@ -1,6 +1,6 @@
-import { checkTypedLabel, type Label } from '@/core/barcode';
-import { ABANDONED_MS, applyRun, isScan, type KeyRun } from '@/core/keys';
-import type { Phase } from '@/core/phase';
+import { checkTypedLabel, type Label } from '@/core/barcode/label';
+import type { Phase } from '@/core/counting/phase';
+import { ABANDONED_MS, applyRun, isScan, type KeyRun } from '@/core/input/keys';
 import { createStore, type Watchable } from '@/core/store';
 import { printable } from '@/core/text';
 

@@ -1,11 +1,17 @@
-import type { Label } from '@/core/barcode';
-import type { CountOrigin, JournalLine, MoveReport, RecentCount } from '@/core/journal';
-import { isScan, type KeyReceiver, type KeyRun } from '@/core/keys';
-import { sameLocation, type Location } from '@/core/location';
-import { entryOf, type Notice, type Phase, type Progress, type VibrationKind } from '@/core/phase';
+import type { Label } from '@/core/barcode/label';
+import {
+  entryOf,
+  type Notice,
+  type Phase,
+  type Progress,
+  type VibrationKind,
+} from '@/core/counting/phase';
+import { isScan, type KeyReceiver, type KeyRun } from '@/core/input/keys';
 import type { Checked } from '@/core/problem';
-import type { StoredRecord } from '@/core/record';
-import { attempt, type Attempt } from '@/core/storageError';
+import type { CountOrigin, JournalLine, MoveReport, RecentCount } from '@/core/records/journal';
+import { sameLocation, type Location } from '@/core/records/location';
+import type { StoredRecord } from '@/core/records/record';
+import { attempt, type Attempt } from '@/core/storage/storageError';
 import { createStore, type Store, type Watchable } from '@/core/store';
 
 import { createBarcodeKeys } from './barcodeKeys';

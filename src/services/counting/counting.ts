@@ -1,6 +1,6 @@
+import { entryOf } from '@/core/counting/phase';
 import { createLabelPicker, type LabelPicker } from '@/core/labelPicker';
-import { locationKey } from '@/core/location';
-import { entryOf } from '@/core/phase';
+import { locationKey } from '@/core/records/location';
 
 import { createCountSession, type CountSession } from './countSession';
 import type { CountingParts } from './parts';

@@ -1,4 +1,4 @@
-import type { Label } from '@/core/barcode';
+import type { Label } from '@/core/barcode/label';
 import {
   interrupted,
   isHoldingDigits,
@@ -7,12 +7,12 @@ import {
   scannedItem,
   type Entry,
   type Lookup,
-} from '@/core/entry';
-import { isScan, type KeyReceiver, type KeyRun } from '@/core/keys';
-import type { Location } from '@/core/location';
-import { entryOf } from '@/core/phase';
-import { checkQuantity } from '@/core/quantity';
-import { attempt } from '@/core/storageError';
+} from '@/core/counting/entry';
+import { entryOf } from '@/core/counting/phase';
+import { isScan, type KeyReceiver, type KeyRun } from '@/core/input/keys';
+import type { Location } from '@/core/records/location';
+import { checkQuantity } from '@/core/records/quantity';
+import { attempt } from '@/core/storage/storageError';
 import type { SaveReceipt } from '@/repositories/countRepository';
 
 import type { SessionParts } from './parts';

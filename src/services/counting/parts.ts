@@ -1,5 +1,5 @@
 import type { Clock } from '@/core/clock';
-import type { Notice, Phase, VibrationKind } from '@/core/phase';
+import type { Notice, Phase, VibrationKind } from '@/core/counting/phase';
 import type { Store } from '@/core/store';
 import type { CountRepository } from '@/repositories/countRepository';
 import type { SettingsStore } from '@/services/settingsStore';

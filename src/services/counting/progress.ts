@@ -1,7 +1,7 @@
-import type { RecentCount } from '@/core/journal';
-import { sameLocation } from '@/core/location';
-import type { Progress } from '@/core/phase';
-import { attempt } from '@/core/storageError';
+import type { Progress } from '@/core/counting/phase';
+import type { RecentCount } from '@/core/records/journal';
+import { sameLocation } from '@/core/records/location';
+import { attempt } from '@/core/storage/storageError';
 import { createStore, type Watchable } from '@/core/store';
 import type { SaveReceipt } from '@/repositories/countRepository';
 

@@ -3,7 +3,7 @@ import { Directory, File, Paths } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Platform } from 'react-native';
 
-import { StorageError } from '@/core/storageError';
+import { StorageError } from '@/core/storage/storageError';
 import type { FileBytes } from '@/services/export/buildCsv';
 
 export interface SavedExport {

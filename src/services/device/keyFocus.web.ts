@@ -1,6 +1,6 @@
 import type { TextInput, TextInputKeyPressEvent, TextInputProps } from 'react-native';
 
-import { PAUSE_MS } from '@/core/keys';
+import { PAUSE_MS } from '@/core/input/keys';
 
 export const FIELD_MAY_MISS_TEXT: boolean = false;
 /** A browser stamps a change when it gets round to it. Only the key press before has the true time. */

@@ -1,4 +1,4 @@
-import { StorageError } from '@/core/storageError';
+import { StorageError } from '@/core/storage/storageError';
 
 /** Long enough for the page that a reload replaces to let go. */
 const LOCK_WAIT_MS = 1500;

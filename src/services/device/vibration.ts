@@ -6,7 +6,7 @@ import {
 } from 'expo-haptics';
 import { Platform, Vibration } from 'react-native';
 
-import type { VibrationKind } from '@/core/phase';
+import type { VibrationKind } from '@/core/counting/phase';
 
 /** One and two pulses. Android's haptic for an error is its faintest, so a warning has none. */
 const HAPTICS: Partial<Record<VibrationKind, () => Promise<void>>> = {

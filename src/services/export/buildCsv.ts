@@ -1,5 +1,5 @@
-import { csvHeader, csvLines, type CsvOptions } from '@/core/csv';
-import type { LocationFilter } from '@/core/location';
+import { csvHeader, csvLines, type CsvOptions } from '@/core/export/csv';
+import type { LocationFilter } from '@/core/records/location';
 import type { CountRepository } from '@/repositories/countRepository';
 
 export type FileBytes = Uint8Array<ArrayBuffer>;

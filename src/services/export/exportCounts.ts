@@ -1,7 +1,7 @@
-import { exportFileName } from '@/core/csv';
-import type { LocationFilter } from '@/core/location';
-import type { ExportOutcome } from '@/core/outcomes';
-import { attempt, type StorageError } from '@/core/storageError';
+import { exportFileName } from '@/core/export/csv';
+import type { LocationFilter } from '@/core/records/location';
+import type { ExportOutcome } from '@/core/storage/outcomes';
+import { attempt, type StorageError } from '@/core/storage/storageError';
 import { folderPicker, removeExports, saveExport } from '@/services/device/exportFiles';
 import { noteFailure } from '@/services/settingsStore';
 import type { Stocktake } from '@/services/stocktake';

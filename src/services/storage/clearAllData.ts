@@ -1,5 +1,5 @@
-import type { ClearOutcome } from '@/core/outcomes';
-import { attempt } from '@/core/storageError';
+import type { ClearOutcome } from '@/core/storage/outcomes';
+import { attempt } from '@/core/storage/storageError';
 import { removeExports } from '@/services/device/exportFiles';
 import { noteFailure } from '@/services/settingsStore';
 import type { Stocktake } from '@/services/stocktake';

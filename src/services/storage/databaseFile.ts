@@ -1,6 +1,6 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
-import type { RescueReport } from '@/core/outcomes';
+import type { RescueReport } from '@/core/storage/outcomes';
 import { openDatabase, type Database } from '@/db/database';
 import { withPreparedStatements, type Connection } from '@/db/sql';
 import { rescueInto } from '@/repositories/sqlite/rescue';

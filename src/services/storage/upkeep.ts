@@ -1,4 +1,4 @@
-import { attempt } from '@/core/storageError';
+import { attempt } from '@/core/storage/storageError';
 import { checkInSteps } from '@/db/integrity';
 import type { Sql } from '@/db/sql';
 import { removeOldExports } from '@/services/export/exportCounts';

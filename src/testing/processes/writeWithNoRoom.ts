@@ -1,6 +1,6 @@
 import { execFileSync } from 'node:child_process';
 
-import type { RecentCount } from '@/core/journal';
+import type { RecentCount } from '@/core/records/journal';
 import { openFile } from '@/testing/nodeSql';
 
 /** Has the kernel refuse this process's writes beyond a size, as a full disk does. */

@@ -3,9 +3,9 @@ import { ActivityIndicator, StyleSheet } from 'react-native';
 
 import { corner, layout, space, useLook, usePalette, type Tone } from '@/ui/theme';
 
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import { AppText } from './AppText';
 
 const LOOKS = {
   main: { ground: 'accent', ink: 'onAccent' },

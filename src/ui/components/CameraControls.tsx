@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { corner, layout, overCamera, space } from '@/ui/theme';
 
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { AppText } from './AppText';
 
 interface CameraButtonProps {
   name: string;

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { ZoomStep } from '@/core/settings';
+import type { ZoomStep } from '@/core/storage/settings';
 import { strings } from '@/i18n/strings';
 
 import { CameraButton } from './CameraControls';

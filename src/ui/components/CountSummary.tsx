@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Count } from '@/core/record';
+import type { Count } from '@/core/records/record';
 import { strings } from '@/i18n/strings';
 import { layout, space } from '@/ui/theme';
 

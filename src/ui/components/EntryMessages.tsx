@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 
-import { noteOn, type Label } from '@/core/barcode';
-import { isHoldingDigits, scannedItem, type Entry, type Lookup } from '@/core/entry';
+import { noteOn, type Label } from '@/core/barcode/label';
+import { isHoldingDigits, scannedItem, type Entry, type Lookup } from '@/core/counting/entry';
 import { strings } from '@/i18n/strings';
 
 import { AppText } from './AppText';

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import type { PadKey } from '@/core/keys';
+import type { PadKey } from '@/core/input/keys';
 import type { Watchable } from '@/core/store';
 import { corner, layout, space, target, typeScale, usePalette } from '@/ui/theme';
 import { useWatchable } from '@/ui/useWatchable';

@@ -1,9 +1,9 @@
 import { memo, type ReactNode } from 'react';
 import { View } from 'react-native';
 
-import { MAX_BARCODE_LENGTH, type Label } from '@/core/barcode';
+import { MAX_BARCODE_LENGTH, type Label } from '@/core/barcode/label';
+import type { Notice } from '@/core/counting/phase';
 import type { AimHint } from '@/core/labelPicker';
-import type { Notice } from '@/core/phase';
 import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
 import { layout } from '@/ui/theme';

@@ -1,7 +1,7 @@
 import { memo, useState, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, Text, useWindowDimensions, View } from 'react-native';
 
-import type { PadKey } from '@/core/keys';
+import type { PadKey } from '@/core/input/keys';
 import { strings } from '@/i18n/strings';
 import { corner, space, target, typeScale, useLook, type Tone } from '@/ui/theme';
 

@@ -1,8 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isCurrent, type RecentCount } from '@/core/journal';
-import type { Progress } from '@/core/phase';
+import type { Progress } from '@/core/counting/phase';
+import { isCurrent, type RecentCount } from '@/core/records/journal';
 import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
 import { layout, space } from '@/ui/theme';

@@ -2,17 +2,17 @@ import { useState, type ReactNode } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { locationKey, type Location, type LocationFilter } from '@/core/location';
+import { locationKey, type Location, type LocationFilter } from '@/core/records/location';
 import { strings } from '@/i18n/strings';
 import { corner, layout, space, usePalette } from '@/ui/theme';
 
+import { AppText } from './AppText';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Option } from './Option';
 import { Backdrop, Popup } from './Prompt';
 import { ReadFailed } from './StatusPanel';
 import { Touchable } from './Touchable';
-import { AppText } from './AppText';
 
 export interface LocationChoice {
   filter: LocationFilter;

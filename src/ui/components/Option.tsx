@@ -3,9 +3,9 @@ import { StyleSheet } from 'react-native';
 
 import { layout, space, usePalette, type Tone } from '@/ui/theme';
 
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable, type TouchableProps } from './Touchable';
-import { AppText } from './AppText';
 
 interface OptionProps extends Omit<TouchableProps, 'children'> {
   title: string;

@@ -5,8 +5,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '@/i18n/strings';
 import { layout, space, target, usePalette } from '@/ui/theme';
 
-import { IconButton } from './Button';
 import { AppText } from './AppText';
+import { IconButton } from './Button';
 
 interface HeaderProps {
   title: string;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import type { Location } from '@/core/location';
+import type { Location } from '@/core/records/location';
 import { strings } from '@/i18n/strings';
 import { corner, space, useLook, type Tone } from '@/ui/theme';
 

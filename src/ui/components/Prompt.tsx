@@ -5,11 +5,11 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '@/i18n/strings';
 import { BACKDROP, layout, space } from '@/ui/theme';
 
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { dialogProps } from './dialogProps';
 import { Touchable } from './Touchable';
-import { AppText } from './AppText';
 
 interface PromptProps {
   title: string;

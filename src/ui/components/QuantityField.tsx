@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { checkQuantity, isSum } from '@/core/quantity';
+import { checkQuantity, isSum } from '@/core/records/quantity';
 import { strings } from '@/i18n/strings';
 import { layout, space, typeScale } from '@/ui/theme';
 import { useWatchable } from '@/ui/useWatchable';

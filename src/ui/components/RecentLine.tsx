@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { isCurrent, type RecentCount } from '@/core/journal';
+import { isCurrent, type RecentCount } from '@/core/records/journal';
 import { strings } from '@/i18n/strings';
 import { layout, space } from '@/ui/theme';
 

@@ -1,13 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { CountRecord } from '@/core/record';
+import type { CountRecord } from '@/core/records/record';
 import { strings } from '@/i18n/strings';
 import { corner, layout, space, usePalette } from '@/ui/theme';
 
+import { AppText } from './AppText';
 import { LocationPill, Pill } from './Pill';
 import { Touchable } from './Touchable';
-import { AppText } from './AppText';
 
 interface RecordLineProps {
   record: CountRecord;

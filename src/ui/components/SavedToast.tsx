@@ -2,7 +2,7 @@ import { memo, useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import type { Progress } from '@/core/phase';
+import type { Progress } from '@/core/counting/phase';
 import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
 import { corner, space, useLook } from '@/ui/theme';

@@ -1,7 +1,7 @@
 import { memo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Box } from '@/core/placement';
+import type { Box } from '@/core/labelPicker/placement';
 import { corner, overCamera } from '@/ui/theme';
 
 /** One bracket, mirrored into each corner. */

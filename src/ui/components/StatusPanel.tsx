@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { strings } from '@/i18n/strings';
 import { corner, layout, space, usePalette } from '@/ui/theme';
 
+import { AppText } from './AppText';
 import { Button } from './Button';
 import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './Message';
-import { AppText } from './AppText';
 
 interface StatusPanelProps {
   icon: IconName;

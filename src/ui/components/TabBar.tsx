@@ -4,9 +4,9 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { space, usePalette } from '@/ui/theme';
 
+import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Touchable } from './Touchable';
-import { AppText } from './AppText';
 
 export interface Tab {
   title: string;

@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 
-import { createTapGuard } from '@/core/taps';
+import { createTapGuard } from '@/core/input/taps';
 import { PRESSED_OPACITY, target } from '@/ui/theme';
 
 export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {

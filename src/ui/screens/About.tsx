@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { StorageFault } from '@/core/storageError';
+import type { StorageFault } from '@/core/storage/storageError';
 import { strings } from '@/i18n/strings';
+import { AppText } from '@/ui/components/AppText';
 import { Card, Fact } from '@/ui/components/Card';
 import { Page } from '@/ui/components/Page';
-import { AppText } from '@/ui/components/AppText';
 import { layout } from '@/ui/theme';
 
 interface AboutProps {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 
-import type { ClearOutcome } from '@/core/outcomes';
-import { CLEAR_WORD } from '@/core/record';
+import { CLEAR_WORD } from '@/core/storage/clearWord';
+import type { ClearOutcome } from '@/core/storage/outcomes';
 import { strings } from '@/i18n/strings';
+import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Field, type FieldBinding } from '@/ui/components/Field';
 import { Message } from '@/ui/components/Message';
 import { Prompt, PromptButtons } from '@/ui/components/Prompt';
-import { AppText } from '@/ui/components/AppText';
 
 export interface ClearAllProps {
   records: number | undefined;

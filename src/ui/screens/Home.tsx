@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Location } from '@/core/location';
-import type { CountRecord, Summary } from '@/core/record';
+import type { Location } from '@/core/records/location';
+import type { CountRecord, Summary } from '@/core/records/record';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { MoveReport } from '@/core/journal';
-import type { Location } from '@/core/location';
-import type { WriteFailure } from '@/core/outcomes';
-import type { Notice } from '@/core/phase';
+import type { Notice } from '@/core/counting/phase';
 import type { Problem } from '@/core/problem';
+import type { MoveReport } from '@/core/records/journal';
+import type { Location } from '@/core/records/location';
+import type { WriteFailure } from '@/core/storage/outcomes';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';

@@ -1,8 +1,8 @@
 import type { ComponentProps, ReactNode } from 'react';
 import { View } from 'react-native';
 
-import type { RescueReport } from '@/core/outcomes';
-import type { StorageFault } from '@/core/storageError';
+import type { RescueReport } from '@/core/storage/outcomes';
+import type { StorageFault } from '@/core/storage/storageError';
 import { strings } from '@/i18n/strings';
 import { Page } from '@/ui/components/Page';
 import { Spinner } from '@/ui/components/Spinner';

@@ -1,7 +1,7 @@
 import { memo, useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Entry } from '@/core/entry';
+import type { Entry } from '@/core/counting/entry';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import type { RecentCount } from '@/core/journal';
-import type { Notice } from '@/core/phase';
+import type { Notice } from '@/core/counting/phase';
+import type { RecentCount } from '@/core/records/journal';
 import { strings } from '@/i18n/strings';
 import type { FieldBinding } from '@/ui/components/Field';
 import { NoticeBanner } from '@/ui/components/Guidance';

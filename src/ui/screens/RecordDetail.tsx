@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 
-import type { WriteFailure } from '@/core/outcomes';
 import type { Problem } from '@/core/problem';
-import type { CountRecord, StoredRecord } from '@/core/record';
+import type { CountRecord, StoredRecord } from '@/core/records/record';
+import type { WriteFailure } from '@/core/storage/outcomes';
 import { strings } from '@/i18n/strings';
+import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Card, Fact } from '@/ui/components/Card';
 import { Field, type FieldBinding } from '@/ui/components/Field';
@@ -11,7 +12,6 @@ import { Message } from '@/ui/components/Message';
 import { Page } from '@/ui/components/Page';
 import { Confirm } from '@/ui/components/Prompt';
 import { ReadFailed, StatusPanel } from '@/ui/components/StatusPanel';
-import { AppText } from '@/ui/components/AppText';
 
 export type Question =
   { about: 'delete' | 'discard' } | { about: 'move'; quantity: number; other: StoredRecord };

@@ -9,8 +9,8 @@ import {
 } from 'react-native';
 
 import type { Problem } from '@/core/problem';
-import type { CountRecord } from '@/core/record';
-import type { Listing } from '@/core/search';
+import type { CountRecord } from '@/core/records/record';
+import type { Listing } from '@/core/records/search';
 import { strings } from '@/i18n/strings';
 import { Input, type FieldBinding } from '@/ui/components/Field';
 import { Icon } from '@/ui/components/Icon';

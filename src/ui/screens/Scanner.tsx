@@ -3,8 +3,8 @@ import { useState, type ComponentProps, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import type { Location } from '@/core/location';
-import { scanFrame, type Size } from '@/core/placement';
+import { scanFrame, type Size } from '@/core/labelPicker/placement';
+import type { Location } from '@/core/records/location';
 import { strings } from '@/i18n/strings';
 import { Button } from '@/ui/components/Button';
 import { CameraButton, CameraCaption } from '@/ui/components/CameraControls';

@@ -1,19 +1,19 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { DELIMITERS, type Delimiter } from '@/core/csv';
-import type { ExportOutcome } from '@/core/outcomes';
-import type { Summary } from '@/core/record';
+import { DELIMITERS, type Delimiter } from '@/core/export/csv';
+import type { Summary } from '@/core/records/record';
+import type { ExportOutcome } from '@/core/storage/outcomes';
 import { strings } from '@/i18n/strings';
+import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Card, Fact } from '@/ui/components/Card';
 import { LocationFilterChip, type LocationChoice } from '@/ui/components/LocationFilterChip';
 import { Message } from '@/ui/components/Message';
 import { Page } from '@/ui/components/Page';
-import { ReadFailed } from '@/ui/components/StatusPanel';
 import { SpanNote } from '@/ui/components/SpanNote';
+import { ReadFailed } from '@/ui/components/StatusPanel';
 import { SwitchRow } from '@/ui/components/SwitchRow';
-import { AppText } from '@/ui/components/AppText';
 import { layout, target } from '@/ui/theme';
 
 export interface ShareProps {

@@ -1,7 +1,7 @@
 import { Asset } from 'expo-asset';
 import decoderWasm from 'zxing-wasm/reader/zxing_reader.wasm';
 
-import type { Size } from '@/core/placement';
+import type { Size } from '@/core/labelPicker/placement';
 
 import type { DecoderReply, DecoderRequest } from './decoderWorker.web';
 import type { CameraFeedProps } from './feedProps';

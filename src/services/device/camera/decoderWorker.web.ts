@@ -1,6 +1,6 @@
 import { prepareZXingModule, readBarcodes, type ReaderOptions } from 'zxing-wasm/reader';
 
-import type { Box, Size } from '@/core/placement';
+import type { Box, Size } from '@/core/labelPicker/placement';
 import type { ScanEvent } from '@/core/scan';
 
 type Picture = { frame: VideoFrame; view: Size };

@@ -1,6 +1,6 @@
-import type { Box } from '@/core/placement';
+import type { Box } from '@/core/labelPicker/placement';
 import type { ScanEvent } from '@/core/scan';
-import type { ZoomStep } from '@/core/settings';
+import type { ZoomStep } from '@/core/storage/settings';
 
 export interface CameraFeedProps {
   torch: boolean;

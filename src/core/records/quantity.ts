@@ -1,7 +1,7 @@
-import { MAX_BARCODE_LENGTH } from './barcode';
-import { looksLikeOtherLayout } from './keyboardLayout';
-import { accept, refuse, type Checked } from './problem';
-import { printable } from './text';
+import { looksLikeOtherLayout } from '@/core/barcode/keyboardLayout';
+import { MAX_BARCODE_LENGTH } from '@/core/barcode/label';
+import { accept, refuse, type Checked } from '@/core/problem';
+import { printable } from '@/core/text';
 
 export const MAX_QUANTITY = 999_999;
 

@@ -1,7 +1,6 @@
-import { barcodeKey, MAX_BARCODE_LENGTH } from './barcode';
+import { barcodeKey } from '@/core/barcode/label';
+
 import type { Location } from './location';
-import { MAX_QUANTITY } from './quantity';
-import { longerThan, printable } from './text';
 
 /** One quantity, as the Counter confirmed it. */
 export interface Count {
@@ -68,25 +67,3 @@ export function inOverwriteOrder(records: StoredRecord[], barcode: string): Stor
 export function isOfItem(record: Pick<Count, 'barcode'>, key: string): boolean {
   return barcodeKey(record.barcode) === key;
 }
-
-const isText = (value: unknown): value is string =>
-  typeof value === 'string' && value !== '' && printable(value) === value;
-
-export const isInstant = (value: unknown): boolean =>
-  typeof value === 'string' && value.endsWith('Z') && !Number.isNaN(Date.parse(value));
-
-/** Whether a row from a file that may be damaged holds values that the app could have written. */
-export function isWellFormed(row: ExportRow): boolean {
-  return (
-    isText(row.barcode) &&
-    !longerThan(row.barcode, MAX_BARCODE_LENGTH) &&
-    (row.location === null || isText(row.location)) &&
-    /^[a-z0-9]+$/.test(row.format) &&
-    Number.isInteger(row.quantity) &&
-    row.quantity >= 0 &&
-    row.quantity <= MAX_QUANTITY &&
-    isInstant(row.updatedAt)
-  );
-}
-
-export const CLEAR_WORD = 'CLEAR';

@@ -1,8 +1,8 @@
-import { barcodeKey } from './barcode';
-import { isValidGtin } from './gtin';
-import { looksLikeOtherLayout } from './keyboardLayout';
-import { accept, refuse, type Checked, type Problem } from './problem';
-import { fold, longerThan, printable } from './text';
+import { isValidGtin } from '@/core/barcode/gtin';
+import { looksLikeOtherLayout } from '@/core/barcode/keyboardLayout';
+import { barcodeKey } from '@/core/barcode/label';
+import { accept, refuse, type Checked, type Problem } from '@/core/problem';
+import { fold, longerThan, printable } from '@/core/text';
 
 export const MAX_LOCATION_LENGTH = 40;
 export const MAX_RECENT_LOCATIONS = 10;

@@ -1,8 +1,9 @@
+import { accept, refuse, type Checked } from '@/core/problem';
+import { longerThan, printable } from '@/core/text';
+
 import { gs1ProductNumber } from './gs1';
 import { hasWrongCheckDigit, isCaseNumber, isValidGtin, shortestGtin } from './gtin';
 import { looksLikeOtherLayout } from './keyboardLayout';
-import { accept, refuse, type Checked } from './problem';
-import { longerThan, printable } from './text';
 
 export const MAX_BARCODE_LENGTH = 64;
 

@@ -1,12 +1,12 @@
-import { checkTypedLabel, sameItem, type Label } from './barcode';
-import { applyRun, isBurst, isScan, type KeyRun } from './keys';
-import type { Location } from './location';
-import type { WriteFailure } from './outcomes';
-import type { Checked, Problem } from './problem';
-import { isSum } from './quantity';
-import type { StoredRecord } from './record';
-import type { StorageError } from './storageError';
-import { printable } from './text';
+import { checkTypedLabel, sameItem, type Label } from '@/core/barcode/label';
+import { applyRun, isBurst, isScan, type KeyRun } from '@/core/input/keys';
+import type { Checked, Problem } from '@/core/problem';
+import type { Location } from '@/core/records/location';
+import { isSum } from '@/core/records/quantity';
+import type { StoredRecord } from '@/core/records/record';
+import type { WriteFailure } from '@/core/storage/outcomes';
+import type { StorageError } from '@/core/storage/storageError';
+import { printable } from '@/core/text';
 
 export type Lookup =
   | { status: 'pending' }

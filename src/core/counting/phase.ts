@@ -1,9 +1,10 @@
+import type { Problem } from '@/core/problem';
+import type { JournalLine, LastCount, MoveReport } from '@/core/records/journal';
+import type { Location } from '@/core/records/location';
+import type { StoredRecord, Tally } from '@/core/records/record';
+import type { WriteFailure } from '@/core/storage/outcomes';
+
 import type { Entry } from './entry';
-import type { JournalLine, LastCount, MoveReport } from './journal';
-import type { Location } from './location';
-import type { WriteFailure } from './outcomes';
-import type { Problem } from './problem';
-import type { StoredRecord, Tally } from './record';
 
 /** What the Counter is doing. Routes, the camera and keys all follow from this. */
 export type Phase =

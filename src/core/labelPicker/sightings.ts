@@ -1,6 +1,7 @@
-import { isWebLink, type Label } from './barcode';
+import { isWebLink, type Label } from '@/core/barcode/label';
+import type { Checked } from '@/core/problem';
+
 import type { Placement } from './placement';
-import type { Checked } from './problem';
 
 /** One code's stay in view. */
 export interface Track {

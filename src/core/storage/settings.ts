@@ -1,6 +1,7 @@
-import { DELIMITERS, type Delimiter } from './csv';
-import { checkLocation, type Location } from './location';
-import { isInstant } from './record';
+import { DELIMITERS, type Delimiter } from '@/core/export/csv';
+import { checkLocation, type Location } from '@/core/records/location';
+import { isInstant } from '@/core/storage/wellFormed';
+
 import { STORAGE_FAULTS, type StorageFault } from './storageError';
 
 export type ZoomStep = 0 | 1 | 2;

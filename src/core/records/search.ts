@@ -1,8 +1,9 @@
-import { barcodeKey, joinDigitGroups, MAX_BARCODE_LENGTH } from './barcode';
+import { barcodeKey, joinDigitGroups, MAX_BARCODE_LENGTH } from '@/core/barcode/label';
+import { accept, refuse, type Checked } from '@/core/problem';
+import { fold, longerThan, printable } from '@/core/text';
+
 import type { LocationFilter } from './location';
-import { accept, refuse, type Checked } from './problem';
 import type { CountRecord } from './record';
-import { fold, longerThan, printable } from './text';
 
 export const SEARCH_DELAY_MS = 250;
 export const PAGE_SIZE = 50;

@@ -1,4 +1,4 @@
-import type { Clock } from './clock';
+import type { Clock } from '@/core/clock';
 
 /** Scanners send a key every few milliseconds. The quickest typists need about 80. */
 const MACHINE_GAP_MS = 60;

@@ -1,6 +1,7 @@
 import { DateTime } from 'luxon';
 
-import type { ExportRow } from './record';
+import type { ExportRow } from '@/core/records/record';
+
 import { protectCell } from './spreadsheet';
 
 export const DELIMITERS = [',', ';'] as const;

@@ -1,10 +1,11 @@
-import { barcodeKey, type Label } from './barcode';
-import type { Clock } from './clock';
+import { barcodeKey, type Label } from '@/core/barcode/label';
+import type { Clock } from '@/core/clock';
+import type { Checked } from '@/core/problem';
+import { formatName, readScan, scanPayload, type ScanEvent } from '@/core/scan';
+import { createStore, type Watchable } from '@/core/store';
+
 import type { Placement } from './placement';
-import type { Checked } from './problem';
-import { formatName, readScan, scanPayload, type ScanEvent } from './scan';
 import { isAgreedOn, rank, worth, type Track } from './sightings';
-import { createStore, type Watchable } from './store';
 
 /** Reads this close together are of one picture. */
 const SAME_PICTURE_MS = 8;

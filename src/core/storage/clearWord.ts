@@ -1,0 +1,2 @@
+/** What the Counter types to confirm Clear All Data. */
+export const CLEAR_WORD = 'CLEAR';
