@@ -11,13 +11,13 @@ module.exports = {
       setupFiles: ['<rootDir>/src/testing/seedProperties.ts'],
       moduleNameMapper,
     },
-    {
-      displayName: 'ui',
-      preset: 'jest-expo',
+    ...['android', 'ios'].map((platform) => ({
+      displayName: platform,
+      preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/src/**/__tests__/*.test.tsx'],
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/src/testing/app/setup.ts'],
       moduleNameMapper,
-    },
+    })),
   ],
 };

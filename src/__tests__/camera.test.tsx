@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from 'expo-router/testing-library';
-import { Platform, Vibration } from 'react-native';
+import { fireEvent, screen } from 'expo-router/testing-library';
 
 import * as app from '@/testing/app/counter';
 import { phone } from '@/testing/app/phone';
@@ -7,13 +6,8 @@ import { phone } from '@/testing/app/phone';
 const { EAN } = app;
 const at = (x, y) => ({ ms: 1000, bounds: { origin: { x, y }, size: { width: 100, height: 40 } } });
 
-let platform;
-afterEach(() => platform?.restore());
-
-async function start(os = 'ios') {
-  jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
+async function start() {
   await app.launch();
-  platform = jest.replaceProperty(Platform, 'OS', os);
   await app.start('Aisle 3');
   const layout = { x: 0, y: 0, width: 400, height: 800 };
   fireEvent(screen.getByTestId('scanner'), 'layout', { nativeEvent: { layout } });
@@ -34,16 +28,33 @@ test.each(['Type Barcode', 'Aisle 3, change', 'Recent counts'])(
   },
 );
 
-test('on iOS a label beyond the edge of the screen never counts', async () => {
-  await start('ios');
-  await app.show(EAN, at(400, 380));
-  expect([app.path(), phone.camera.pictureSize]).toEqual(['/scan', '1920x1080']);
+app.on('ios', () => {
+  test('a label beyond the edge of the screen never counts', async () => {
+    await start();
+    await app.show(EAN, at(400, 380));
+    expect([app.path(), phone.camera.props.pictureSize]).toEqual(['/scan', '1920x1080']);
+  });
 });
 
-test('Android shows all that it reads, so the wrong bounds of a sideways phone bar nothing', async () => {
-  await start('android');
-  await app.show(EAN, at(500, 380));
-  expect([app.path(), phone.camera.ratio]).toEqual(['/quantity', '4:3']);
+app.on('android', () => {
+  test('all that is read is shown, so the wrong bounds of a sideways phone bar nothing', async () => {
+    await start();
+    await app.show(EAN, at(500, 380));
+    expect([app.path(), phone.camera.props.ratio]).toEqual(['/quantity', '4:3']);
+  });
+
+  test.each([2, 4, 8, 30])(
+    'zoom shows on a lens whose maximum is %dx, and claims no figure',
+    async (most) => {
+      await start();
+      const ratios = [];
+      for (const name of ['Zoom off', 'Zoom closer', 'Zoom closest']) {
+        await app.tap(name);
+        ratios.push(Math.max(1, phone.camera.props.zoom * most));
+      }
+      expect([Math.max(...ratios) > 1, ratios[2], app.shows(/\dx$/)]).toEqual([true, 1, false]);
+    },
+  );
 });
 
 test('a label outside the frame gets a hint, and one just read can be opened with a tap', async () => {
@@ -64,24 +75,11 @@ test.each([
 ])('the sheet has a line about the %s %s', async (type, data, note) => {
   await start();
   await app.show(data, { type });
-  expect([app.shows(note), phone.camera.barcodeScannerSettings.barcodeTypes]).toEqual([
+  expect([app.shows(note), phone.camera.props.barcodeScannerSettings.barcodeTypes]).toEqual([
     true,
     expect.arrayContaining([type]),
   ]);
 });
-
-test.each([2, 4, 8, 30])(
-  'on Android, zoom shows on a lens whose maximum is %dx, and claims no figure',
-  async (most) => {
-    await start('android');
-    const ratios = [];
-    for (const name of ['Zoom off', 'Zoom closer', 'Zoom closest']) {
-      await app.tap(name);
-      ratios.push(Math.max(1, phone.camera.zoom * most));
-    }
-    expect([Math.max(...ratios) > 1, ratios[2], app.shows(/\dx$/)]).toEqual([true, 1, false]);
-  },
-);
 
 test('leaving releases the camera and the screen, and zoom and vibration are remembered', async () => {
   await start();
@@ -94,12 +92,12 @@ test('leaving releases the camera and the screen, and zoom and vibration are rem
   await app.tap('Start Counting');
   expect(app.field('Location').props.value).toBe('Aisle 3');
   await app.tap('Continue');
-  expect(phone.camera.zoom).toBeGreaterThan(0);
+  expect(phone.camera.props.zoom).toBeGreaterThan(0);
   expect(screen.getByRole('switch', { name: 'Vibration' })).not.toBeChecked();
 });
 
 test.each([
-  ['fails to bind', false, () => act(() => phone.camera.onMountError({ message: 'in use' }))],
+  ['fails to bind', false, () => phone.camera.failToBind()],
   ['stays silent', true, () => app.wait(5000)],
 ])('a camera that %s says so, leaves typing, and can be tried again', async (_, silent, fail) => {
   phone.cameraSilent = silent;
@@ -130,7 +128,7 @@ test('the reason comes before the request, and a grant in Settings is picked up'
 });
 
 test('a permission that has expired can be asked for again, or set in Settings', async () => {
-  await start('android');
+  await start();
   await app.leaveAndReturn(() => Object.assign(phone, { permission: 'denied', canAskAgain: true }));
   expect(app.shows('Open Settings')).toBe(true);
   await app.tap('Allow Camera');

@@ -1,15 +1,14 @@
 import { act, fireEvent } from 'expo-router/testing-library';
-import { Vibration } from 'react-native';
 
 import * as app from '@/testing/app/counter';
 import { phone } from '@/testing/app/phone';
-import { loseFocus } from '@/testing/app/textInput';
+import { loseFocus } from '@/testing/app/native/textInput';
 import { cases } from '@/testing/cases/keys.json';
 import { cases as moreCases } from '@/testing/cases/more-keys.json';
 
 const { EAN } = app;
 const records = async () => (await app.stored()).map((r) => [r.barcode, r.quantity]).reverse();
-const warned = () => Vibration.vibrate.mock.calls.some(([pattern]) => pattern.length === 3);
+const warned = () => app.warnings() > 0;
 
 /** A button is tapped once `sent` characters of a scan have arrived. */
 async function tapDuringScan(name, sent) {
@@ -19,7 +18,6 @@ async function tapDuringScan(name, sent) {
 }
 
 beforeEach(async () => {
-  jest.spyOn(Vibration, 'vibrate').mockImplementation(() => {});
   await app.launch();
 });
 
@@ -56,7 +54,7 @@ describe('on the Scanner', () => {
   });
 
   test('a whole code added at once, with its endings in it, is one scan', async () => {
-    act(() => phone.focus.edit(() => 'SKU-77\r\n12\r\n'));
+    phone.focus.insert('SKU-77\r\n12\r\n');
     await app.wait(1000);
     expect([app.shows('SKU-77'), app.field('Quantity').props.value]).toEqual([true, '']);
   });
@@ -64,9 +62,7 @@ describe('on the Scanner', () => {
   test('keys survive a field that missed being given its text', async () => {
     await app.play([`scan ${EAN}⏎`, 'tap 5']);
     const commit = app.holdSql(/INTO saves/);
-    phone.keyInFlight = true;
     await app.play(['keys ⏎AB-1⏎'], 0);
-    phone.keyInFlight = false;
     await commit();
     await app.play(['tap 2 Done']);
     expect(await records()).toEqual([
@@ -99,10 +95,10 @@ describe('on the Scanner', () => {
   });
 
   test('the asking stops in the end, and starts again on a return to the app', async () => {
-    Object.assign(phone, { focusFailures: Infinity, focusRequests: 0 });
+    Object.assign(phone, { focusFailures: Infinity, focusCommands: [] });
     act(loseFocus);
     await app.wait(60_000);
-    expect(phone.focusRequests).toBe(8);
+    expect(phone.focusCommands.filter((name) => name === 'focus')).toHaveLength(8);
     await app.leaveAndReturn(() => (phone.focusFailures = 0));
     await app.play([`scan ${EAN}⏎`]);
     expect(app.path()).toBe('/quantity');

@@ -3,7 +3,6 @@ import { join } from 'node:path';
 
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from 'expo-router/testing-library';
-import { Platform } from 'react-native';
 
 import * as app from '@/testing/app/counter';
 import { phone } from '@/testing/app/phone';
@@ -58,24 +57,24 @@ describe('Share', () => {
   });
 });
 
-test('on Android, Save to Folder writes the whole file or none', async () => {
-  const platform = jest.replaceProperty(Platform, 'OS', 'android');
-  await app.goTo('Share');
-  await app.play(['tap Save_to_Folder']);
-  expect(app.shows(/^(Saved|Could not)/)).toBe(false);
+app.on('android', () => {
+  test('Save to Folder writes the whole file or none', async () => {
+    await app.goTo('Share');
+    await app.play(['tap Save_to_Folder']);
+    expect(app.shows(/^(Saved|Could not)/)).toBe(false);
 
-  const folder = join(phone.folder, 'Documents');
-  mkdirSync(folder);
-  Object.assign(phone, { pickedFolder: folder, writesShort: true });
-  await app.play(['tap Save_to_Folder']);
-  expect([app.shows('Could not save export'), readdirSync(folder)]).toEqual([true, []]);
+    const folder = join(phone.folder, 'Documents');
+    mkdirSync(folder);
+    Object.assign(phone, { pickedFolder: folder, writesShort: true });
+    await app.play(['tap Save_to_Folder']);
+    expect([app.shows('Could not save export'), readdirSync(folder)]).toEqual([true, []]);
 
-  phone.writesShort = false;
-  await app.play(['tap Save_to_Folder']);
-  const [name] = readdirSync(folder);
-  expect(readFileSync(join(folder, name), 'utf8').split('\r\n')).toHaveLength(5);
-  expect(app.shows(`Saved ${name}`)).toBe(true);
-  platform.restore();
+    phone.writesShort = false;
+    await app.play(['tap Save_to_Folder']);
+    const [name] = readdirSync(folder);
+    expect(readFileSync(join(folder, name), 'utf8').split('\r\n')).toHaveLength(5);
+    expect(app.shows(`Saved ${name}`)).toBe(true);
+  });
 });
 
 async function askToClear() {

@@ -1,20 +1,26 @@
 import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
-import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
+import { act, renderRouter, screen } from 'expo-router/testing-library';
+import { AccessibilityInfo, AppState, BackHandler, Platform, Vibration } from 'react-native';
 
 import { closeStocktake, openStocktake } from '@/services/stocktake';
 import { readStep, STEP_GAP_MS } from '@/testing/keyScript';
 import { writeStockFile } from '@/testing/stockFile';
 
+import { FRAME_MS } from './native/bridge';
+import { inputNamed, pressKey } from './native/textInput';
+import { touchDown } from './native/touches';
 import { phone } from './phone';
-import { inputNamed, pressKey } from './textInput';
 
 // The router's mock of Reanimated lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
 
 export const EAN = '5012345678900';
+
+/** For what only one of the phones does. */
+export const on = (platform, declareTests) =>
+  Platform.OS === platform && describe(platform, declareTests);
 
 const backHandlers = new Set();
 BackHandler.addEventListener = (_, handler) => {
@@ -34,10 +40,15 @@ export function databaseFile(name = 'stocktake.db') {
 }
 export const seed = (counts, until) => writeStockFile(databaseFile(), counts, until);
 
-/** Lets time pass, and then lets what it set off be drawn. */
-export async function wait(ms = 0) {
-  await act(() => jest.advanceTimersByTimeAsync(ms));
+/** Long enough for a command to reach the native side, and for its event to come back. */
+const ROUND_TRIP_MS = 3 * FRAME_MS;
+
+/** Lets time pass. What each timer sets off is drawn before the next one runs. */
+export async function wait(ms = ROUND_TRIP_MS) {
+  let isOver = false;
+  setTimeout(() => (isOver = true), ms);
   await act(() => jest.advanceTimersByTimeAsync(0));
+  while (!isOver) await act(() => jest.advanceTimersToNextTimerAsync());
 }
 
 let app;
@@ -55,17 +66,22 @@ export async function restart(meanwhile = () => {}) {
   await launch();
 }
 
-export const button = (name) => screen.getAllByRole('button', { name }).at(-1);
+export const button = (name) => screen.getAllByRole(/^(button|tab)$/, { name }).at(-1);
 export const field = (name, includeHiddenElements = false) =>
   screen.getAllByLabelText(name, { includeHiddenElements }).at(-1);
 export const shows = (text) => screen.queryAllByText(text).length > 0;
 export const spoken = () =>
   AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
+/** A warning is the only vibration of three pulses. */
+export const warnings = () =>
+  Vibration.vibrate.mock.calls.filter(
+    ([pattern]) => pattern.length === Platform.select({ android: 6, ios: 3 }),
+  ).length;
 export const rows = () => screen.queryAllByTestId('record-row');
 export const stored = async () => (await openStocktake()).repository.page('', 'all', 0);
 
 export async function press(element) {
-  fireEvent.press(element);
+  act(() => touchDown(element)());
   await wait();
 }
 
@@ -75,12 +91,13 @@ export const toggle = (name) => press(screen.getByRole('switch', { name }));
 
 /** A paste over the field's text. */
 export async function fill(name, text) {
-  act(() => inputNamed(name).edit(() => text));
+  inputNamed(name).takeFocus({ selects: true });
+  inputNamed(name).pasteOver(text);
   await wait(200);
 }
 
 export async function focusOn(name) {
-  inputNamed(name).touch();
+  inputNamed(name).takeFocus({ selects: true });
   await wait();
 }
 
@@ -89,7 +106,7 @@ export async function play(steps, restMs = STEP_GAP_MS) {
   for (const { taps = [], keys = [], gapMs } of steps.map(readStep)) {
     for (const name of taps) await tap(name);
     for (const key of keys) {
-      act(() => void pressKey(key));
+      pressKey(key);
       await wait(gapMs);
     }
     await wait(restMs);
@@ -108,7 +125,7 @@ export function holdSql(pattern) {
 }
 
 export async function chooseLocation(location) {
-  await fill('Location', location);
+  await play([`keys ${location || '⌫'}`], 0);
   await tap('Continue');
 }
 
@@ -120,7 +137,8 @@ export async function start(location = '') {
 /** Holds a label in front of the camera. */
 export async function show(data, { type = 'ean13', ms = 200, ...more } = {}) {
   for (let time = 0; time < ms; time += 50) {
-    act(() => phone.camera?.onBarcodeScanned({ type, data, ...more }));
+    // A hand is never quite still, so no two reads have the same corners.
+    phone.camera?.read({ type, data, cornerPoints: [{ x: Date.now() % 997, y: 0 }], ...more });
     await wait(50);
   }
 }
@@ -138,7 +156,7 @@ export async function finish(quantity) {
 
 export async function typeBarcode(barcode) {
   await tap('Type Barcode');
-  await fill('Barcode', barcode);
+  await play([`keys ${barcode}`], 0);
   await tap('Continue');
 }
 
@@ -152,10 +170,18 @@ export async function androidBack() {
   await wait();
 }
 
+function setAppState(status) {
+  phone.isActive = status === 'active';
+  AppState.currentState = status;
+  act(() => [...appStateListeners].forEach((listener) => listener(status)));
+}
+
 export async function leaveAndReturn(meanwhile = () => {}) {
-  act(() => [...appStateListeners].forEach((listener) => listener('background')));
+  setAppState('background');
+  phone.camera?.pause();
   meanwhile();
   await wait(60_000);
-  act(() => [...appStateListeners].forEach((listener) => listener('active')));
+  setAppState('active');
+  if (!phone.cameraSilent) phone.camera?.open();
   await wait();
 }

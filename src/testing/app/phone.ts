@@ -1,9 +1,16 @@
-/** What the native modules see and do in a test. `setup.ts` connects them to it. */
-export const phone = {};
+import { mkdirSync } from 'node:fs';
 
-export function resetPhone(folder) {
+import { createScratch } from '@/testing/scratch';
+
+const storage = createScratch();
+
+/** What the native modules see and do in a test. `setup.ts` connects them to it. */
+export const phone = { folder: storage.folder, wipe: storage.remove };
+
+export function resetPhone() {
+  mkdirSync(phone.folder, { recursive: true });
   Object.assign(phone, {
-    folder,
+    isActive: true,
     permission: 'granted',
     answerToRequest: 'granted',
     canAskAgain: false,
@@ -19,11 +26,10 @@ export function resetPhone(folder) {
     pickedFolder: null,
     /** The text input with the native focus, 'button', or null. */
     focus: null,
-    focusRequests: 0,
+    focusCommands: [],
+    keyboardShown: false,
     /** How many requests for the focus will fail without a word. */
     focusFailures: 0,
-    /** While a key is on its way to JavaScript, a field ignores new text. */
-    keyInFlight: false,
     strayKeys: [],
     /** Awaited before each statement, to delay or fail it. */
     beforeSql: async () => {},

@@ -1,0 +1,69 @@
+import * as fs from 'node:fs';
+import { basename, join } from 'node:path';
+
+import { phone } from '../phone';
+
+class Entry {
+  constructor(...parts) {
+    this.uri = join(...parts.map((part) => part.uri ?? decodeURI(part.replace('file://', ''))));
+  }
+  get name() {
+    return basename(this.uri);
+  }
+  get exists() {
+    return fs.existsSync(this.uri);
+  }
+  delete() {
+    if (phone.undeletable) throw new Error('Unable to delete');
+    fs.rmSync(this.uri, { recursive: true });
+  }
+}
+
+class File extends Entry {
+  create() {
+    fs.writeFileSync(this.uri, '', { flag: 'wx' });
+  }
+  write(bytes) {
+    fs.writeFileSync(this.uri, phone.diskFull || phone.writesShort ? bytes.slice(0, 10) : bytes);
+    if (phone.diskFull) throw new Error('No space left on device');
+  }
+  get size() {
+    return fs.statSync(this.uri).size;
+  }
+}
+
+class Directory extends Entry {
+  static async pickDirectoryAsync() {
+    if (phone.pickedFolder) return new Directory(phone.pickedFolder);
+    throw Object.assign(new Error('The file picker was cancelled by the user'), {
+      code: 'ERR_PICKER_CANCELLED',
+    });
+  }
+  create({ intermediates }) {
+    fs.mkdirSync(this.uri, { recursive: intermediates });
+  }
+  createFile(name) {
+    const file = new File(this, name);
+    file.create();
+    return file;
+  }
+  list() {
+    return fs.readdirSync(this.uri).map((name) => new Entry(this, name));
+  }
+}
+
+export const fileSystem = {
+  File,
+  Directory,
+  Paths: {
+    get cache() {
+      return join(phone.folder, 'cache');
+    },
+  },
+};
+
+export const sharing = {
+  async shareAsync(uri, options) {
+    phone.shared.push({ uri, ...options, text: fs.readFileSync(uri, 'utf8') });
+  },
+};

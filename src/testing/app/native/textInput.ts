@@ -1,0 +1,161 @@
+/**
+ * The native half of a text field, under React Native's own TextInput.js.
+ *
+ * Android: ReactEditText.kt, ReactTextInputManager.kt and ReactTextInputTextWatcher.kt.
+ * iOS: RCTTextInputComponentView.mm.
+ */
+import { Component, createElement } from 'react';
+import { Platform, StyleSheet } from 'react-native';
+
+import { phone } from '../phone';
+import { emit, nextFrame } from './bridge';
+
+const isAndroid = Platform.OS === 'android';
+const attached = [];
+
+// Loaded late, because it imports this file.
+const focusState = () =>
+  jest.requireActual('react-native/Libraries/Components/TextInput/TextInputState').default;
+
+function moveFocus(next) {
+  const earlier = phone.focus;
+  if (earlier === next) return;
+  phone.focus = next;
+  if (earlier instanceof NativeField) emit(earlier, 'onBlur');
+  if (next instanceof NativeField) emit(next, 'onFocus');
+  // On iOS the keyboard belongs to the first responder. Android's stays until it is told to go.
+  if (!isAndroid) phone.keyboardShown = next?.raisesKeyboard ?? false;
+}
+
+class NativeField extends Component {
+  text = this.props.text ?? '';
+  selection = { start: this.text.length, end: this.text.length };
+  eventCount = 0;
+
+  get raisesKeyboard() {
+    return this.props.showSoftInputOnFocus !== false;
+  }
+
+  componentDidMount() {
+    this.isAttached = true;
+    attached.push(this);
+    // iOS's `autoFocus` selects nothing.
+    if (this.props.autoFocus) nextFrame(() => this.takeFocus({ selects: isAndroid }));
+  }
+
+  componentDidUpdate(earlier) {
+    const { text, mostRecentEventCount } = this.props;
+    if (text !== earlier.text) nextFrame(() => this.setText(mostRecentEventCount, text));
+  }
+
+  componentWillUnmount() {
+    this.isAttached = false;
+    attached.splice(attached.indexOf(this), 1);
+    nextFrame(() => phone.focus === this && moveFocus(null));
+  }
+
+  // These two are ReactNativeElement.js.
+  focus = () => focusState().focusTextInput(this);
+  blur = () => focusState().blurTextInput(this);
+
+  takeFocus({ selects }) {
+    if (!this.isAttached) return;
+    if (phone.focusFailures > 0) return void (phone.focusFailures -= 1);
+    const hadFocus = phone.focus === this;
+    moveFocus(this);
+    if (isAndroid && this.raisesKeyboard) phone.keyboardShown = true;
+    if (selects && this.props.selectTextOnFocus && !(isAndroid && hadFocus)) {
+      this.selection = { start: 0, end: this.text.length };
+    }
+  }
+
+  dropFocus() {
+    if (phone.focus === this) moveFocus(null);
+    if (isAndroid) phone.keyboardShown = false;
+  }
+
+  /** Text from JavaScript is ignored if a key has been pressed that JavaScript has not heard of. */
+  setText(eventCount, text, start = -1, end = -1) {
+    if (eventCount < this.eventCount) return;
+    if (typeof text === 'string' && text !== this.text) {
+      const caret = Math.max(0, text.length - (this.text.length - this.selection.end));
+      this.text = text;
+      this.selection = { start: caret, end: caret };
+    }
+    if (start >= 0) this.selection = { start, end };
+  }
+
+  /** Puts text in place of the selection. With no text, it is Backspace. */
+  insert(text, { pasted = false } = {}) {
+    const { end } = this.selection;
+    const start = text === '' && this.selection.start === end ? end - 1 : this.selection.start;
+    if (start < 0) return;
+    const before = this.text;
+    this.text = before.slice(0, start) + text + before.slice(end);
+    this.selection = { start: start + text.length, end: start + text.length };
+    if (isAndroid && this.text === before) return;
+    if (!isAndroid && !pasted) emit(this, 'onKeyPress', { key: text || 'Backspace' });
+    this.eventCount += 1;
+    const { eventCount, selection } = this;
+    emit(this, 'onChange', { text: this.text, eventCount, selection });
+  }
+
+  pasteOver(text) {
+    this.selection = { start: 0, end: this.text.length };
+    this.insert(text, { pasted: true });
+  }
+
+  render() {
+    return createElement('TextInput', this.props);
+  }
+}
+
+function command(name, run) {
+  phone.focusCommands.push(name);
+  nextFrame(run);
+}
+
+const commands = {
+  focus: (field) => command('focus', () => field.takeFocus({ selects: true })),
+  blur: (field) => command('blur', () => field.dropFocus()),
+  setTextAndSelection: (field, ...update) => nextFrame(() => field.setText(...update)),
+};
+
+export const textInputModule = { __esModule: true, default: NativeField, Commands: commands };
+
+export const inputNamed = (name) =>
+  attached.findLast((field) => field.props.accessibilityLabel === name);
+
+/** The nearest view that ViewShadowNode.cpp does not flatten away. */
+function nativeParent(field) {
+  for (let fiber = field._reactInternals.return; fiber; fiber = fiber.return) {
+    if (typeof fiber.type !== 'string') continue;
+    const { collapsable, style } = fiber.memoizedProps;
+    const { opacity = 1, transform } = StyleSheet.flatten(style) ?? {};
+    if (fiber.type !== 'View' || collapsable === false || opacity !== 1 || transform) {
+      return fiber.stateNode;
+    }
+  }
+}
+
+/** Where a Tab goes is the system's choice. Only a field in the same native view is sure to be next. */
+function nextStop(field) {
+  const next = attached[attached.indexOf(field) + 1];
+  return field.isAttached && next && nativeParent(next) === nativeParent(field) ? next : 'button';
+}
+
+/** A hardware key reaches only the field that has the native focus. */
+export function pressKey(key) {
+  const field = phone.focus;
+  if (!field?.isAttached) phone.strayKeys.push(key);
+  else if (key === '\t') moveFocus(nextStop(field));
+  else if (key === '\b') field.insert('');
+  else if (key !== '\r' && key !== '\n') field.insert(key);
+  else {
+    emit(field, 'onSubmitEditing', { text: field.text });
+    if (isAndroid) phone.keyboardShown = false;
+    if (field.props.submitBehavior === 'blurAndSubmit') field.dropFocus();
+  }
+}
+
+export const loseFocus = () => moveFocus(null);
