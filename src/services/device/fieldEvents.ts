@@ -58,7 +58,9 @@ export function bindField(
     noKeyboard: NO_SYSTEM_KEYBOARD,
     events: {
       ref(input) {
-        if (!input) focused.set(false);
+        // React Native drops and sets the ref again after every key, with the focus where it was.
+        if (!input || input === element.get()) return;
+        focused.set(false);
         element.set(input);
       },
       onChange: (event) => void (change ??= { timeStamp: event.timeStamp }),
