@@ -17,9 +17,13 @@ function play({ seen, closed = [], moved = [] }) {
   for (let time = 0; time <= 10_000; time += 10) {
     if (closed.includes(time)) picker.resume();
     if (moved.includes(time)) picker.forget();
-    for (const { code, type, from, to, where = 'unknown', every = 50 } of seen) {
+    for (const { code, type, from, to, where = 'unknown', offCentre, every = 50 } of seen) {
       if (time >= from && time <= to && (time - from) % every === 0) {
-        picker.see({ type: type ?? (code.startsWith('http') ? 'qr' : 'ean13'), data: code }, where);
+        picker.see(
+          { type: type ?? (code.startsWith('http') ? 'qr' : 'ean13'), data: code },
+          where,
+          offCentre,
+        );
       }
     }
     clock.advance(10);
@@ -30,7 +34,32 @@ function play({ seen, closed = [], moved = [] }) {
 const seen = (code, from, to, more) => ({ code, from, to, ...more });
 const opens = (...pairs) => pairs.map(([code, by]) => ({ code, by }));
 
+const inFrame = (offCentre, every) => ({ where: 'inside', offCentre, every });
+
 const moreCases = [
+  {
+    name: 'of two labels in the frame, the one nearer the centre opens, though it is read less',
+    seen: [seen(B, 0, 5000, inFrame(30)), seen(A, 0, 5000, inFrame(0, 150))],
+    closed: [2000],
+    opens: opens([A, 300]),
+  },
+  {
+    name: 'the centre moves on to the other label in the frame',
+    seen: [
+      seen(B, 0, 2500, inFrame(30)),
+      seen(A, 0, 2500, inFrame(0)),
+      seen(A, 2550, 4000, inFrame(30)),
+      seen(B, 2550, 4000, inFrame(0)),
+    ],
+    closed: [2000],
+    opens: opens([A, 150], [B, 2650]),
+  },
+  {
+    name: 'a misread that began under the sheet comes three more times after Done',
+    seen: [seen(A, 0, 300), seen(MISREAD, 2000, 2000), seen(MISREAD, 4500, 4600)],
+    closed: [4000],
+    opens: opens([A, 150]),
+  },
   {
     name: 'two reads of a Code 39 are not enough',
     seen: [

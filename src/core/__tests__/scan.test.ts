@@ -1,7 +1,7 @@
 import * as fc from 'fast-check';
 
 import { checkDigit, compressUpcA, expandUpcE } from '@/core/barcode/gtin';
-import { placeCode } from '@/core/labelPicker/placement';
+import { offCentre, placeCode } from '@/core/labelPicker/placement';
 import { readScan } from '@/core/scan';
 import { strings } from '@/i18n/strings';
 import { cases } from '@/testing/cases/scans.json';
@@ -63,4 +63,12 @@ test.each([
   [undefined, true, 'unknown'],
 ])('bounds %j, in a view that is cropped: %s, are %s', (bounds, cropped, placement) => {
   expect(placeCode(bounds, { view: { width: 400, height: 800 }, cropped })).toBe(placement);
+});
+
+test.each([
+  [{ x: 190, y: 390, width: 200, height: 80 }, 0],
+  [{ x: 100, y: 330, width: 200, height: 40 }, 30],
+  [{ x: 230, y: 440, width: 100, height: 40 }, 50],
+])('bounds %j are %d from the centre', (bounds, distance) => {
+  expect(offCentre(bounds, { width: 400, height: 800 })).toBe(distance);
 });

@@ -5,7 +5,7 @@ import { formatName, readScan, scanPayload, type ScanEvent } from '@/core/scan';
 import { createStore, type Watchable } from '@/core/store';
 
 import type { Placement } from './placement';
-import { isAgreedOn, rank, worth, type Track } from './sightings';
+import { isAgreedOn, isNearerCentre, rank, worth, type Track } from './sightings';
 
 /** Reads this close together are of one picture. */
 const SAME_PICTURE_MS = 8;
@@ -26,7 +26,7 @@ export type AimHint = { kind: 'just-read' | 'same-pack'; label: Label } | { kind
 
 export interface LabelPicker {
   hint: Watchable<AimHint | null>;
-  see(event: ScanEvent, placement: Placement): void;
+  see(event: ScanEvent, placement: Placement, offCentre?: number): void;
   /** Stops choosing, but keeps watching. `counting` is the barcode on the sheet, if any. */
   pause(counting?: string): void;
   resume(): void;
@@ -39,13 +39,10 @@ const isHeld = (track: Track): boolean => track.chosenAt !== undefined || !!trac
 /** Whether `other`, which is in view, is what the Counter is aiming at rather than `track`. */
 function outranks(other: Track, track: Track): boolean {
   if (rank(other) !== rank(track)) return rank(other) > rank(track);
+  if (isNearerCentre(other, track)) return true;
+  if (isNearerCentre(track, other)) return false;
   const wasPassedOver = track.firstSeen <= (other.chosenAt ?? -Infinity) + MOMENT_MS;
   return other !== track && wasPassedOver;
-}
-
-function hasWaited(track: Track, now: number): boolean {
-  if (track.placement === 'outside') return track.lastSeen - track.firstSeen >= STEADY_MS;
-  return worth(track) === 2 || now - track.firstSeen >= MOMENT_MS;
 }
 
 function hintFor(track: Track | undefined): AimHint | null {
@@ -63,6 +60,7 @@ export function createLabelPicker(
   const hint = createStore<AimHint | null>(null);
   let log: Track[] = [];
   let paused = false;
+  let resumedAt = -Infinity;
   let onSheet: string | undefined;
   let cancelExpiry: (() => void) | undefined;
 
@@ -86,9 +84,20 @@ export function createLabelPicker(
     if (next) cancelExpiry = clock.after(IN_VIEW_MS, updateHint);
   }
 
+  function hasWaited(track: Track): boolean {
+    const now = clock.now();
+    if (track.placement !== 'outside') {
+      return worth(track) === 2 || now - track.firstSeen >= MOMENT_MS;
+    }
+    const isFrameInUse = [...tracks.values()].some(
+      (other) => rank(other) > rank(track) && now - other.lastSeen < REPEAT_MS,
+    );
+    return !isFrameInUse && track.lastSeen - Math.max(track.firstSeen, resumedAt) >= STEADY_MS;
+  }
+
   function consider(track: Track): void {
     const seen = inView();
-    if (paused || isHeld(track) || !seen.includes(track) || !hasWaited(track, clock.now())) return;
+    if (paused || isHeld(track) || !seen.includes(track) || !hasWaited(track)) return;
     if (seen.some((other) => outranks(other, track)) || !isAgreedOn(track, log, seen)) return;
     track.chosenAt = clock.now();
     onChoice(track.reading);
@@ -96,15 +105,16 @@ export function createLabelPicker(
 
   return {
     hint,
-    see(event, placement) {
+    see(event, placement, offCentre = 0) {
       const reading = readScan(event);
       if (!reading || placement === 'off-screen') return;
       const now = clock.now();
       drop((track) => now - track.lastSeen >= MEMORY_MS);
 
       const key = reading.ok ? barcodeKey(reading.value.barcode) : scanPayload(event);
-      const read = { reading, format: formatName(event.type), placement, lastSeen: now };
-      const track: Track = tracks.get(key) ?? { ...read, firstSeen: now, reads: 0 };
+      const read = { reading, format: formatName(event.type), placement, offCentre, lastSeen: now };
+      const arrival = { firstSeen: now, reads: 0, cameUnderSheet: onSheet !== undefined };
+      const track: Track = tracks.get(key) ?? { ...read, ...arrival };
       if (now - track.lastSeen >= IN_VIEW_MS) track.firstSeen = now;
       if (now - track.lastSeen >= REPEAT_MS && isHeld(track)) {
         Object.assign(track, { chosenAt: undefined, onChosenPack: false, reads: 0 });
@@ -135,7 +145,9 @@ export function createLabelPicker(
       updateHint();
     },
     resume() {
-      if (paused) tracks.forEach((track) => (track.reads = 0));
+      if (!paused) return;
+      tracks.forEach((track) => (track.reads = 0));
+      resumedAt = clock.now();
       paused = false;
       onSheet = undefined;
       updateHint();

@@ -38,3 +38,14 @@ export function placeCode(code: Box | undefined, { view, cropped }: Viewfinder):
   if (within(scanFrame(view))) return 'inside';
   return cropped && !within({ x: 0, y: 0, ...view }) ? 'off-screen' : 'outside';
 }
+
+/** From the centre of the view to the nearest edge of a code, in points. 0 if it is not known. */
+export function offCentre(code: Box | undefined, view: Size): number {
+  if (!code || !(code.width || code.height)) return 0;
+  const gap = (centre: number, start: number, length: number): number =>
+    Math.max(start - centre, centre - (start + length), 0);
+  return Math.hypot(
+    gap(view.width / 2, code.x, code.width),
+    gap(view.height / 2, code.y, code.height),
+  );
+}

@@ -9,6 +9,9 @@ export interface Track {
   /** As the camera's decoder names it. */
   format: string;
   placement: Exclude<Placement, 'off-screen'>;
+  offCentre: number;
+  /** It turned up while a label was being counted, and so may be a misread of that label. */
+  cameUnderSheet: boolean;
   firstSeen: number;
   lastSeen: number;
   /** Since scanning last resumed. */
@@ -26,6 +29,9 @@ const USUAL_AGREEING_READS = 2;
 /** A contested code must win most of this many reads. */
 const CONTEST_READS = 6;
 
+/** Bounds shake by about this many points from one picture to the next. */
+const SHAKE = 6;
+
 const PLACEMENT_RANK = { inside: 2, unknown: 1, outside: 0 };
 
 /** An item's code is worth most, then a web link, then a code that is refused. */
@@ -36,6 +42,11 @@ export function worth({ reading }: Track): 0 | 1 | 2 {
 /** By worth, and then inside the frame first. */
 export function rank(track: Track): number {
   return worth(track) * 3 + PLACEMENT_RANK[track.placement];
+}
+
+/** Whether `track` is the one aimed at, of two codes inside the frame. */
+export function isNearerCentre(track: Track, other: Track): boolean {
+  return track.placement === 'inside' && track.offCentre + SHAKE < other.offCentre;
 }
 
 const readsNeeded = ({ format }: Track): number => AGREEING_READS[format] ?? USUAL_AGREEING_READS;
@@ -50,10 +61,12 @@ export function isAgreedOn(track: Track, log: Track[], inView: Track[]): boolean
   if (needed === 1) return true;
   const isRival = (other: Track): boolean =>
     other !== track && readsNeeded(other) > 1 && rank(other) >= rank(track);
-  if (track.reads < needed + Number(log.some(isRival))) return false;
+  const doubt = track.cameUnderSheet ? 2 : Number(log.some(isRival));
+  if (track.reads < needed + doubt) return false;
 
   const contest = log
     .filter((read) => read === track || (isRival(read) && inView.includes(read)))
+    .filter((read) => !isNearerCentre(track, read))
     .slice(-CONTEST_READS);
   const against = contest.filter(isRival);
   const lead = contest.length - 2 * against.length;

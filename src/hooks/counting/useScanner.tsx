@@ -1,7 +1,7 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { useCallback, useRef, useState } from 'react';
 
-import { placeCode, type Box, type Size } from '@/core/labelPicker/placement';
+import { offCentre, placeCode, type Box, type Size } from '@/core/labelPicker/placement';
 import { originOf } from '@/core/records/journal';
 import type { ScanEvent } from '@/core/scan';
 import { nextZoom, zoomStep } from '@/core/storage/settings';
@@ -27,7 +27,11 @@ export function useScanner(): Omit<ScannerProps, 'onClose'> {
 
   const onRead = useCallback(
     (event: ScanEvent, bounds: Box | undefined) =>
-      camera.see(event, placeCode(bounds, { view: view.current, cropped: isPictureCropped() })),
+      camera.see(
+        event,
+        placeCode(bounds, { view: view.current, cropped: isPictureCropped() }),
+        offCentre(bounds, view.current),
+      ),
     [camera],
   );
 
