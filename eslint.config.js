@@ -36,6 +36,7 @@ const BARRED_IMPORTS = {
   'src/services': layers('hooks', 'providers', 'ui'),
   'src/repositories': [...FRAMEWORKS, ...layers('hooks', 'providers', 'ui', 'services')],
   'src/db': layers('hooks', 'providers', 'ui', 'services', 'repositories'),
+  'src/db/migrations': ['@/*', '!@/db'],
   'src/i18n': layers('hooks', 'providers', 'ui', 'services', 'repositories', 'db'),
   'src/core': [...FRAMEWORKS, '@/*', '!@/core'],
 };

@@ -7,7 +7,10 @@ const LONGEST_LABEL = 512;
 const TEXT = `[!"%-?A-Z_a-z]`;
 const DIGIT = '\\d';
 
-/** The elements that may follow (01): their identifiers, characters, and least and most length. */
+/** Ends a value. A keyboard has no such key, so scanners may type | or ~ for it. */
+const SEPARATOR = /[\u001d|~]/;
+
+/** The elements that may go with (01): their identifiers, characters, and least and most length. */
 const ELEMENTS = (
   [
     ['1[1-35-7]|7006', DIGIT, 6, 6],
@@ -27,6 +30,7 @@ const ELEMENTS = (
 ).map(([identifiers, characters, least, most]) => ({
   pattern: new RegExp(`^(${identifiers})(${characters}{${least},${most}})`),
   least,
+  isFixed: least === most,
 }));
 
 /** Scanners that type drop the separator after a value, so each place it could end is tried. */
@@ -43,11 +47,31 @@ function parsesToEnd(elements: string): boolean {
   return starts.has(elements.length);
 }
 
+/** Where (01) starts in text that has no separator. Only fixed lengths before it make that certain. */
+function startOfProduct(run: string): number | undefined {
+  let start = 0;
+  while (!run.startsWith('01', start)) {
+    const rest = run.slice(start);
+    const element = ELEMENTS.find(({ pattern, isFixed }) => isFixed && pattern.test(rest));
+    if (!element) return undefined;
+    start = run.length - rest.replace(element.pattern, '').length;
+  }
+  return start;
+}
+
 function inElementString(text: string): string | undefined {
   // As printed under the bars, with brackets and gaps.
-  const plain = text.startsWith('(01)') ? text.replace(/\((\d{2,4})\)|\s/g, '$1') : text;
-  const [, number, rest = ''] = /^01(\d{14})(.*)$/.exec(plain) ?? [];
-  return number && parsesToEnd(rest) ? number : undefined;
+  const plain = text.startsWith('(')
+    ? text.replace(/\s/g, '').replace(/\((\d{2,4})\)/g, '|$1')
+    : text;
+  const runs = plain.split(SEPARATOR);
+  for (const [i, run] of runs.entries()) {
+    const start = /01\d{14}/.test(run) ? startOfProduct(run) : undefined;
+    if (start === undefined) continue;
+    const [, number, rest] = /^01(\d{14})(.*)$/.exec(run.slice(start)) ?? [];
+    const others = [...runs.slice(0, i), rest + runs.slice(i + 1).join('')];
+    return number && others.every(parsesToEnd) ? number : undefined;
+  }
 }
 
 /** Only a variant, batch, serial or third-party code may follow the number in the path. */

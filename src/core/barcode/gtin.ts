@@ -34,11 +34,15 @@ export function compressUpcA(upcA: string): string | undefined {
 }
 
 /**
+ * Shops number their own stock with eight digits, so only a code that can be no other is a UPC-E:
+ * the standard's own short form of its number, where that number is not an EAN-8 padded with zeros.
  * Half of all UPC-E codes add up as an EAN-8 too. GS1 issues no EAN-8 that starts with 0, and no
- * UPC-E that starts with 1, so the first digit settles it.
+ * UPC-E that starts with 1, so the first digit settles that.
  */
 function isUpcE(text: string): boolean {
-  return /^[01]\d{7}$/.test(text) && addsUp(expandUpcE(text)) && (text[0] === '0' || !addsUp(text));
+  if (!/^[01]\d{7}$/.test(text) || (text[0] === '1' && addsUp(text))) return false;
+  const upcA = expandUpcE(text);
+  return addsUp(upcA) && !upcA.startsWith('0000') && compressUpcA(upcA) === text;
 }
 
 export function isValidGtin(text: string): boolean {

@@ -47,7 +47,9 @@ export function sameItem(a: Label, b: Label): boolean {
 
 /** The rules that hold for a barcode from any source. */
 export function checkLabel(text: string, format: string): Checked<Label> {
-  const item = itemNamedBy(printable(text));
+  // GS1's separator is a control character, so it is made printable for as long as it is needed.
+  const asGs1 = itemNamedBy(printable(text.replaceAll('\u001d', '|')));
+  const item = asGs1.fromGs1 ? asGs1 : itemNamedBy(printable(text));
   if (item.barcode === '') return refuse({ kind: 'barcode-empty' });
   if (longerThan(item.barcode, MAX_BARCODE_LENGTH)) return refuse({ kind: 'barcode-too-long' });
   return accept({ ...item, format });

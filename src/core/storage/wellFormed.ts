@@ -1,7 +1,7 @@
-import { MAX_BARCODE_LENGTH } from '@/core/barcode/label';
+import { barcodeKey, MAX_BARCODE_LENGTH } from '@/core/barcode/label';
 import { MAX_QUANTITY } from '@/core/records/quantity';
 import type { ExportRow } from '@/core/records/record';
-import { longerThan, printable } from '@/core/text';
+import { fold, longerThan, printable } from '@/core/text';
 
 const isText = (value: unknown): value is string =>
   typeof value === 'string' && value !== '' && printable(value) === value;
@@ -21,4 +21,13 @@ export function isWellFormed(row: ExportRow): boolean {
     row.quantity <= MAX_QUANTITY &&
     isInstant(row.updatedAt)
   );
+}
+
+/**
+ * A barcode is stored three ways, and stands unless the other two agree against it. A key that
+ * other rules made is no sign of damage.
+ */
+export function isBarcodeIntact(barcode: string, key: string, folded: string): boolean {
+  if (key === barcode) return true;
+  return (fold(barcode) === folded && fold(String(key)) !== folded) || barcodeKey(barcode) === key;
 }

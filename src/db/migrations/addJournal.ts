@@ -1,4 +1,3 @@
-import { MAX_RECENT_COUNTS } from '@/core/records/journal';
 import type { Sql } from '@/db/sql';
 
 const ARRIVES = `INSERT INTO places VALUES (NEW.location_key, NEW.location, 1, NEW.quantity)
@@ -26,7 +25,7 @@ export function addJournal(sql: Sql): Promise<void> {
      ) STRICT;
      CREATE TRIGGER line_added AFTER INSERT ON journal BEGIN
        DELETE FROM journal
-       WHERE id <= (SELECT id FROM journal ORDER BY id DESC LIMIT 1 OFFSET ${MAX_RECENT_COUNTS});
+       WHERE id <= (SELECT id FROM journal ORDER BY id DESC LIMIT 1 OFFSET 200);
      END;
 
      -- Kept by triggers, so that no screen has to add up the records.

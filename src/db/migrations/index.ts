@@ -1,20 +1,28 @@
+import { rekey } from '@/db/rekey';
 import { inTransaction, withLargeCache, type Sql } from '@/db/sql';
 
 import { addJournal } from './addJournal';
+import { addTwins } from './addTwins';
 import { createRecords } from './createRecords';
-import { keyByProduct } from './keyByProduct';
+import { journalByCount } from './journalByCount';
 
-/** A step may run code as well as SQL, since only `core` can compute a key. */
+/** A step uses nothing from `core`, so it does the same in every later release. */
 export type Migration = (sql: Sql) => Promise<void>;
 
 /** Append only. A database's `user_version` is the number of these that it has had. */
-export const MIGRATIONS: readonly Migration[] = [createRecords, keyByProduct, addJournal];
+export const MIGRATIONS: readonly Migration[] = [
+  createRecords,
+  addTwins,
+  addJournal,
+  journalByCount,
+];
 
 /** One transaction for all steps, so an interrupted upgrade leaves the earlier version whole. */
 export function migrate(sql: Sql, from: number, migrations: readonly Migration[]): Promise<void> {
   return withLargeCache(sql, () =>
     inTransaction(sql, async () => {
       for (const step of migrations.slice(from)) await step(sql);
+      await rekey(sql);
       await sql.script(`PRAGMA user_version = ${migrations.length}`);
     }),
   );

@@ -1,7 +1,7 @@
 import { locationKey, type LocationFilter } from '@/core/records/location';
-import { isOfItem, type ExportRow, type StoredRecord, type Summary } from '@/core/records/record';
+import type { ExportRow, StoredRecord, Summary } from '@/core/records/record';
 import { PAGE_SIZE, searchTerms } from '@/core/records/search';
-import { isWellFormed } from '@/core/storage/wellFormed';
+import { isBarcodeIntact, isWellFormed } from '@/core/storage/wellFormed';
 import { assertSound, checkWholeFile } from '@/db/integrity';
 import { withLargeCache, type Bindings, type Sql } from '@/db/sql';
 
@@ -58,13 +58,16 @@ export async function selectSummary(sql: Sql, location: LocationFilter): Promise
   };
 }
 
-type KeyedRow = ExportRow & { itemKey: string; placeKey: string };
+type KeyedRow = ExportRow & { itemKey: string; folded: string; placeKey: string };
 
 /** A value that no longer fits its own key has been changed by damage. */
 function withoutKeys(rows: KeyedRow[]): ExportRow[] {
   let place: Pick<KeyedRow, 'location' | 'placeKey'> | undefined;
-  return rows.map(({ itemKey, placeKey, ...row }) => {
-    assertSound(isWellFormed(row) && isOfItem(row, itemKey), 'A record is not well formed');
+  return rows.map(({ itemKey, folded, placeKey, ...row }) => {
+    assertSound(
+      isWellFormed(row) && isBarcodeIntact(row.barcode, itemKey, folded),
+      'A record is not well formed',
+    );
     if (place?.location !== row.location) {
       place = { location: row.location, placeKey: locationKey(row.location) };
     }
@@ -93,7 +96,7 @@ export function selectForExport(
     for (let done = 0; ; done += EXPORT_BATCH_SIZE) {
       const batch = await sql.query<KeyedRow>(
         `SELECT barcode, location, quantity, format, updated_at AS updatedAt,
-           barcode_key AS itemKey, location_key AS placeKey
+           barcode_key AS itemKey, barcode_folded AS folded, location_key AS placeKey
          FROM export_order CROSS JOIN records USING (seq)
          WHERE export_order.rowid > ? ORDER BY export_order.rowid LIMIT ${EXPORT_BATCH_SIZE}`,
         [done],

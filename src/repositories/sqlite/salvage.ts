@@ -1,8 +1,6 @@
-import { barcodeKey } from '@/core/barcode/label';
 import type { CountRecord } from '@/core/records/record';
 import { asStorageError } from '@/core/storage/storageError';
-import { isInstant, isWellFormed } from '@/core/storage/wellFormed';
-import { fold } from '@/core/text';
+import { isBarcodeIntact, isInstant, isWellFormed } from '@/core/storage/wellFormed';
 import type { Bindings, Sql } from '@/db/sql';
 
 const ROWS_AT_ONCE = 500;
@@ -39,7 +37,6 @@ export async function readIfSound<T>(
   }
 }
 
-/** A barcode is stored three ways. It stands unless the other two agree against it. */
 function isValid({ key, folded, ...record }: Row): boolean {
   return (
     isWellFormed(record) &&
@@ -47,8 +44,7 @@ function isValid({ key, folded, ...record }: Row): boolean {
     isInstant(record.createdAt) &&
     Number.isInteger(record.timesCounted) &&
     record.timesCounted >= 1 &&
-    (barcodeKey(record.barcode) === barcodeKey(String(key)) ||
-      (fold(record.barcode) === folded && fold(String(key)) !== folded))
+    isBarcodeIntact(record.barcode, key, folded)
   );
 }
 

@@ -6,7 +6,7 @@ const [file = '', fatal = ''] = process.argv.slice(2);
 
 const connection = connectInNode(file, async (source) => {
   // A small cache makes the unfinished change spill to disk.
-  if (source.startsWith('CREATE TEMP')) await connection.execAsync('PRAGMA cache_size = 5');
+  if (source.startsWith('BEGIN')) await connection.execAsync('PRAGMA cache_size = 5');
   if (source.startsWith(fatal)) process.kill(process.pid, 'SIGKILL');
 });
 
