@@ -1,1 +1,3 @@
-module.exports = { presets: ['babel-preset-expo'] };
+const isOwn = (file) => !file.includes('node_modules');
+
+module.exports = { presets: [['babel-preset-expo', { 'react-compiler': { sources: isOwn } }]] };

@@ -15,6 +15,13 @@ module.exports = {
       displayName: platform,
       preset: `jest-expo/${platform}`,
       testMatch: ['<rootDir>/src/**/__tests__/*.test.tsx'],
+      // The app is built with React Compiler, so it is tested with it.
+      transform: {
+        '\\.[jt]sx?$': [
+          'babel-jest',
+          { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+        ],
+      },
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/src/testing/app/setup.ts'],
       moduleNameMapper,

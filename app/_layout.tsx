@@ -1,18 +1,18 @@
 import { router, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { useNavigationLook } from '@/hooks/navigation/useNavigationLook';
 import { StocktakeProvider } from '@/providers/StocktakeProvider';
+import { LIGHT_STATUS_BAR, StatusBarLook } from '@/ui/components/StatusBarLook';
 import { SystemLook } from '@/ui/components/SystemLook';
 import { Crash } from '@/ui/screens/Crash';
 
 /** A route that is opened cold has the tabs behind it. */
 export const unstable_settings = { anchor: '(tabs)' };
 
-const OVERLAYS = ['location', 'type-barcode', 'quantity', 'recent', 'move', 'menu', 'clear'];
+const OVERLAYS = ['menu', 'clear'];
 
-/** The screen behind stays alive, the camera with it, and no animation holds up input. */
+/** The screen behind stays in view, and no animation holds up input. */
 const OVERLAY = {
   presentation: 'transparentModal',
   animation: 'none',
@@ -25,7 +25,10 @@ function Routes(): ReactNode {
     <ThemeProvider value={theme}>
       <Stack screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen name="scan" options={{ animation: 'none', gestureEnabled: false }} />
+        <Stack.Screen
+          name="(count)"
+          options={{ animation: 'none', gestureEnabled: false, ...LIGHT_STATUS_BAR }}
+        />
         {OVERLAYS.map((name) => (
           <Stack.Screen key={name} name={name} options={OVERLAY} />
         ))}
@@ -37,7 +40,7 @@ function Routes(): ReactNode {
 export default function RootLayout(): ReactNode {
   return (
     <SystemLook>
-      <StatusBar style="auto" />
+      <StatusBarLook style="auto" />
       <StocktakeProvider>
         <Routes />
       </StocktakeProvider>

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import { useSetting } from '@/hooks/data/useStoreValue';
+import { useSetting } from '@/hooks/data/useSetting';
 import { useLeave } from '@/hooks/navigation/useLeave';
 import { APP_VERSION } from '@/services/device/appIdentity';
 import { About } from '@/ui/screens/About';

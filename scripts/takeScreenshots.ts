@@ -1,16 +1,18 @@
 import { chromium } from '@playwright/test';
 
 import { launchOptions } from '../browser/support/chromium';
-import { Counter, equip, PHONE, SMALL_PHONE } from '../browser/support/counter';
+import { Counter, equip, PHONE, SMALL_PHONES } from '../browser/support/counter';
 import { serve } from '../browser/support/server';
-import { doubleText, LONGEST, ORDINARY, tour } from '../browser/support/tour';
+import { doubleText, LONG_PLACE, LONGEST, ORDINARY, tour } from '../browser/support/tour';
 
 const LOOKS = [
   { name: 'light', colorScheme: 'light', viewport: PHONE, item: ORDINARY },
   { name: 'dark', colorScheme: 'dark', viewport: PHONE, item: ORDINARY },
-  { name: 'small-light', colorScheme: 'light', viewport: SMALL_PHONE, item: ORDINARY },
-  { name: 'small-dark', colorScheme: 'dark', viewport: SMALL_PHONE, item: LONGEST },
-  { name: 'large-text', colorScheme: 'light', viewport: SMALL_PHONE, item: LONGEST },
+  { name: 'small-light', colorScheme: 'light', ...SMALL_PHONES[0], item: ORDINARY },
+  { name: 'small-dark', colorScheme: 'dark', ...SMALL_PHONES[0], item: LONG_PLACE },
+  { name: 'short-light', colorScheme: 'light', ...SMALL_PHONES[1], item: LONG_PLACE },
+  { name: 'short-dark', colorScheme: 'dark', ...SMALL_PHONES[1], item: LONGEST },
+  { name: 'large-text', colorScheme: 'light', ...SMALL_PHONES[0], item: LONGEST },
 ] as const;
 
 const IN_README = ['light-scanner', 'light-quantity', 'dark-review', 'dark-share'];
@@ -31,7 +33,9 @@ async function main(): Promise<void> {
       await equip(context);
       if (name === 'large-text') await context.addInitScript(doubleText);
       const page = await context.newPage();
-      await tour(new Counter(page), item, async (stop) => {
+      const counter = new Counter(page);
+      if ('insets' in look) await counter.setInsets(look.insets);
+      await tour(counter, item, async (stop) => {
         const picture = `${name}-${stop}`;
         await page.waitForTimeout(200);
         await page.screenshot({ path: `test-results/screens/${picture}.png` });

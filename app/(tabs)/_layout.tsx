@@ -2,11 +2,12 @@ import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import { Fragment, type ReactNode } from 'react';
 
-import { useStoreValue } from '@/hooks/data/useStoreValue';
+import { useUtcOffset } from '@/hooks/data/useUtcOffset';
 import { strings } from '@/i18n/strings';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import { Header } from '@/ui/components/Page';
 import { TabBar, type Tab } from '@/ui/components/TabBar';
+import { useWatchable } from '@/ui/useWatchable';
 
 const TABS: (Tab & { route: string })[] = [
   { route: 'index', title: strings.tab.count, icon: 'scan' },
@@ -15,11 +16,15 @@ const TABS: (Tab & { route: string })[] = [
 ];
 
 export default function TabsLayout(): ReactNode {
-  const clearings = useStoreValue(useStocktake().clearings, (n) => n);
+  const clearings = useWatchable(useStocktake().clearings);
+  const utcOffset = useUtcOffset();
   return (
     <Tabs
       // A Clear starts each tab afresh, with no search, filter or message from the last stocktake.
-      screenLayout={({ children }) => <Fragment key={clearings}>{children}</Fragment>}
+      // So does a new time zone, which has every time drawn again.
+      screenLayout={({ children }) => (
+        <Fragment key={`${clearings} ${utcOffset}`}>{children}</Fragment>
+      )}
       tabBar={({ state, navigation }) => (
         <TabBar
           tabs={TABS}

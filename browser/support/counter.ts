@@ -4,13 +4,18 @@ import { setTimeout } from 'node:timers/promises';
 import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
 
 import { DOUBLE_TAP_MS } from '@/core/input/taps';
-import { readStep, STEP_GAP_MS } from '@/testing/keyScript';
+import { readStep, STEP_GAP_MS, type ScriptKey } from '@/testing/keyScript';
 
 import { show, stageCamera, type Print } from './camera';
 import { replaceDatabase } from './storage';
 
 export const PHONE = { width: 390, height: 844 };
 export const SMALL_PHONE = { width: 360, height: 640 };
+
+export const SMALL_PHONES = [
+  { viewport: SMALL_PHONE, insets: { top: 24, bottom: 48 } },
+  { viewport: { width: 375, height: 667 }, insets: { top: 20, bottom: 0 } },
+] as const;
 
 const KEY_NAMES: Record<string, [key: string, code: number]> = {
   '\r': ['Enter', 13],
@@ -62,18 +67,24 @@ export class Counter {
     return this.recentRows.nth(n).getByRole('button', { name });
   }
 
+  /** A status bar, and a home bar or navigation buttons. */
+  async setInsets(insets: { top: number; bottom: number }): Promise<void> {
+    const devtools = await this.page.context().newCDPSession(this.page);
+    await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
+  }
+
   async slowDown(rate: number): Promise<void> {
     const devtools = await this.page.context().newCDPSession(this.page);
     await devtools.send('Emulation.setCPUThrottlingRate', { rate });
   }
 
   /** Like real hardware, it keeps its pace and stamps each key, however busy the page is. */
-  async sendKeys(keys: string[], gapMs: number): Promise<void> {
+  async sendKeys(keys: ScriptKey[]): Promise<void> {
     const devtools = await this.page.context().newCDPSession(this.page);
-    const start = Date.now();
+    let at = Date.now();
     const sent = [];
-    for (const [n, character] of keys.entries()) {
-      const at = start + n * gapMs;
+    for (const { key: character, afterMs } of keys) {
+      at += afterMs;
       await setTimeout(at - Date.now());
       const [key, windowsVirtualKeyCode] = KEY_NAMES[character] ?? [character, 0];
       const text = key === 'Enter' ? '\r' : key === character ? key : '';
@@ -88,8 +99,8 @@ export class Counter {
   /** Plays lines of a key script, each followed by `restMs`. */
   async play(steps: string[], restMs = STEP_GAP_MS): Promise<void> {
     for (const step of steps.map(readStep)) {
-      if ('keys' in step) await this.sendKeys(step.keys, step.gapMs);
-      else for (const name of step.taps) await this.tap(name);
+      if (step.keys.length > 0) await this.sendKeys(step.keys);
+      for (const name of step.taps) await this.tap(name);
       await setTimeout(restMs);
     }
   }

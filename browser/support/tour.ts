@@ -11,6 +11,7 @@ export interface TourStop {
 }
 
 export const ORDINARY = { barcode: '5012345678900', location: 'Aisle 3', quantity: 12 };
+export const LONG_PLACE = { ...ORDINARY, location: 'Backroom Shelf 12, beside the cold store' };
 export const LONGEST = { barcode: 'W'.repeat(64), location: 'M'.repeat(40), quantity: 999999 };
 
 /** Visits every screen and each of its states, stopping at each. */
@@ -37,7 +38,9 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await at('camera-reason', 'Allow Camera');
   await counter.tap('Allow Camera');
   await at('camera-denied', 'Open Settings');
-  await counter.count(item.barcode, 4);
+  await counter.play([`scan ${item.barcode}⏎`], 0);
+  await counter.finish(4);
+  await at('camera-off', 'The camera is off');
   await counter.tap('Close');
   await page.context().grantPermissions(['camera']);
   await counter.tap('Start Counting');
@@ -67,16 +70,20 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await expect(counter.text('Saved')).toBeHidden();
   await at('quantity', /^Existing/);
   await counter.play(['scan 4006381333931⏎'], 0);
-  await at('quantity-scanned', 'Keep editing');
-  await counter.tap('Keep editing');
+  await at('quantity-waiting', /^Not saved yet/);
+  await counter.tap('Cancel');
   await counter.tap('Done');
   await at('scanner', /^was /);
   await counter.tap('Undo');
   await at('scanner-undone', /^Undone/);
+  await counter.play(['scan Backroom 1⏎'], 0);
+  await at('scanner-shelf', 'Now in Backroom 1');
   await counter.tap('Recent counts');
-  await at('recent', 'Move from here');
-  await counter.inRecent(0, 'Move from here').click();
-  await at('move-location', 'Where were these counted?');
+  await at('recent', 'Redo');
+  await counter.recentRows.first().getByRole('button').first().click();
+  await at('recent-open', 'Move this');
+  await counter.inRecent(0, 'Move this').click();
+  await at('move-location', 'Move to where?');
   await counter.chooseLocation('Backroom 1');
   await at('move', /^This replaces 1 count/);
   await counter.tap('Cancel');

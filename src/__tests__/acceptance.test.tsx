@@ -2,6 +2,7 @@ import { fireEvent, screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import * as app from '@/testing/app/counter';
+import { FRAME_MS } from '@/testing/app/native/bridge';
 import { phone } from '@/testing/app/phone';
 import { variedCounts } from '@/testing/stockFile';
 
@@ -82,7 +83,7 @@ test('6. Quantity validation', async () => {
   await app.start();
   await app.scan();
   for (const typed of ['abc', '-1']) {
-    await app.fill('Quantity', typed);
+    await app.play([`keys ${typed}`]);
     await app.tap('Done');
     expect([app.path(), app.shows(/^Enter a whole number/)]).toEqual(['/quantity', true]);
   }
@@ -114,8 +115,8 @@ test('8. Paging and search', async () => {
     fireEvent(list(), 'endReached');
     await app.wait();
   }
-  fireEvent.changeText(app.field('Search'), 'aisle');
-  await app.wait(249);
+  await app.focusOn('Search');
+  await app.play(['keys aisle'], FRAME_MS + 249);
   expect(list().props.data).toHaveLength(120);
   await app.wait(1);
   const inAisles = counts.filter((c) => c.location.startsWith('Aisle')).reverse();
@@ -145,11 +146,11 @@ test('10. Clear all', async () => {
   await app.tap('Menu');
   await app.tap('Clear All Data');
   expect(app.shows(/deletes 2 records/)).toBe(true);
-  await app.fill('Type CLEAR to confirm', 'clear');
-  await app.play(['keys ⏎']);
+  expect(phone.keyboardShown).toBe(true);
+  await app.play(['keys clear⏎']);
   expect(app.button('Clear')).toBeDisabled();
   expect(await app.stored()).toHaveLength(2);
-  await app.fill('Type CLEAR to confirm', 'CLEAR');
+  await app.play(['keys ⌫⌫⌫⌫⌫CLEAR '], 200);
   await app.tap('Clear');
   expect(app.shows(/^No counts yet/)).toBe(true);
   expect(await app.stored()).toEqual([]);

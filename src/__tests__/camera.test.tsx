@@ -135,3 +135,44 @@ test('a permission that has expired can be asked for again, or set in Settings',
   await app.scan();
   expect(app.path()).toBe('/quantity');
 });
+
+test('time in the background is no failure, and a camera that gets ready late clears its notice', async () => {
+  const hasFailed = () => app.shows('The camera could not start');
+  phone.cameraSilent = true;
+  await start();
+  app.setAppState('background');
+  await app.wait(10_000);
+  expect(hasFailed()).toBe(false);
+  app.setAppState('active');
+  await app.wait(6000);
+  expect(hasFailed()).toBe(true);
+  phone.camera.open();
+  await app.wait();
+  expect([hasFailed(), phone.cameraStarts]).toEqual([false, 1]);
+});
+
+test('zoom comes back when the camera opens again', async () => {
+  await start();
+  await app.tap('Zoom off');
+  const { lensZoom } = phone.camera;
+  for (let n = 0; n < 2; n++) {
+    await app.leaveAndReturn();
+    expect(phone.camera.lensZoom).toBeCloseTo(lensZoom);
+  }
+});
+
+test('with the camera refused, the notice shrinks after the first hardware scan', async () => {
+  phone.permission = 'denied';
+  await start();
+  await app.play([`scan ${EAN}⏎`, 'tap 1 Done']);
+  expect([app.shows(/permission is denied/), app.shows('Open Settings')]).toEqual([false, true]);
+});
+
+test('a shelf that the app does not know is named from its sheet', async () => {
+  await start();
+  await app.show('B-07-01', { type: 'code128' });
+  await app.play(['tap Change_Location B-07-01']);
+  await app.show('B-07-01', { type: 'code128' });
+  expect([app.path(), await app.stored()]).toEqual(['/scan', []]);
+  expect(app.button('B-07-01, change')).toBeVisible();
+});

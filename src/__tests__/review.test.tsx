@@ -74,7 +74,7 @@ describe('with three records', () => {
     await app.press(app.rows()[0]);
     await app.fill('Quantity', '5');
     await app.androidBack();
-    await app.tap('Cancel');
+    await app.play(['tap Cancel']);
     expect(app.field('Quantity').props.value).toBe('5');
     await app.tap('Back');
     await app.tap('Discard');
@@ -83,10 +83,14 @@ describe('with three records', () => {
 
   test.each([
     ['Quantity', 'scan 10436⏎', '12'],
+    ['Quantity', 'scan 123⏎', '12'],
+    ['Quantity', 'scan 4011⏎', '4', 1],
+    ['Quantity', 'scan 4011', '4', 1],
+    ['Location', 'scan 96385074', 'Aisle 3'],
     ['Location', 'scan 5012345678900⇥⏎', 'Aisle 3'],
-  ])('a scan into %s changes nothing', async (name, scan, text) => {
+  ])('in %s, "%s" changes nothing', async (name, scan, text, row = 0) => {
     const before = await app.stored();
-    await app.press(app.rows()[0]);
+    await app.press(app.rows()[row]);
     await app.focusOn(name);
     await app.play([scan]);
     expect([app.field(name).props.value, app.shows(/A scan changes nothing/)]).toEqual([
@@ -94,6 +98,33 @@ describe('with three records', () => {
       true,
     ]);
     expect([await app.stored(), phone.strayKeys]).toEqual([before, []]);
+  });
+
+  test('a change of only the case of a shared location says why nothing changed', async () => {
+    await (
+      await openStocktake()
+    ).repository.upsert({ barcode: 'X', format: 'qr', location: 'Aisle 3', quantity: 1 });
+    await app.wait();
+    await app.press(app.rows()[0]);
+    await app.fill('Location', 'AISLE 3');
+    await app.tap('Save');
+    expect([app.shows(/^Nothing was changed.*“Aisle 3”/), app.shows(/^Saved/)]).toEqual([
+      true,
+      false,
+    ]);
+  });
+
+  app.on('ios', () => {
+    test('an edited record cannot be swiped away', async () => {
+      const canSwipe = () =>
+        screen.UNSAFE_root.findAll((view) => /^RNSScreen$/.test(view.type)).at(-1).props
+          .gestureEnabled;
+      await app.press(app.rows()[0]);
+      expect(canSwipe()).toBe(true);
+      await app.focusOn('Quantity');
+      await app.play(['keys 5'], 50);
+      expect(canSwipe()).toBe(false);
+    });
   });
 
   test('a scan replaces the search', async () => {

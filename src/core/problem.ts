@@ -5,8 +5,9 @@ export type Problem =
   | { kind: 'barcode-character'; character: string }
   | { kind: 'keyboard-layout' }
   | { kind: 'location-too-long' }
-  | { kind: 'location-is-product'; typed: string }
+  | { kind: 'location-is-code'; typed: string }
   | { kind: 'location-unchanged' }
+  | { kind: 'location-respelled'; name: string }
   | { kind: 'scan-ignored'; typed: string }
   | { kind: 'search-too-long' }
   | { kind: 'quantity-blank' }

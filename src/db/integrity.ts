@@ -6,7 +6,14 @@ import { readValue, type Sql } from './sql';
 const SLICE_SIZE = 250;
 
 /** Checking `sqlite_schema` checks the list of free pages too. */
-const SMALL_TABLES = ['sqlite_schema', 'places', 'journal', 'recent_locations', 'unfinished_clear'];
+const SMALL_TABLES = [
+  'sqlite_schema',
+  'places',
+  'journal',
+  'ledger',
+  'recent_locations',
+  'unfinished_clear',
+];
 
 const isIndexed = (index: string, ...columns: string[]): string =>
   `EXISTS (SELECT 1 FROM records AS entry INDEXED BY ${index}
@@ -15,8 +22,12 @@ const isIndexed = (index: string, ...columns: string[]): string =>
 const CHECK_SLICE = `
   SELECT count(*) AS size, max(seq) AS last, total(
     ${isIndexed('records_identity', 'location_key', 'barcode_key', 'twin')}
+    AND ${isIndexed('records_spellings', 'barcode_folded')}
     AND ${isIndexed('records_id', 'id')} AND ${isIndexed('records_dates', 'updated_at')}) AS found
   FROM (SELECT * FROM records WHERE seq > ? ORDER BY seq LIMIT ${SLICE_SIZE}) AS slice`;
+
+/** The ledger keeps a copy of this, since SQLite cannot tell that a column's name has changed. */
+export const SCHEMA_TEXT = '(SELECT group_concat(sql ORDER BY name) FROM sqlite_schema)';
 
 const TALLIES = 'SELECT location_key, items, units FROM places';
 const TRUE_TALLIES = 'SELECT location_key, count(*), sum(quantity) FROM records GROUP BY 1';

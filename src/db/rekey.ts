@@ -22,6 +22,10 @@ async function outdatedKeys(sql: Sql): Promise<[barcode: string, key: string][]>
   }
 }
 
+const withTwinsShifted = (versions: string): string =>
+  `(SELECT json_group_array(json_set(value, '$.twin', (value ->> 'twin') + shift))
+    FROM json_each(${versions}))`;
+
 /**
  * Gives each record the key that the present rules give its barcode. Records that then share an
  * identity are all kept, as twins. It runs after the last step of every upgrade, so no step needs
@@ -40,6 +44,9 @@ export async function rekey(sql: Sql): Promise<void> {
   await sql.script(
     `UPDATE records SET barcode_key = key, twin = twin + shift
      FROM new_keys WHERE new_keys.barcode = records.barcode;
+     UPDATE journal SET barcode_key = new_keys.key,
+       versions = ${withTwinsShifted('versions')}, undone = ${withTwinsShifted('undone')}
+     FROM new_keys WHERE new_keys.barcode = journal.barcode;
      DROP TABLE new_keys`,
   );
 }

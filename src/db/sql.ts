@@ -49,21 +49,21 @@ export function withPreparedStatements(connection: Connection): Sql {
   };
 }
 
-/** The first column of the first row. */
-export async function readValue<T>(sql: Sql, source: string, bindings: Bindings = []): Promise<T> {
-  const [row] = await sql.query<Record<string, T>>(source, bindings);
-  return Object.values(row ?? {})[0] as T;
+/** The first column of each row. */
+export async function readColumn<T>(sql: Sql, source: string, bindings?: Bindings): Promise<T[]> {
+  const rows = await sql.query<Record<string, T>>(source, bindings);
+  return rows.map((row) => Object.values(row)[0] as T);
 }
 
-export async function inTransaction<T>(
-  sql: Sql,
-  work: () => Promise<T>,
-  ending: 'COMMIT' | 'ROLLBACK' = 'COMMIT',
-): Promise<T> {
+export async function readValue<T>(sql: Sql, source: string): Promise<T> {
+  return (await readColumn<T>(sql, source))[0] as T;
+}
+
+export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
   await sql.script('BEGIN IMMEDIATE');
   try {
     const result = await work();
-    await sql.script(ending);
+    await sql.script('COMMIT');
     return result;
   } catch (error) {
     // SQLite has already rolled back after some errors, a full disk among them.

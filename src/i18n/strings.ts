@@ -1,7 +1,7 @@
-import { MAX_BARCODE_LENGTH, type Label, type LabelNote } from '@/core/barcode/label';
-import type { Interruption } from '@/core/counting/entry';
-import type { Notice } from '@/core/counting/phase';
-import type { MoveReport } from '@/core/records/journal';
+import { MAX_BARCODE_LENGTH, type LabelNote } from '@/core/barcode/label';
+import type { Entry } from '@/core/counting/entry';
+import type { Notice } from '@/core/counting/notice';
+import { standing, type RecentCount, type Version } from '@/core/records/journal';
 import {
   MAX_LOCATION_LENGTH,
   sameLocation,
@@ -9,8 +9,9 @@ import {
   type LocationFilter,
 } from '@/core/records/location';
 import { MAX_QUANTITY, MAX_SUM_LENGTH } from '@/core/records/quantity';
-import type { CountRecord, Tally } from '@/core/records/record';
+import type { Count, CountRecord } from '@/core/records/record';
 import { MAX_SEARCH_LENGTH } from '@/core/records/search';
+import type { Tally } from '@/core/records/totals';
 import { CLEAR_WORD } from '@/core/storage/clearWord';
 import type { RescueReport } from '@/core/storage/outcomes';
 import type { StorageFault } from '@/core/storage/storageError';
@@ -44,8 +45,17 @@ function ago(iso: string): string {
   return `${hours < 24 ? some(hours, 'hour') : some(Math.floor(hours / 24), 'day')} ago`;
 }
 
-const undone = (restored: CountRecord | null): string =>
-  restored ? `Undone: back to ${restored.quantity}` : 'Undone: record removed';
+const times = (barcode: string, quantity: number | string): string => `${barcode} × ${quantity}`;
+
+/** What the last Undo took away, and what stands now. */
+function undone(count: RecentCount): string {
+  const [removed, now] = [count.undone.at(-1) ?? count.shown, standing(count)];
+  if (now && !sameLocation(now.location, removed.location)) {
+    return `Undone: back to ${now.quantity} in ${place(now.location)}`;
+  }
+  const left = now?.quantity ?? count.was;
+  return `Undone: ${removed.quantity} removed${left === null ? '' : `, back to ${left}`}`;
+}
 
 /** The code point names a character that cannot be seen, or that looks like a plain one. */
 function characterName(character: string): string {
@@ -74,8 +84,22 @@ function explain(notice: Notice): string {
       return `${quoted(notice.typed)} came after Done, and was not saved.`;
     case 'scan-ignored':
       return `${quoted(notice.typed)} was scanned. A scan changes nothing here.`;
-    case 'location-is-product':
-      return `${quoted(notice.typed)} looks like a product’s barcode, not a location.`;
+    case 'location-is-code':
+      return `${quoted(notice.typed)} looks like a barcode, not a location.`;
+    case 'location-respelled':
+      return `Nothing was changed: that is the same location, which other records spell “${notice.name}”. Case and spacing do not make a new one.`;
+    case 'not-counted':
+      return `${quoted(notice.typed)} was not counted.`;
+    case 'not-started':
+      return 'That scan was not counted. Tap Start Counting first.';
+    case 'scanned-again':
+      return 'That is this item’s own barcode.';
+    case 'scan-cut':
+      return 'That scan was cut in two. Scan again.';
+    case 'rest-of-pull':
+      return `The scan went on with ${quoted(notice.typed)}, which was not used.`;
+    case 'new-place':
+      return `Now in ${place(notice.label.barcode)}`;
     case 'location-unchanged':
       return 'Those counts are already there. Name another location.';
     case 'location-too-long':
@@ -106,23 +130,15 @@ function explain(notice: Notice): string {
       return 'Delete failed — storage full?';
     case 'move-failed':
       return 'Move failed — storage full? Nothing was moved.';
-    case 'undone':
-      return `${undone(notice.restored)} (${notice.record.barcode})`;
     case 'moved':
-      return `Moved ${some(notice.report.moved, 'count')} to ${place(notice.to)}`;
+      return `Moved ${some(notice.counts, 'count')} to ${place(notice.to)}`;
     case 'undo-failed':
       return 'Undo failed — storage full?';
-    case 'undo-too-late':
-      return 'Nothing was undone: that record has changed since.';
+    case 'redo-failed':
+      return 'Redo failed — storage full?';
+    case 'changed-since':
+      return 'Nothing was done: that count has changed since.';
   }
-}
-
-function interruption(cause: Interruption): string {
-  const code = quoted(cause.code);
-  if (cause.kind === 'rest-of-scan') return `The scan went on with ${code}, which was not used.`;
-  if (cause.kind === 'burst') return `${code} came very fast. Is it a quantity, or a barcode?`;
-  const isLayout = !cause.reading.ok && cause.reading.problem.kind === 'keyboard-layout';
-  return `${WHOLE_NUMBER}. ${isLayout ? OTHER_LAYOUT : `${code} is a scanned barcode.`}`;
 }
 
 function rescued({ records: saved, complete }: RescueReport): { title: string; help: string } {
@@ -134,17 +150,6 @@ function rescued({ records: saved, complete }: RescueReport): { title: string; h
     ? 'None is missing.'
     : 'Some may be missing or wrong, so check them in Review.';
   return { title: `${records(saved)} rescued`, help: `${missing} ${kept}` };
-}
-
-function moveHelp({ recounted, edited }: MoveReport, from: Location, to: Location): string {
-  return [
-    `${place(from)} gets back whatever these counts overwrote, and you go on counting in ${place(to)}.`,
-    recounted > 0 &&
-      `${some(recounted, 'more item')} will leave, but keep the later count made in ${place(to)}.`,
-    edited > 0 && `${some(edited, 'item')} edited since will stay.`,
-  ]
-    .filter(Boolean)
-    .join(' ');
 }
 
 const FAULT_NAMES: Record<StorageFault, string> = {
@@ -191,6 +196,7 @@ export const strings = {
   time,
   date,
   ago,
+  times,
   loading: 'Loading',
   span: {
     dates: (first: string, last: string): string => `Counted ${date(first)} to ${date(last)}`,
@@ -245,33 +251,40 @@ export const strings = {
       scan: 'Scan or type each barcode',
       check: 'Enter its quantity, and tap Done',
     },
-    startFirst: 'That scan was not counted. Tap Start Counting first.',
     onDevice: 'Works offline. Counts stay on this device until you share them.',
   },
   locationPrompt: {
-    title: { count: 'Where are you counting?', move: 'Where were these counted?' },
+    title: { count: 'Where are you counting?', move: 'Move to where?' },
     example: 'Optional: an aisle, shelf or room',
-    next: 'Next',
-    recent: 'Recent',
-    useAnyway: 'Use anyway',
+    offers: { label: 'Is this code a shelf’s label?', next: 'Next', recent: 'Recent' },
+    anyway: 'Use anyway',
   },
-  typeBarcode: { title: 'Type the code', letters: 'ABC', digits: 'Use the keypad' },
+  typeBarcode: { title: 'Type the code', digits: 'Use the keypad' },
   keypad: {
-    backspace: 'Backspace',
-    backspaceSign: '⌫',
-    plus: 'Plus',
-    times: 'Times',
-    hyphen: 'Hyphen',
+    backspace: { name: 'Backspace', text: '⌫' },
+    quantity: {
+      upper: { name: 'Times', text: '×' },
+      lower: { name: 'Plus', text: '+' },
+      confirm: 'Done',
+    },
+    barcode: {
+      upper: { name: 'ABC', text: 'ABC' },
+      lower: { name: 'Hyphen', text: '-' },
+      confirm: 'Continue',
+    },
   },
   scanner: {
     title: 'Scanner',
     close: 'Close',
     changeFrom: (location: Location): string => `${place(location)}, change`,
+    change: 'Change',
+    cameraOff: 'The camera is off',
+    countLabel: 'Count it as an item',
     aim: 'Hold a barcode inside the frame',
     outside: 'Move the barcode into the frame',
     held: {
       'just-read': 'Just read. Tap to open it',
-      'same-pack': 'Seen with the last item. Tap to open it',
+      'same-pack': 'On the same pack. Tap to open it',
     },
     hardware: 'Hardware scanner input',
     torch: 'Torch',
@@ -279,18 +292,20 @@ export const strings = {
     zoom: ['Zoom off', 'Zoom closer', 'Zoom closest'],
     zoomMark: ['', '+', '++'],
     saved: 'Saved',
-    savedAloud: ({ barcode, quantity }: CountRecord): string => `Saved ${quantity} of ${barcode}`,
+    savedAloud: ({ barcode, shown }: RecentCount): string =>
+      `Saved ${shown.quantity} of ${barcode}`,
     tally: ({ items, units }: Tally): string => `${some(items, 'item')} · ${some(units, 'unit')}`,
     was: (quantity: number): string => `was ${quantity}`,
     undo: 'Undo',
+    redo: 'Redo',
     undone,
     countAgain: 'Count again',
   },
   recent: {
     title: 'Recent counts',
-    move: 'Move from here',
+    move: (later: number): string => (later > 0 ? `Move this and ${later} later` : 'Move this'),
     actionOn: (action: string, barcode: string): string => `${action}, ${barcode}`,
-    changedSince: (quantity: number): string => `changed since, now ${quantity}`,
+    replacedBy: (quantity: number): string => `replaced by ${quantity}`,
     empty: 'No recent counts',
     emptyHelp: 'Each count you save is listed here, to correct, undo or move.',
   },
@@ -298,7 +313,8 @@ export const strings = {
     title: (moved: number, to: Location): string => `Move ${some(moved, 'count')} to ${place(to)}?`,
     replaces: (replaced: number, to: Location): string =>
       `This replaces ${some(replaced, 'count')} in ${place(to)}.`,
-    help: moveHelp,
+    replacesOne: (quantity: number): string => `replaces ${quantity}`,
+    laterStands: (quantity: number): string => `the later ${quantity} stays`,
     confirm: 'Move',
   },
   cameraStep: {
@@ -335,8 +351,15 @@ export const strings = {
     checkFailed: 'Could not check for an earlier count',
     existing: (quantity: number): string => `Existing: ${quantity} — will be replaced`,
     isNew: 'First count here',
-    countedAgo: (iso: string, twins: number): string =>
-      `Counted ${ago(iso)}${twins > 0 ? `. Review has ${some(twins, 'more record')} of this product here` : ''}`,
+    existingHelp: ({ quantity, updatedAt }: CountRecord, twins: number): string =>
+      `Found more? Enter ${quantity} + the rest. Counted ${ago(updatedAt)}${twins > 0 ? `. Review has ${some(twins, 'more record')} of this product here` : ''}`,
+    opened: (barcode: string): string => `Quantity of ${barcode}`,
+    moves: ({ quantity, location }: Version): string =>
+      `Done moves this count (${quantity}) here from ${place(location)}`,
+    lookalike: (barcode: string): string => `${barcode} has been counted. It differs only in case.`,
+    countLookalike: (barcode: string): string => `Count ${barcode}`,
+    waiting: (entries: Entry[]): string =>
+      `Not saved yet: ${entries.map(({ label, text }) => times(label.barcode, text)).join(', ')}`,
     notes: {
       'check-digit': 'The check digit does not match. Is it typed right?',
       case: 'A case’s code: count cases, not units',
@@ -344,20 +367,14 @@ export const strings = {
       'web-link': 'Only a web link, not a product code',
     } satisfies Record<LabelNote, string>,
     editBarcode: 'Edit code',
-    interruption,
-    held: (typed: string, next: Label | null): string =>
-      `Done saves ${quoted(typed)}${next ? ', then opens the scanned item' : ''}.`,
-    keepEditing: 'Keep editing',
-    countInstead: 'Count it instead',
     result: (value: number | null): string => `= ${value ?? '…'}`,
-    done: 'Done',
   },
   review: {
     searchExample: 'Barcode or location',
     filterTitle: 'Show which location?',
     empty: 'No counts yet — tap Start Counting',
     noMatches: 'No matches',
-    saved: ({ barcode, quantity, location }: CountRecord): string =>
+    saved: ({ barcode, quantity, location }: Count): string =>
       `Saved ${barcode}: ${quantity} in ${place(location)}`,
     savedHelp: 'It is now first in the full list.',
     noMatchesHelp: 'Try fewer characters, or another location.',

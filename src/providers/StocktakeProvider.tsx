@@ -7,6 +7,7 @@ import { shieldButtons } from '@/services/device/keyFocus';
 import { closeStocktake, openStocktake, type Stocktake } from '@/services/stocktake';
 import { rescueDatabase } from '@/services/storage/databaseFile';
 import { startUpkeep } from '@/services/storage/upkeep';
+import { TapGateContext } from '@/ui/components/Touchable';
 import { Damaged, Opening, OpeningFailed, Rescued } from '@/ui/screens/Opening';
 
 type Gate =
@@ -75,6 +76,10 @@ export function StocktakeProvider({ children }: { children: ReactNode }): ReactN
     case 'rescued':
       return <Rescued report={gate.report} onContinue={open} />;
     case 'ready':
-      return <StocktakeContext value={gate.stocktake}>{children}</StocktakeContext>;
+      return (
+        <StocktakeContext value={gate.stocktake}>
+          <TapGateContext value={gate.stocktake.tapGate}>{children}</TapGateContext>
+        </StocktakeContext>
+      );
   }
 }

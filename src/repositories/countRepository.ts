@@ -1,37 +1,32 @@
-import type { JournalLine, LastCount, MoveReport, RecentCount } from '@/core/records/journal';
+import type { JournalCount, RecentCount } from '@/core/records/journal';
 import type { Location, LocationFilter } from '@/core/records/location';
-import type {
-  Count,
-  ExportRow,
-  RecordEdit,
-  StoredRecord,
-  Summary,
-  Tally,
-} from '@/core/records/record';
+import type { Count, ExportRow, RecordEdit, StoredRecord } from '@/core/records/record';
+import type { Place, Summary } from '@/core/records/totals';
+import type { Ledger } from '@/core/storage/loss';
 import type { Watchable } from '@/core/store';
 
-/** What a save wrote, and what its location now holds. */
-export interface SaveReceipt {
-  line: RecentCount;
-  tally: Tally;
+/** A count as a write left it, and the places whose tallies that changed. */
+export interface Receipt {
+  count: RecentCount;
+  places: Place[];
 }
 
 export type EditOutcome =
-  | { status: 'saved'; record: StoredRecord }
+  | { status: 'saved'; count: Count }
   | { status: 'missing' }
+  /** The edit only spells the location another way, and other records spell it as it is. */
+  | { status: 'same-place' }
   /** The new location already has this barcode, and nothing was changed. */
   | { status: 'occupied'; by: StoredRecord };
-
-export type UndoOutcome =
-  | { status: 'undone'; restored: StoredRecord | null }
-  /** The record has changed or gone since, and was left alone. */
-  | { status: 'too-late' };
 
 /** The calls that only read. */
 export interface CountQueries {
   get(id: string): Promise<StoredRecord | null>;
   summary(location: LocationFilter): Promise<Summary>;
-  tally(location: Location): Promise<Tally>;
+  /** A location with no records has no items, and is spelled as it is given. */
+  place(location: Location): Promise<Place>;
+  /** The barcodes on any record that differ from this one in case at most. */
+  spellings(barcode: string): Promise<string[]>;
   /** One page of matches, last written first. */
   page(query: string, location: LocationFilter, offset: number): Promise<StoredRecord[]>;
   /** Each location that has records, once, in its own spelling. */
@@ -40,6 +35,7 @@ export interface CountQueries {
   exportRows(location: LocationFilter, take: (batch: ExportRow[]) => void): Promise<void>;
   /** Most recent first. */
   recentLocations(): Promise<string[]>;
+  ledger(): Promise<Ledger>;
   /** Whether a Clear has deleted the records, but has not been marked as finished. */
   isClearUnfinished(): Promise<boolean>;
 }
@@ -54,22 +50,20 @@ export interface CountRepository extends CountQueries {
 
   /** The record that a save would overwrite, followed by its twins. Empty for a new item. */
   find(barcode: string, location: Location): Promise<StoredRecord[]>;
-  /** Newest first. */
+  /** By when they were first saved, newest first. */
   recentCounts(): Promise<RecentCount[]>;
-  lastCount(): Promise<LastCount | null>;
 
-  /** `corrects` is the record opened with Count again. If it lies elsewhere, its count moves. */
-  upsert(count: Count, corrects?: string): Promise<SaveReceipt>;
-  undo(line: JournalLine): Promise<UndoOutcome>;
-  /** What `move` would do. */
-  previewMove(first: JournalLine, to: Location): Promise<MoveReport>;
-  move(first: JournalLine, to: Location): Promise<MoveReport>;
+  /** Saves a new count, or corrects the one with the id `corrects`, which moves if it lay elsewhere. */
+  upsert(count: Count, corrects?: number): Promise<Receipt>;
+  /** These three leave alone a count that has changed since it was read, and give no receipt for it. */
+  undo(count: JournalCount): Promise<Receipt | null>;
+  redo(count: JournalCount): Promise<Receipt | null>;
+  move(counts: JournalCount[], to: Location): Promise<Receipt[]>;
   /** `replacing` is the record in the way of a move, once the Counter has agreed to lose it. */
   edit(id: string, edit: RecordEdit, replacing?: StoredRecord): Promise<EditOutcome>;
   delete(id: string): Promise<void>;
 
-  /** Resolves to the place's own spelling. */
-  rememberLocation(name: string): Promise<string>;
+  rememberLocation(name: string): Promise<void>;
 
   /** Deletes everything, and marks a Clear as begun. */
   clearAll(): Promise<void>;

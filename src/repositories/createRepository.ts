@@ -1,69 +1,68 @@
-import { MAX_RECENT_COUNTS } from '@/core/records/journal';
 import { createStore } from '@/core/store';
 
 import type { CountRepository } from './countRepository';
-import { deleteRecord, editRecord } from './edits';
-import { moveSaves, saveCount, targetOf, undoSave, type IdsAndTime } from './saves';
-import type { TableStore } from './tables';
+import { listRecentCounts, trimJournal } from './recentCounts';
+import type { IdsAndTime, TableStore, Write } from './tables';
+import {
+  deleteRecord,
+  editRecord,
+  inOverwriteOrder,
+  moveCount,
+  redoChange,
+  saveCount,
+  undoChange,
+} from './writes';
+
+const WRITES_BETWEEN_TRIMS = 50;
 
 /** The rules of storing counts, over any store of tables. */
-export function createRepository(store: TableStore, source: IdsAndTime): CountRepository {
+export function createRepository(store: TableStore, { uuid, now }: IdsAndTime): CountRepository {
   const revision = createStore(0);
   const { read } = store;
-  const notifying =
-    (run: TableStore['write']): TableStore['write'] =>
-    (work) =>
-      run(work).finally(() => revision.set(revision.get() + 1));
-  const [write, writeOnce] = [notifying(store.write), notifying(store.writeOnce)];
+
+  async function write<T>(work: (write: Write) => Promise<T>): Promise<T> {
+    let seq = 0;
+    const result = await store.write(async (tables) => {
+      seq = await tables.nextSeq();
+      return work({ tables, seq, uuid, at: now() });
+    });
+    revision.set(seq);
+    // No save waits for this. If it fails, the next one does its work.
+    if (seq % WRITES_BETWEEN_TRIMS === 0) store.write(trimJournal).catch(() => {});
+    return result;
+  }
 
   return {
     revision,
     get: (id) => read((tables) => tables.get(id)),
     summary: (location) => read((tables) => tables.summary(location)),
+    place: (location) => read((tables) => tables.place(location)),
+    spellings: (barcode) => read((tables) => tables.spellings(barcode)),
     page: (query, location, offset) => read((tables) => tables.page(query, location, offset)),
     locations: () => read((tables) => tables.locations()),
     exportRows: (location, take) => read((tables) => tables.exportRows(location, take)),
     recentLocations: () => read((tables) => tables.recentLocations()),
-    recentCounts: () => read((tables) => tables.lines(MAX_RECENT_COUNTS)),
+    recentCounts: () => read(listRecentCounts),
+    ledger: () => read((tables) => tables.ledger()),
     isClearUnfinished: () => read((tables) => tables.isClearUnfinished()),
-
     find: (barcode, location) =>
-      read(async (tables) => (await targetOf(tables, barcode, location)).records),
-    tally: (location) =>
-      read(async (tables) => {
-        const place = await tables.place(location);
-        return { items: place?.items ?? 0, units: place?.units ?? 0 };
-      }),
-    lastCount: () =>
-      read(async (tables) => {
-        const [line = null] = await tables.lines(1);
-        const record = line?.record ?? (await tables.page('', 'all', 0))[0];
-        return record ? { record, line } : null;
-      }),
+      read(async (tables) => inOverwriteOrder(await tables.slot(barcode, location), barcode)),
 
-    upsert: (count, corrects) =>
-      (corrects === undefined ? writeOnce : write)((tables) =>
-        saveCount(tables, source, count, corrects),
-      ),
-    undo: (line) => write((tables) => undoSave(tables, line)),
-    previewMove: (first, to) => store.rehearse((tables) => moveSaves(tables, source, first, to)),
-    move: (first, to) => write((tables) => moveSaves(tables, source, first, to)),
-    edit: (id, edit, replacing) =>
-      write((tables) => editRecord(tables, source, id, edit, replacing)),
-    delete: (id) =>
-      write(async (tables) => {
-        const record = await tables.get(id);
-        if (record) await deleteRecord(tables, record);
+    upsert: (count, corrects) => write((turn) => saveCount(turn, count, corrects)),
+    undo: (count) => write((turn) => undoChange(turn, count)),
+    redo: (count) => write((turn) => redoChange(turn, count)),
+    move: (counts, to) =>
+      write(async (turn) => {
+        const receipts = [];
+        for (const count of counts) receipts.push(await moveCount(turn, count, to));
+        return receipts.filter((receipt) => receipt !== null);
       }),
-    rememberLocation: (typed) =>
-      write(async (tables) => {
-        const name = (await tables.place(typed))?.name ?? typed;
-        await tables.putRecentLocation(name, source.now());
-        return name;
-      }),
+    edit: (id, edit, replacing) => write((turn) => editRecord(turn, id, edit, replacing)),
+    delete: (id) => write((turn) => deleteRecord(turn, id)),
+    rememberLocation: (name) => store.write((tables) => tables.putRecentLocation(name, now())),
 
-    clearAll: () => write((tables) => tables.removeEverything()),
+    clearAll: () => write(({ tables }) => tables.removeEverything()),
     wipeDeleted: store.wipeDeleted,
-    markClearFinished: () => write((tables) => tables.markClearFinished()),
+    markClearFinished: () => store.write((tables) => tables.markClearFinished()),
   };
 }

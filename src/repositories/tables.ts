@@ -1,36 +1,33 @@
-import type { JournalLine, RecentCount } from '@/core/records/journal';
+import type { JournalCount } from '@/core/records/journal';
 import type { Location } from '@/core/records/location';
-import type { StoredRecord, Tally } from '@/core/records/record';
+import type { StoredRecord } from '@/core/records/record';
+import type { Place } from '@/core/records/totals';
 
 import type { CountQueries } from './countRepository';
 
-export interface Place extends Tally {
-  name: Location;
-}
-
-/** All that a save needs to know, from one read. */
+/** One item in one place. */
 export interface Slot {
-  /** The item's records in this place, in any order. */
+  /** Its records there, the newest first. */
   records: StoredRecord[];
-  place: Place | null;
-  nextSeq: number;
-  nextLineId: number;
+  place: Place;
 }
 
 /** Plain reads and writes, with no rules in them. SQLite and the tests' stand-in each supply them. */
-export interface Tables extends Omit<CountQueries, 'tally'> {
-  slot(barcode: string, location: Location): Promise<Slot>;
-  place(location: Location): Promise<Place | null>;
-  /** Writes a record in place of `over`. */
-  put(record: StoredRecord, over: StoredRecord): Promise<void>;
-  remove(record: StoredRecord): Promise<void>;
+export interface Tables extends CountQueries {
+  /** Numbers a write. No number is given twice. */
+  nextSeq(): Promise<number>;
 
-  /** Newest first. */
-  lines(limit: number): Promise<RecentCount[]>;
-  /** Writes a line, and its record in place of the version that it replaced, in one atomic step. */
-  putSave(line: RecentCount): Promise<void>;
-  removeLine(line: JournalLine): Promise<void>;
-  removeLinesOf(record: StoredRecord): Promise<void>;
+  slot(barcode: string, location: Location): Promise<Slot>;
+  /** Writes a record, in place of `over` if that is given. */
+  putRecord(record: StoredRecord, over?: StoredRecord): Promise<void>;
+  removeRecord(record: StoredRecord): Promise<void>;
+  /** A place with no items is removed. */
+  putPlace(place: Place): Promise<void>;
+
+  /** The journal's counts of one item, or of all. Newest first. */
+  counts(barcode?: string): Promise<JournalCount[]>;
+  putCounts(counts: JournalCount[]): Promise<void>;
+  removeCounts(counts: JournalCount[]): Promise<void>;
 
   putRecentLocation(name: string, usedAt: string): Promise<void>;
   /** Also marks a Clear as begun. */
@@ -38,16 +35,23 @@ export interface Tables extends Omit<CountQueries, 'tally'> {
   markClearFinished(): Promise<void>;
 }
 
-type Run = <T>(work: (tables: Tables) => Promise<T>) => Promise<T>;
-
 /** Runs work on the tables, one piece at a time. */
 export interface TableStore {
-  read: Run;
+  read<T>(work: (tables: Tables) => Promise<T>): Promise<T>;
   /** All or nothing. */
-  write: Run;
-  /** For work that makes a single write, which needs no transaction around it. */
-  writeOnce: Run;
-  /** Like `write`, but nothing is kept. */
-  rehearse: Run;
+  write<T>(work: (tables: Tables) => Promise<T>): Promise<T>;
   wipeDeleted(): Promise<void>;
+}
+
+/** Where new records get their id, and writes their time. */
+export interface IdsAndTime {
+  uuid(): string;
+  now(): string;
+}
+
+/** One transaction that changes counts. */
+export interface Write extends Pick<IdsAndTime, 'uuid'> {
+  tables: Tables;
+  seq: number;
+  at: string;
 }

@@ -1,96 +1,68 @@
 import type { Clock } from '@/core/clock';
-import { appending, editBehind, splitAtEndings } from '@/core/input/fieldText';
 import {
   CROSSING_MS,
-  type Edit,
-  type Ending,
-  type KeyReader,
-  type KeyReceiver,
-  type KeySource,
-  type PadKey,
-} from '@/core/input/keys';
-import { createStore, type Watchable } from '@/core/store';
+  editBetween,
+  typedOnMissedText,
+  type ReplacedText,
+} from '@/core/input/fieldText';
+import type { KeyOwner, LineReader } from '@/core/input/lines';
+import type { Watchable } from '@/core/store';
 
-/** Turns what happens in one text field into keys for the reader. */
+/** Works out which keys were pressed from the texts that one field reports. */
 export interface KeyField {
-  /** The owner's value, or what is being typed over it until that has been handed to the owner. */
+  /** What the field is to show. */
   text: Watchable<string>;
   changed(text: string, at: number): void;
-  /** Keys that did not come through the field's text. If `unseen`, they are not put into it either. */
-  add(text: string, at: number, echo?: 'unseen'): void;
-  end(ending: Ending, at: number): void;
-  tap(key: PadKey): void;
+  /** All of its text has been selected. */
+  noteSelected(): void;
 }
 
-export interface KeyFieldParts {
-  reader: KeyReader;
-  clock: Clock;
-  value: Watchable<string>;
-  receiver: KeyReceiver;
-  /** Whether the platform can ignore a field's new text. */
-  mayMissText: boolean;
-}
+export function createKeyField(
+  owner: KeyOwner,
+  reader: LineReader,
+  clock: Clock,
+  mayMissText: boolean,
+): KeyField {
+  const shown = (): string => reader.textOf(owner);
+  let held = shown();
+  let replaced: ReplacedText[] = [];
+  let isSelected = false;
 
-export function createKeyField(parts: KeyFieldParts): KeyField {
-  const { reader, clock, value, receiver } = parts;
-  const draft = createStore<string | null>(null);
-  const shown = (): string => draft.get() ?? value.get();
-  let reported = { text: '', at: -Infinity };
-
-  function press(
-    edit: Edit,
-    at: number,
-    ending: Ending | null = null,
-    source: KeySource = 'keyboard',
-  ): void {
-    reader.press({ ...edit, source, at, ending }, receiver, () => draft.set(null));
-  }
-
-  function type(edit: Edit, at: number): void {
-    draft.set(edit.after);
-    press(edit, at);
-  }
-
-  function end(ending: Ending, at: number): void {
-    reader.settle(at, receiver);
-    press(appending(shown(), ''), at, ending);
-  }
-
-  function add(added: string, at: number, echo?: 'unseen'): void {
-    for (const piece of splitAtEndings(added)) {
-      reader.settle(at, receiver);
-      if ('ending' in piece) end(piece.ending, at);
-      else (echo ? press : type)(appending(shown(), piece.text), at);
-    }
+  function noteHeld(text: string): void {
+    if (text === held || !mayMissText) return;
+    const until = clock.now();
+    replaced = [
+      ...replaced.filter((old) => until - old.until <= CROSSING_MS),
+      { text: held, until },
+    ];
+    held = text;
   }
 
   return {
     text: {
       get: shown,
       subscribe(listener) {
-        const stops = [draft.subscribe(listener), value.subscribe(listener)];
+        const onChange = (): void => {
+          noteHeld(shown());
+          listener();
+        };
+        const stops = [reader.subscribe(onChange), owner.text.subscribe(onChange)];
         return () => stops.forEach((stop) => stop());
       },
     },
-    add,
-    end,
+    noteSelected: () => void (isSelected = true),
     changed(text, at) {
-      const mayHaveMissed = parts.mayMissText && at - reported.at <= CROSSING_MS;
-      const edit = editBehind(text, shown(), mayHaveMissed ? reported.text : null);
-      reported = { text, at };
-      reader.settle(at, receiver);
-      const isIntact = edit.before === shown() && !/[\r\n\t]/.test(edit.added ?? '');
-      if (isIntact || edit.added === null) type(edit, at);
-      else add(edit.added, at);
+      const edit = editBetween(shown(), text);
+      const crossed = typedOnMissedText(edit, replaced, at);
+      // "5" typed over a selected "5" is no change, so the first that is heard of is "50".
+      const missedFirstKey = isSelected && text.length === 2 && text[0] === edit.from;
+      if (missedFirstKey) reader.edit(owner, editBetween(edit.from, edit.from), at);
+
+      noteHeld(text);
+      if (crossed && !isSelected) reader.add(owner, crossed, at);
+      else if (/[\r\n\t]/.test(edit.typed)) reader.add(owner, edit.typed, at);
+      else reader.edit(owner, edit, at);
+      isSelected = false;
     },
-    tap: (key) =>
-      reader.afterKeys(() => {
-        const before = shown();
-        const edit =
-          key === 'backspace' || key === 'clear'
-            ? { before, after: key === 'clear' ? '' : before.slice(0, -1), added: null }
-            : appending(before, key === 'enter' ? '' : key.text);
-        press(edit, clock.now(), key === 'enter' ? 'enter' : null, 'keypad');
-      }),
   };
 }

@@ -2,8 +2,10 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { Clock } from '@/core/clock';
-import { createKeyReader, type KeyReader } from '@/core/input/keys';
-import type { StoredRecord } from '@/core/records/record';
+import { createJudge, type Judge } from '@/core/input/judge';
+import { createLineReader, type LineReader } from '@/core/input/lines';
+import { createTapGate, type TapGate } from '@/core/input/taps';
+import type { Count } from '@/core/records/record';
 import { attempt } from '@/core/storage/storageError';
 import { createStore, type Store } from '@/core/store';
 import type { Database } from '@/db/database';
@@ -11,7 +13,7 @@ import type { CountRepository } from '@/repositories/countRepository';
 import { createRepository } from '@/repositories/createRepository';
 import { createSqliteStore } from '@/repositories/sqlite/sqliteStore';
 
-import { createCounting, type Counting } from './counting/counting';
+import { createCountSession, type CountSession } from './counting/countSession';
 import { claimStorage } from './device/storageClaim';
 import { vibrate } from './device/vibration';
 import { loadSettings, noteFailure, type SettingsStore } from './settingsStore';
@@ -19,16 +21,19 @@ import { finishClear } from './storage/clearAllData';
 import { openCurrentDatabase } from './storage/databaseFile';
 
 /** The running app, without its screens. */
-export interface Stocktake extends Counting {
+export interface Stocktake {
+  session: CountSession;
   database: Database;
   repository: CountRepository;
   settings: SettingsStore;
   clock: Clock;
-  keyReader: KeyReader;
+  reader: LineReader;
+  judge: Judge;
+  tapGate: TapGate;
   /** Rises with each Clear, so that screens drop what they held about the last stocktake. */
   clearings: Store<number>;
   /** What Record Detail saved last, for Review to confirm. */
-  lastEdit: Store<StoredRecord | null>;
+  lastEdit: Store<Count | null>;
 }
 
 const clock: Clock = {
@@ -54,19 +59,24 @@ async function assemble(): Promise<Stocktake> {
     const failure = database.lastFailure.get();
     if (failure) noteFailure(settings, failure);
   });
-  const repository = createRepository(await createSqliteStore(database), {
+  const repository = createRepository(createSqliteStore(database), {
     uuid: randomUUID,
     now: () => new Date().toISOString(),
   });
-  const stocktake: Stocktake = {
-    ...createCounting({ repository, settings, clock, vibrate }),
-    database,
+  const parts = {
     repository,
     settings,
     clock,
-    keyReader: createKeyReader(clock),
+    reader: createLineReader(clock),
+    judge: createJudge(),
+  };
+  const stocktake: Stocktake = {
+    ...parts,
+    session: createCountSession({ ...parts, vibrate }),
+    tapGate: createTapGate(parts.reader),
+    database,
     clearings: createStore(0),
-    lastEdit: createStore<StoredRecord | null>(null),
+    lastEdit: createStore<Count | null>(null),
   };
   const unfinished = await attempt(repository.isClearUnfinished);
   if (unfinished.ok && unfinished.value) await finishClear(stocktake);

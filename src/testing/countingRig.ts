@@ -1,9 +1,9 @@
-import { entryOf, type VibrationKind } from '@/core/counting/phase';
-import { createKeyReader, type PadKey } from '@/core/input/keys';
-import { partOf, type Watchable } from '@/core/store';
+import type { VibrationKind } from '@/core/counting/notice';
+import type { PadKey } from '@/core/input/fieldText';
+import { createJudge } from '@/core/input/judge';
+import { createLineReader } from '@/core/input/lines';
 import type { CountRepository } from '@/repositories/countRepository';
-import { createCounting, type Counting } from '@/services/counting/counting';
-import { createKeyField, type KeyField } from '@/services/keyField';
+import { createCountSession, type CountSession } from '@/services/counting/countSession';
 import { loadSettings, type KeyValueStorage, type SettingsStore } from '@/services/settingsStore';
 
 import { readStep, STEP_GAP_MS } from './keyScript';
@@ -18,71 +18,83 @@ export function createKeyValueStorage(entries: Record<string, string> = {}): Key
   };
 }
 
-export interface CountingRig extends Counting {
+export interface CountingRig {
+  session: CountSession;
   clock: ManualClock;
   settings: SettingsStore;
   vibrations: VibrationKind[];
+  /** What the loop's field shows. */
+  text(): string;
   /** Lets time pass, and storage answer meanwhile. */
   wait(ms?: number): Promise<void>;
   /** Plays lines of a key script, each followed by `restMs`. */
   play(steps: string[], restMs?: number): Promise<void>;
 }
 
-const PAD_KEYS: Record<string, PadKey> = { Done: 'enter', Backspace: 'backspace' };
+const PAD_KEYS: Record<string, PadKey> = {
+  Done: 'enter',
+  Continue: 'enter',
+  Backspace: 'backspace',
+  Times: { text: '×' },
+  Plus: { text: '+' },
+};
 
-/** The count loop with an open Scanner and its three fields, but no screens. */
+const TAP_GAP_MS = 150;
+
+const storageAnswers = (): Promise<void> => new Promise((resolve) => setImmediate(resolve));
+
+/** The count loop with an open Scanner, but no screens. */
 export async function createCountingRig(
   repository: CountRepository,
   storage = createKeyValueStorage(),
 ): Promise<CountingRig> {
   const clock = createManualClock();
-  const vibrations: VibrationKind[] = [];
+  const reader = createLineReader(clock);
   const settings = await loadSettings(storage);
-  const counting = createCounting({
+  const vibrations: VibrationKind[] = [];
+  const vibrate = (kind: VibrationKind): void => void vibrations.push(kind);
+  const session = createCountSession({
     repository,
     settings,
     clock,
-    vibrate: (v) => vibrations.push(v),
+    reader,
+    vibrate,
+    judge: createJudge(),
   });
-  const { session } = counting;
-  const reader = createKeyReader(clock);
-  const fieldOf = (value: Watchable<string>): KeyField =>
-    createKeyField({ reader, clock, value, receiver: session.takeKeys, mayMissText: false });
-  const hidden = fieldOf(session.partialCode);
-  const fields: Record<string, KeyField> = {
-    quantity: fieldOf(partOf(session.phase, (phase) => entryOf(phase)?.typed ?? '')),
-    typing: fieldOf(partOf(session.phase, (phase) => ('text' in phase ? phase.text : ''))),
-  };
-  const focused = (): KeyField => fields[session.phase.get().name] ?? hidden;
-  const buttons: Record<string, () => void> = {
-    Cancel: session.back,
-    'Type Barcode': session.openTyping,
-    'Keep editing': session.keepEditing,
-    'Count it instead': session.countScannedInstead,
-  };
+  const { keys } = session;
+  const text = (): string => reader.textOf(keys);
+
+  /** What a button does, as it is drawn now. */
+  function actionOf(name: string): () => void {
+    const top = session.layers.get().at(-1);
+    const buttons: Record<string, () => void> = {
+      Cancel: () => (top?.name === 'quantity' ? session.cancel(top.open) : session.back(top?.name)),
+      'Type Barcode': session.openTyping,
+      'Change Location': session.openLocation,
+    };
+    return buttons[name] ?? (() => keys.press(PAD_KEYS[name] ?? { text: name }));
+  }
 
   async function wait(ms = 0): Promise<void> {
-    for (let left = ms; left >= 0; left -= 50) {
-      clock.advance(Math.min(left, 50));
-      await new Promise((resolve) => setImmediate(resolve));
-    }
+    const end = clock.now() + ms;
+    await storageAnswers();
+    while (clock.runNextBy(end)) await storageAnswers();
   }
 
   async function play(steps: string[], restMs = STEP_GAP_MS): Promise<void> {
     for (const step of steps.map(readStep)) {
-      for (const name of 'taps' in step ? step.taps : []) {
-        (buttons[name] ?? (() => focused().tap(PAD_KEYS[name] ?? { text: name })))();
-        await wait(150);
+      for (const [i, name] of step.taps.entries()) {
+        if (i > 0) await wait(TAP_GAP_MS);
+        reader.afterLine(actionOf(name));
       }
-      for (const key of 'keys' in step ? step.keys : []) {
-        if (key === '\b') focused().changed(focused().text.get().slice(0, -1), clock.now());
-        else focused().add(key, clock.now());
-        await wait('gapMs' in step ? step.gapMs : 0);
+      for (const { key, afterMs } of step.keys) {
+        await wait(afterMs);
+        reader.add(keys, key, clock.now());
       }
       await wait(restMs);
     }
   }
 
-  session.enter();
-  return { ...counting, clock, settings, vibrations, wait, play };
+  session.enter('scan');
+  return { session, clock, settings, vibrations, text, wait, play };
 }

@@ -2,14 +2,27 @@ import type { Clock } from '@/core/clock';
 
 export interface ManualClock extends Clock {
   advance(ms: number): void;
+  /** Runs the next task that is due by then. If there is none, it moves to that time and gives false. */
+  runNextBy(time: number): boolean;
 }
 
 /** A clock that moves only when told to, running each task at its exact time. */
 export function createManualClock(): ManualClock {
   let time = 0;
   const tasks = new Set<{ due: number; run: () => void }>();
+
+  function runNextBy(end: number): boolean {
+    const [next] = [...tasks].filter(({ due }) => due <= end).sort((a, b) => a.due - b.due);
+    time = next?.due ?? end;
+    if (!next) return false;
+    tasks.delete(next);
+    next.run();
+    return true;
+  }
+
   return {
     now: () => time,
+    runNextBy,
     after(ms, run) {
       const task = { due: time + ms, run };
       tasks.add(task);
@@ -17,14 +30,7 @@ export function createManualClock(): ManualClock {
     },
     advance(ms) {
       const end = time + ms;
-      for (;;) {
-        const next = [...tasks].sort((a, b) => a.due - b.due)[0];
-        if (!next || next.due > end) break;
-        tasks.delete(next);
-        time = next.due;
-        next.run();
-      }
-      time = end;
+      while (runNextBy(end));
     },
   };
 }

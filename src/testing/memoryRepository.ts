@@ -1,5 +1,5 @@
 import { barcodeKey } from '@/core/barcode/label';
-import { MAX_RECENT_COUNTS, type RecentCount } from '@/core/records/journal';
+import type { JournalCount } from '@/core/records/journal';
 import {
   locationKey,
   MAX_RECENT_LOCATIONS,
@@ -7,14 +7,14 @@ import {
   type Location,
   type LocationFilter,
 } from '@/core/records/location';
-import { isOfItem, type StoredRecord } from '@/core/records/record';
+import type { StoredRecord } from '@/core/records/record';
 import { PAGE_SIZE, searchTerms } from '@/core/records/search';
+import type { Place } from '@/core/records/totals';
 import { StorageError } from '@/core/storage/storageError';
 import { fold } from '@/core/text';
 import type { CountRepository } from '@/repositories/countRepository';
 import { createRepository } from '@/repositories/createRepository';
-import type { IdsAndTime } from '@/repositories/saves';
-import type { Place, Tables, TableStore } from '@/repositories/tables';
+import type { IdsAndTime, Tables, TableStore } from '@/repositories/tables';
 
 export interface MemoryRepository extends CountRepository {
   throwOnWrite: boolean;
@@ -25,17 +25,20 @@ export interface MemoryRepository extends CountRepository {
 interface Contents {
   /** Last written first. */
   records: StoredRecord[];
-  lines: RecentCount[];
+  counts: JournalCount[];
+  writes: number;
   recent: string[];
   clearing: boolean;
 }
 
-const EMPTY: Contents = { records: [], lines: [], recent: [], clearing: false };
+const EMPTY: Contents = { records: [], counts: [], writes: 0, recent: [], clearing: false };
 
 /** SQLite's order for text. */
 const byBytes = (a: string, b: string): number => Buffer.compare(Buffer.from(a), Buffer.from(b));
 const byLocation = (a: StoredRecord, b: StoredRecord): number =>
   byBytes(locationKey(a.location), locationKey(b.location));
+
+const isOfItem = (r: { barcode: string }, key: string): boolean => barcodeKey(r.barcode) === key;
 
 /** Replaces each part of `held` rather than changing it, so that a shallow copy is a snapshot. */
 function memoryTables(held: Contents): Tables {
@@ -44,28 +47,37 @@ function memoryTables(held: Contents): Tables {
   const get = (id: string): StoredRecord | null => held.records.find((r) => r.id === id) ?? null;
   const change = async (parts: Partial<Contents>): Promise<void> => void Object.assign(held, parts);
 
-  function place(only: Location): Place | null {
+  function place(only: Location): Place {
     const records = within({ only });
     const units = records.reduce((sum, r) => sum + r.quantity, 0);
-    return records[0] ? { name: records[0].location, items: records.length, units } : null;
+    return { name: records[0]?.location ?? only, items: records.length, units };
   }
 
-  function put(record: StoredRecord, over: { seq: number } | null): Promise<void> {
-    const others = held.records.filter((r) => r.seq !== over?.seq);
-    return change({ records: [record, ...others].sort((a, b) => b.seq - a.seq) });
-  }
+  const without = (counts: JournalCount[]): JournalCount[] =>
+    held.counts.filter(({ id }) => !counts.some((count) => count.id === id));
 
   return {
-    put,
+    nextSeq: async () => ++held.writes,
+    ledger: async () => ({
+      writes: held.writes,
+      records: held.records.length,
+      lastPlace: held.records[0]?.location ?? null,
+    }),
     get: async (id) => get(id),
     place: async (location) => place(location),
+    // A place is worked out from its records.
+    putPlace: async () => {},
     slot: async (barcode, only) => ({
       records: within({ only }).filter((r) => isOfItem(r, barcodeKey(barcode))),
       place: place(only),
-      nextSeq: (held.records[0]?.seq ?? 0) + 1,
-      nextLineId: (held.lines[0]?.id ?? 0) + 1,
     }),
-    remove: ({ seq }) => change({ records: held.records.filter((r) => r.seq !== seq) }),
+    spellings: async (barcode) =>
+      [...new Set(held.records.map((r) => r.barcode))].filter((b) => fold(b) === fold(barcode)),
+    putRecord(record, over) {
+      const others = held.records.filter((r) => r.seq !== over?.seq);
+      return change({ records: [record, ...others].sort((a, b) => b.seq - a.seq) });
+    },
+    removeRecord: ({ seq }) => change({ records: held.records.filter((r) => r.seq !== seq) }),
     async summary(location) {
       const times = within(location)
         .map((r) => r.updatedAt)
@@ -96,21 +108,17 @@ function memoryTables(held: Contents): Tables {
         .map(({ id, createdAt, timesCounted, seq, twin, ...row }) => row);
       if (rows.length > 0) take(rows);
     },
-    lines: async (limit) =>
-      held.lines.slice(0, limit).map((line) => ({ ...line, record: get(line.record.id)! })),
-    async putSave(line) {
-      await put(line.record, line.replaced);
-      const lines = [line, ...held.lines].sort((a, b) => b.id - a.id);
-      await change({ lines: lines.slice(0, MAX_RECENT_COUNTS) });
-    },
-    removeLine: ({ id }) => change({ lines: held.lines.filter((line) => line.id !== id) }),
-    removeLinesOf: ({ id }) => change({ lines: held.lines.filter((l) => l.record.id !== id) }),
+    counts: async (barcode) =>
+      held.counts.filter((c) => !barcode || isOfItem(c, barcodeKey(barcode))),
+    putCounts: (counts) =>
+      change({ counts: [...counts, ...without(counts)].sort((a, b) => b.id - a.id) }),
+    removeCounts: (counts) => change({ counts: without(counts) }),
     recentLocations: async () => held.recent,
     putRecentLocation(name) {
       const others = held.recent.filter((other) => !sameLocation(other, name));
       return change({ recent: [name, ...others].slice(0, MAX_RECENT_LOCATIONS) });
     },
-    removeEverything: () => change({ ...EMPTY, clearing: true }),
+    removeEverything: () => change({ ...EMPTY, writes: held.writes, clearing: true }),
     isClearUnfinished: async () => held.clearing,
     markClearFinished: () => change({ clearing: false }),
   };
@@ -122,14 +130,14 @@ export function createMemoryRepository(source: IdsAndTime): MemoryRepository {
   let lastTurn: Promise<unknown> = Promise.resolve();
 
   const runner =
-    (kind: 'read' | 'write', keeps: boolean): TableStore['read'] =>
+    (kind: 'read' | 'write'): TableStore['read'] =>
     (work) => {
       const turn = lastTurn.then(async () => {
         await repository.beforeWork(kind);
         if (kind === 'write' && repository.throwOnWrite) throw new StorageError('full');
         const draft = { ...contents };
         const result = await work(memoryTables(draft));
-        if (keeps) contents = draft;
+        contents = draft;
         return result;
       });
       lastTurn = turn.catch(() => {});
@@ -137,10 +145,8 @@ export function createMemoryRepository(source: IdsAndTime): MemoryRepository {
     };
 
   const store: TableStore = {
-    read: runner('read', false),
-    write: runner('write', true),
-    writeOnce: runner('write', true),
-    rehearse: runner('write', false),
+    read: runner('read'),
+    write: runner('write'),
     wipeDeleted: () => store.write(async () => {}),
   };
   const repository: MemoryRepository = {

@@ -6,8 +6,8 @@ import { openDatabase, type Database } from '@/db/database';
 import { withPreparedStatements, type Bindings, type Connection, type Sql } from '@/db/sql';
 import type { CountRepository } from '@/repositories/countRepository';
 import { createRepository } from '@/repositories/createRepository';
-import type { IdsAndTime } from '@/repositories/saves';
 import { createSqliteStore } from '@/repositories/sqlite/sqliteStore';
+import type { IdsAndTime } from '@/repositories/tables';
 
 /**
  * Real SQLite behind the part of expo-sqlite that the app uses. `before` is awaited ahead of each
@@ -60,5 +60,5 @@ export async function openFile(
 ): Promise<OpenFile> {
   const database = await openDatabase(connection);
   const sql = await database.run(async (own) => own);
-  return { sql, database, repository: createRepository(await createSqliteStore(database), source) };
+  return { sql, database, repository: createRepository(createSqliteStore(database), source) };
 }

@@ -3,10 +3,10 @@ import { copyFileSync } from 'node:fs';
 
 import { checkDigit, withoutEanPadding } from '@/core/barcode/gtin';
 import { locationKey } from '@/core/records/location';
-import { applyCount, type Count, type StoredRecord } from '@/core/records/record';
+import type { Count, StoredRecord } from '@/core/records/record';
 import { fold } from '@/core/text';
 import { inTransaction, withLargeCache } from '@/db/sql';
-import { insertRecords } from '@/repositories/sqlite/records';
+import { fillWith } from '@/repositories/sqlite/records';
 
 import { openFile, rawSql } from './nodeSql';
 
@@ -37,7 +37,15 @@ export function variedCounts(size: number): Count[] {
 function recordsOf(counts: Count[], until: number): StoredRecord[] {
   return counts.map((count, n) => {
     const at = new Date(until - (counts.length - 1 - n) * 1000).toISOString();
-    return applyCount(undefined, count, { id: randomUUID(), at, seq: n + 1 });
+    return {
+      ...count,
+      id: randomUUID(),
+      seq: n + 1,
+      twin: 0,
+      createdAt: at,
+      updatedAt: at,
+      timesCounted: 1,
+    };
   });
 }
 
@@ -48,7 +56,9 @@ export async function writeStockFile(
   until = Date.now() - 1000,
 ): Promise<void> {
   const { sql } = await openFile(file);
-  await withLargeCache(sql, () => insertRecords(sql, recordsOf(counts, until)));
+  await withLargeCache(sql, () =>
+    inTransaction(sql, () => fillWith(sql, recordsOf(counts, until))),
+  );
   await sql.script('PRAGMA journal_mode = DELETE');
   await sql.close();
 }
@@ -69,5 +79,18 @@ export async function writeFirstReleaseFile(file: string, counts: Count[]): Prom
     }
   });
   await sql.script('PRAGMA journal_mode = DELETE');
+  await sql.close();
+}
+
+/** A file that release 1.1.0 wrote, with more counts added after those in its journal. */
+export async function writeSecondReleaseFile(file: string, counts: Count[]): Promise<void> {
+  await writeStockFile(`${file}-more`, counts);
+  copyFileSync('src/testing/released/1.1.0-mended.db', file);
+  const sql = rawSql(file);
+  await sql.query('ATTACH ? AS more', [`${file}-more`]);
+  await sql.script(
+    `UPDATE more.records SET seq = seq + 1000000; INSERT INTO records SELECT * FROM more.records;
+     PRAGMA journal_mode = DELETE`,
+  );
   await sql.close();
 }

@@ -2,7 +2,10 @@ import { useSyncExternalStore } from 'react';
 
 import type { Watchable } from '@/core/store';
 
-/** For a prop that changes with every key or item: only the part that shows it is drawn again. */
-export function useWatchable<T>(source: Watchable<T>): T {
-  return useSyncExternalStore(source.subscribe, source.get);
+/** Renders again when a value changes, or with `pick`, only when that part of it does. */
+export function useWatchable<T, Part = T>(source: Watchable<T>, pick?: (value: T) => Part): Part {
+  return useSyncExternalStore(
+    source.subscribe,
+    () => (pick ? pick(source.get()) : source.get()) as Part,
+  );
 }

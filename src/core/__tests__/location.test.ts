@@ -51,13 +51,19 @@ test.each([
   ['Shelf 2B', 'Shelf 2C'],
   ['Rack A', 'Rack B'],
   ['Backroom', null],
+  ['1st floor, bay 9', '1st floor, bay 10'],
+  ['1st floor', null],
+  ['Freezer -18C', null],
+  ['Chiller 4°C', null],
+  ['Bottles 1.5L', null],
+  ['Bin 5kg', null],
+  ['Shelf 2Z', null],
   [`${'x'.repeat(39)}9`, null],
 ])('after %s comes %s', (name, next) => expect(nextInSeries(name)).toBe(next));
 
 test.each([
-  ['5012345678900', 'location-is-product'],
-  [']E05012345678900', 'location-is-product'],
-  ['Aisle 45012345678900', 'location-is-product'],
+  ['5012345678900', 'location-is-code'],
+  [']E05012345678900', 'location-is-code'],
   ['(à&é"\'(-è_çàà', 'keyboard-layout'],
   ['A-01-09', undefined],
   ['10435', undefined],

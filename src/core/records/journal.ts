@@ -1,87 +1,115 @@
+/**
+ * The journal lists the Counter's counts, and the records follow from it: where several counts of
+ * an item stand in one place, its record has the quantity that was entered last.
+ */
 import { sameLocation, type Location } from './location';
 import type { StoredRecord } from './record';
 
-/** A trigger holds the journal to this, so a change to it needs a migration. */
 export const MAX_RECENT_COUNTS = 200;
 
-/** The parts of a record that a save overwrites. */
-export type Overwritten = Pick<StoredRecord, 'seq' | 'quantity' | 'updatedAt' | 'timesCounted'>;
+/** Where a record of an item lies. */
+export type Spot = Pick<StoredRecord, 'location' | 'twin'>;
 
-/** One save: all that is needed to take it back. */
-export interface JournalLine {
-  id: number;
-  /** The version of the record that this save wrote. */
-  seq: number;
-  location: Location;
+/** A count as one save, correction or move left it. */
+export interface Version extends Spot {
   quantity: number;
-  savedAt: string;
-  replaced: Overwritten | null;
-  /** Made with Count again, so it and the save that it replaced are one count. */
-  correction: boolean;
+  /** The write that entered the quantity, and its time. A move changes neither. */
+  seq: number;
+  at: string;
+  /** What the count adds to its record's `timesCounted`. */
+  times: number;
 }
 
-/** A line, with its record as that stands now. */
-export interface RecentCount extends JournalLine {
-  record: StoredRecord;
+/** A save together with its later corrections. */
+export interface JournalCount {
+  /** The write that first saved it. Negative if it is too old to list, and kept only to be given back. */
+  id: number;
+  barcode: string;
+  format: string;
+  /** Oldest first. Empty once the save itself has been undone. */
+  versions: Version[];
+  /** What Undo took off, for Redo. The last was taken off last. */
+  undone: Version[];
+  /** The write that last changed it. */
+  changed: number;
 }
 
-/** The count that the Counter made last. It has no line if it is older than the journal. */
-export interface LastCount {
-  record: StoredRecord;
-  line: RecentCount | null;
+/** A count as the Counter is shown it. */
+export interface RecentCount extends JournalCount {
+  /** How it stands, or how it stood before it was undone. */
+  shown: Version;
+  /** The quantity that it replaced. */
+  was: number | null;
+  /** The quantity of a later count that has replaced it. */
+  replacedBy: number | null;
 }
 
-/** What Move from here does, in items. */
-export interface MoveReport {
-  moved: number;
-  /** Of those moved, how many overwrite a count at the new location. */
-  replaced: number;
-  /** Counted at the new location since. They leave the old one, and the later count stands. */
-  recounted: number;
-  /** Edited since, and so left where they are. */
-  edited: number;
+export const isListed = (count: JournalCount): boolean => count.id > 0;
+
+export const standing = (count: JournalCount): Version | undefined => count.versions.at(-1);
+
+export function sameSpot(a: Spot, b: Spot): boolean {
+  return a.twin === b.twin && sameLocation(a.location, b.location);
 }
 
-/** A save can be taken back only while nothing has happened to its record since. */
-export function isCurrent({ seq, record }: RecentCount): boolean {
-  return seq === record.seq;
+/** How the counts of one item stand in one spot, the last entered first. */
+export function standingIn(spot: Spot, counts: JournalCount[]): Version[] {
+  return counts
+    .flatMap((count) => standing(count) ?? [])
+    .filter((version) => sameSpot(version, spot))
+    .sort((a, b) => b.seq - a.seq);
 }
 
-/** A line's record as it was before the save. Null if the save made it. */
-export function before({ record, replaced }: RecentCount): StoredRecord | null {
-  return replaced && { ...record, ...replaced };
+export function timesIn(spot: Spot, counts: JournalCount[]): number {
+  return standingIn(spot, counts).reduce((sum, version) => sum + version.times, 0);
 }
 
-/**
- * Those of `lines`, newest first, that can be taken back one after another, each with its record
- * as it will be when its turn comes.
- */
-export function undoable(lines: RecentCount[]): RecentCount[] {
-  const records = new Map<string, StoredRecord | null>();
-  return lines.flatMap((line) => {
-    const { id } = line.record;
-    const record = records.has(id) ? records.get(id) : line.record;
-    if (!record || !isCurrent({ ...line, record })) return [];
-    records.set(id, before({ ...line, record }));
-    return [{ ...line, record }];
-  });
+/** The count that gave a record its quantity. One that is older than the journal is made up from the record. */
+export function countBehind(record: StoredRecord, counts: JournalCount[]): JournalCount {
+  const known = counts.find((count) => standing(count)?.seq === record.seq);
+  if (known) return known;
+  const { barcode, format, location, twin, quantity, seq, updatedAt: at } = record;
+  const times = Math.max(1, record.timesCounted - timesIn(record, counts));
+  const versions = [{ location, twin, quantity, seq, at, times }];
+  return { id: -seq, barcode, format, versions, undone: [], changed: seq };
 }
 
-/** A save, and the later ones in the same location. */
-export function fromHere(lines: RecentCount[], first: JournalLine): RecentCount[] {
-  return lines.filter((line) => line.id >= first.id && sameLocation(line.location, first.location));
+/** `counts` are all those of its item. */
+export function asRecent(count: JournalCount, counts: JournalCount[]): RecentCount {
+  const now = standing(count);
+  if (!now) {
+    const shown = count.undone.at(-1)!;
+    return {
+      ...count,
+      shown,
+      was: standingIn(shown, counts)[0]?.quantity ?? null,
+      replacedBy: null,
+    };
+  }
+  const here = standingIn(now, counts);
+  const corrected = count.versions.findLast((v) => v.seq < now.seq && sameSpot(v, now));
+  const was = corrected ?? here.find((other) => other.seq < now.seq);
+  const later = here.find((other) => other.seq > now.seq);
+  return { ...count, shown: now, was: was?.quantity ?? null, replacedBy: later?.quantity ?? null };
 }
 
-/** The saves that make up a record's present count: its last one, back through any corrections. */
-export function presentCount(lines: RecentCount[], recordId: string): RecentCount[] {
-  const saves = undoable(lines.filter((line) => line.record.id === recordId));
-  const original = saves.findIndex((line) => !line.correction);
-  return original === -1 ? saves : saves.slice(0, original + 1);
+/** A count, and those made after it that stand in the same location. */
+export function withLater(first: RecentCount, counts: RecentCount[]): RecentCount[] {
+  return countsIn(first.shown.location, counts).filter((count) => count.id >= first.id);
 }
 
-/** What last happened to a record. Only a count that came from a save in the journal can move. */
-export type CountOrigin = 'save' | 'other' | 'undo';
+export function countsIn(location: Location, counts: RecentCount[]): RecentCount[] {
+  return counts.filter((count) => standing(count) && sameLocation(count.shown.location, location));
+}
 
-export function originOf(record: StoredRecord, lines: RecentCount[]): CountOrigin {
-  return lines.some((line) => line.record.id === record.id && isCurrent(line)) ? 'save' : 'other';
+/** What is still needed of one item's counts: those from `oldestId` on, and each that one of them replaced. */
+export function stillNeeded(counts: JournalCount[], oldestId: number): JournalCount[] {
+  const recent = counts.filter((count) => count.id >= oldestId);
+  const replaced = recent
+    .flatMap((count) => standing(count) ?? [])
+    .map((now) => standingIn(now, counts).find((other) => other.seq < now.seq));
+  const beneath = counts.filter(
+    (count) => count.id < oldestId && standing(count) && replaced.includes(standing(count)),
+  );
+  return [...recent, ...beneath.map((count) => ({ ...count, id: -Math.abs(count.id) }))];
 }

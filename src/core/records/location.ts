@@ -34,15 +34,18 @@ export function sameLocation(a: Location, b: Location): boolean {
 export function doubtAboutLocation(text: string): Problem | null {
   const typed = printable(text);
   if (looksLikeOtherLayout(typed)) return { kind: 'keyboard-layout' };
-  // A scanner with no suffix adds its code to the name that is already there.
-  const codes = [barcodeKey(typed), ...[12, 13, 14].map((length) => typed.slice(-length))];
-  return codes.some(isValidGtin) ? { kind: 'location-is-product', typed } : null;
+  return isValidGtin(barcodeKey(typed)) ? { kind: 'location-is-code', typed } : null;
 }
+
+/** An ordinal, a signed or decimal number, or a measure: "1st floor", "Freezer -18C", "Bin 5kg". */
+const NOT_A_SERIES = /\d\p{L}{2}|(^|\s)[-+−–]\d|\d[.,]\d+\s?\p{L}|\d\s?[°%℃℉'"]/u;
 
 /** The name after this one: its last number plus one, or its last lone letter's successor. */
 export function nextInSeries(name: string): string | null {
+  // Only the words from the last number on can spoil it: "1st floor, bay 9" has a successor.
+  if (NOT_A_SERIES.test(/\S*\d\D*$/.exec(name)?.[0] ?? '')) return null;
   const [, start = '', step, end = ''] =
-    /^(.*[\d\s./-]|)([A-Ya-y])()$/.exec(name) ?? /^(.*?)(\d{1,6})(\D*)$/.exec(name) ?? [];
+    /^(.*[\d\s./-]|)([A-Ya-y])()$/.exec(name) ?? /^(.*?)(\d{1,6})( \D{2,}|\)|)$/.exec(name) ?? [];
   if (step === undefined) return null;
   const next = /\d/.test(step)
     ? String(Number(step) + 1).padStart(step.length, '0')

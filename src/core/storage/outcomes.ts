@@ -18,6 +18,6 @@ export interface RescueReport {
 
 /** A write that did not happen. */
 export interface WriteFailure {
-  kind: 'save-failed' | 'undo-failed' | 'move-failed' | 'delete-failed';
+  kind: 'save-failed' | 'undo-failed' | 'redo-failed' | 'move-failed' | 'delete-failed';
   error: StorageError;
 }

@@ -4,28 +4,34 @@ import { isInstant } from '@/core/storage/wellFormed';
 
 import { STORAGE_FAULTS, type StorageFault } from './storageError';
 
-export type ZoomStep = 0 | 1 | 2;
+const ZOOM_STEPS = [0, 1, 2] as const;
+export type ZoomStep = (typeof ZOOM_STEPS)[number];
 
 export interface Settings {
   lastLocation: Location;
   vibrateOnScan: boolean;
-  /** The first step of zoom, or with `zoomedFar` the second. */
-  zoomedIn: boolean;
-  zoomedFar: boolean;
+  zoom: ZoomStep;
   csvDelimiter: Delimiter;
   protectForSpreadsheets: boolean;
   lastFault: StorageFault | null;
   lastFaultAt: string | null;
 }
 
+type Stored = Partial<Record<string, string | null>>;
+
+/** Releases before 1.2.0 stored the step as two switches. */
+function zoomOfEarlierRelease({ zoomedIn, zoomedFar }: Stored): ZoomStep {
+  if (zoomedIn !== 'true') return 0;
+  return zoomedFar === 'true' ? 2 : 1;
+}
+
 /** Settings are stored as plain text. A missing or unreadable one takes its default. */
-export function readSettings(stored: Partial<Record<keyof Settings, string | null>>): Settings {
+export function readSettings(stored: Stored): Settings {
   const location = checkLocation(stored.lastLocation ?? '');
   return {
     lastLocation: location.ok ? location.value : null,
     vibrateOnScan: stored.vibrateOnScan !== 'false',
-    zoomedIn: stored.zoomedIn === 'true',
-    zoomedFar: stored.zoomedFar === 'true',
+    zoom: ZOOM_STEPS.find((step) => `${step}` === stored.zoom) ?? zoomOfEarlierRelease(stored),
     csvDelimiter: DELIMITERS.find((delimiter) => delimiter === stored.csvDelimiter) ?? ',',
     protectForSpreadsheets: stored.protectForSpreadsheets !== 'false',
     lastFault: STORAGE_FAULTS.find((fault) => fault === stored.lastFault) ?? null,
@@ -33,13 +39,6 @@ export function readSettings(stored: Partial<Record<keyof Settings, string | nul
   };
 }
 
-export const SETTING_NAMES = Object.keys(readSettings({}));
+export const SETTING_NAMES = [...Object.keys(readSettings({})), 'zoomedIn', 'zoomedFar'];
 
-export function zoomStep({ zoomedIn, zoomedFar }: Settings): ZoomStep {
-  return zoomedIn ? (zoomedFar ? 2 : 1) : 0;
-}
-
-export function nextZoom(settings: Settings): Partial<Settings> {
-  const step = zoomStep(settings);
-  return { zoomedIn: step < 2, zoomedFar: step === 1 };
-}
+export const nextZoom = (step: ZoomStep): ZoomStep => ZOOM_STEPS[step + 1] ?? 0;

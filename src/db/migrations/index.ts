@@ -1,3 +1,4 @@
+import { SCHEMA_TEXT } from '@/db/integrity';
 import { rekey } from '@/db/rekey';
 import { inTransaction, withLargeCache, type Sql } from '@/db/sql';
 
@@ -23,6 +24,7 @@ export function migrate(sql: Sql, from: number, migrations: readonly Migration[]
     inTransaction(sql, async () => {
       for (const step of migrations.slice(from)) await step(sql);
       await rekey(sql);
+      await sql.script(`UPDATE ledger SET schema = ${SCHEMA_TEXT}`);
       await sql.script(`PRAGMA user_version = ${migrations.length}`);
     }),
   );

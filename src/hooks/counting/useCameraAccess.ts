@@ -1,5 +1,5 @@
 import { useCameraPermissions } from 'expo-camera';
-import { useCallback, useEffect, useState } from 'react';
+import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
 import { openSystemSettings } from '@/services/device/systemSettings';
@@ -8,37 +8,56 @@ import type { CameraAccess, CameraState } from '@/ui/components/CameraNotice';
 /** Android reports no error for a camera that fails after binding. It just never gets ready. */
 const READY_WITHIN_MS = 5000;
 
-interface CameraControl extends CameraAccess {
+interface CameraControl {
+  access: CameraAccess;
+  /** Changes when the camera is to be mounted afresh. Null while it may not be mounted. */
+  start: number | null;
   onReady(): void;
   onFailure(): void;
 }
 
+interface Feed {
+  start: number;
+  /** A camera that is `silent` has not got ready in time, but may yet. */
+  status: 'starting' | 'ready' | 'silent' | 'failed';
+}
+
+const isWell = ({ status }: Feed): boolean => status === 'starting' || status === 'ready';
+const restarted = (feed: Feed): Feed =>
+  isWell(feed) ? feed : { start: feed.start + 1, status: 'starting' };
+
 export function useCameraAccess(): CameraControl {
   const [permission, request, reread] = useCameraPermissions();
-  const [feed, setFeed] = useState<'starting' | 'ready' | 'failed'>('starting');
+  const [feed, setFeed] = useState<Feed>({ start: 0, status: 'starting' });
+  const [isActive, setActive] = useState(true);
   const [noSettings, setNoSettings] = useState(false);
-  const onReady = useCallback(() => setFeed((now) => (now === 'starting' ? 'ready' : now)), []);
-  const onFailure = useCallback(() => setFeed('failed'), []);
+  const onReady = (): void =>
+    setFeed((now) => (now.status === 'failed' ? now : { ...now, status: 'ready' }));
+  const onFailure = (): void => setFeed((now) => ({ ...now, status: 'failed' }));
 
   // The permission may have been changed in Settings, and another app may have let the camera go.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
+      setActive(status === 'active');
       if (status !== 'active') return;
-      setFeed((now) => (now === 'failed' ? 'starting' : now));
+      setFeed(restarted);
       reread().catch(() => {});
     });
     return () => subscription.remove();
   }, [reread]);
 
-  const isStarting = feed === 'starting' && permission?.granted;
+  const isAwaited = feed.status === 'starting' && permission?.granted && isActive;
   useEffect(() => {
-    if (!isStarting) return;
-    const timer = setTimeout(onFailure, READY_WITHIN_MS);
+    if (!isAwaited) return;
+    const timer = setTimeout(
+      () => setFeed((now) => ({ ...now, status: 'silent' })),
+      READY_WITHIN_MS,
+    );
     return () => clearTimeout(timer);
-  }, [isStarting, onFailure]);
+  }, [isAwaited]);
 
   function currentState(): CameraState {
-    if (feed === 'failed') return 'failed';
+    if (!isWell(feed)) return 'failed';
     if (!permission) return 'checking';
     if (permission.granted) return 'running';
     if (permission.status !== 'denied') return 'unasked';
@@ -50,12 +69,12 @@ export function useCameraAccess(): CameraControl {
     ask: request,
     recheck: reread,
     settings: () => openSystemSettings().catch(() => setNoSettings(true)),
-    restart: async () => setFeed('starting'),
+    restart: async () => setFeed(restarted),
   };
   return {
-    state: currentState(),
+    access: { state: currentState(), onStep: (step) => void steps[step]().catch(onFailure) },
+    start: permission?.granted ? feed.start : null,
     onReady,
     onFailure,
-    onStep: (step) => void steps[step]().catch(onFailure),
   };
 }

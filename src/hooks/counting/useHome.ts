@@ -1,46 +1,31 @@
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from 'expo-router';
 
-import { isScan, type KeyRun } from '@/core/input/keys';
-import { createStore } from '@/core/store';
 import { useQuery } from '@/hooks/data/useQuery';
-import { useSetting } from '@/hooks/data/useStoreValue';
-import { useUtcOffset } from '@/hooks/data/useUtcOffset';
+import { useSetting } from '@/hooks/data/useSetting';
 import { useKeyField } from '@/hooks/input/useKeyField';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { CountRepository } from '@/repositories/countRepository';
 import type { HomeProps, Overview } from '@/ui/screens/Home';
-
-const NO_TEXT = createStore('');
+import { useWatchable } from '@/ui/useWatchable';
 
 async function readOverview(repository: CountRepository): Promise<Overview> {
-  const [summary, last] = await Promise.all([repository.summary('all'), repository.lastCount()]);
-  return { summary, last: last?.record ?? null };
+  const [summary, [last = null]] = await Promise.all([
+    repository.summary('all'),
+    repository.page('', 'all', 0),
+  ]);
+  return { summary, last };
 }
 
 export function useHome(): Omit<HomeProps, 'onStart'> {
   const { session } = useStocktake();
   const [location] = useSetting('lastLocation');
   const { value, failure, reload } = useQuery(readOverview);
-  const [scannedEarly, setScannedEarly] = useState(false);
-  useUtcOffset();
-  useFocusEffect(useCallback(() => () => setScannedEarly(false), []));
-
-  const onKeys = useCallback(
-    (run: KeyRun) => {
-      if (!isScan(run, 'scanner')) return;
-      session.vibrate('warning');
-      setScannedEarly(true);
-    },
-    [session],
-  );
-
   return {
     location,
     overview: failure ? undefined : value,
     failed: failure !== null,
-    scannedEarly,
-    hardware: useKeyField(NO_TEXT, onKeys, 'held'),
+    scannedEarly: useWatchable(session.notice, (notice) => notice?.kind === 'not-started'),
+    hardware: useKeyField(session.keys, useIsFocused() ? 'held' : 'free'),
     onRetry: reload,
   };
 }

@@ -1,55 +1,47 @@
-import { useState } from 'react';
-
 import {
   checkLocation,
   doubtAboutLocation,
   nextInSeries,
   sameLocation,
-  type Location,
 } from '@/core/records/location';
 import { useQuery } from '@/hooks/data/useQuery';
-import { useTextField } from '@/hooks/input/useTextField';
+import { useKeyField } from '@/hooks/input/useKeyField';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { CountRepository } from '@/repositories/countRepository';
-import type { LocationChooser } from '@/ui/screens/LocationPrompt';
+import type { LocationPromptProps } from '@/ui/screens/LocationPrompt';
+
+import { useLayer, useNoticeIf } from './useLayer';
 
 const readRecent = (repository: CountRepository): Promise<string[]> => repository.recentLocations();
 
-/** Asks for a location, starting from `from`. */
-export function useLocationPrompt(
-  from: Location,
-  onChosen: (location: Location) => void,
-): LocationChooser {
+/** `leave` closes the count loop, for a prompt that has no Scanner under it yet. */
+export function useLocationPrompt(leave: () => void): LocationPromptProps {
   const { session } = useStocktake();
+  const prompt = useLayer('location');
+  const item = useLayer('quantity')?.open;
+  const isFirst = (): boolean => session.layers.get()[0]?.name === 'location';
+  const notice = useNoticeIf(prompt !== undefined);
   const recent = useQuery(readRecent).value ?? [];
-  /** The text that Continue was refused for. */
-  const [doubted, setDoubted] = useState<string | null>(null);
+  const field = useKeyField(session.keys, prompt ? 'held-with-keyboard' : 'free');
 
-  function choose(text: string): void {
-    const location = checkLocation(text);
-    if (location.ok) onChosen(location.value);
-  }
-
-  const { binding, text } = useTextField({
-    initial: from ?? '',
-    focus: 'held',
-    onSubmit(typed) {
-      const isKnown = [from, ...recent].some((name) => sameLocation(name, typed));
-      if (isKnown || !checkLocation(typed).ok || !doubtAboutLocation(typed)) return choose(typed);
-      session.vibrate('warning');
-      setDoubted(typed);
-    },
-  });
-  const checked = checkLocation(text);
-  const next = nextInSeries(from ?? recent[0] ?? '');
-
+  const checked = checkLocation(prompt?.text ?? '');
+  const next = nextInSeries(prompt?.from ?? recent[0] ?? '');
+  const code = item && !item.corrects ? item.label.barcode : '';
+  const mayBeShelfLabel = code !== '' && checkLocation(code).ok && !doubtAboutLocation(code);
   return {
-    field: binding,
-    problem: checked.ok ? null : checked.problem,
-    doubt: doubted === text ? doubtAboutLocation(text) : null,
-    next,
-    recent: recent.filter((name) => next === null || !sameLocation(name, next)),
-    onChoose: choose,
-    onUseAnyway: () => choose(text),
+    shown: prompt !== undefined,
+    purpose: prompt?.moving.length || item?.corrects ? 'move' : 'count',
+    field,
+    problem: checked.ok ? (prompt?.problem ?? null) : checked.problem,
+    failure: notice?.kind === 'move-failed' ? notice : null,
+    offers: {
+      label: mayBeShelfLabel ? [code] : [],
+      next: next === null || sameLocation(next, code) ? [] : [next],
+      recent: recent.filter((name) => !sameLocation(name, next)),
+    },
+    onChoose: session.chooseLocation,
+    onUseAnyway: () => session.chooseLocation(session.keys.text.get()),
+    onContinue: session.submit,
+    onCancel: () => (isFirst() ? leave() : session.back('location')),
   };
 }

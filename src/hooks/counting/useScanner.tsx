@@ -1,64 +1,60 @@
 import { useKeepAwake } from 'expo-keep-awake';
-import { useCallback, useRef, useState } from 'react';
+import { useRef, useState } from 'react';
 
 import { offCentre, placeCode, type Box, type Size } from '@/core/labelPicker/placement';
-import { originOf } from '@/core/records/journal';
 import type { ScanEvent } from '@/core/scan';
-import { nextZoom, zoomStep } from '@/core/storage/settings';
-import { useSetting, useStoreValue } from '@/hooks/data/useStoreValue';
-import { useKeyField } from '@/hooks/input/useKeyField';
+import { nextZoom } from '@/core/storage/settings';
+import { useSetting } from '@/hooks/data/useSetting';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import { CameraFeed, isPictureCropped } from '@/services/device/camera/CameraFeed';
 import type { ScannerProps } from '@/ui/screens/Scanner';
+import { useWatchable } from '@/ui/useWatchable';
 
 import { useCameraAccess } from './useCameraAccess';
 
 /** What changes with each item is handed over as watchables, so an item redraws only those parts. */
 export function useScanner(): Omit<ScannerProps, 'onClose'> {
-  const { session, camera, settings } = useStocktake();
-  const { onReady, onFailure, ...access } = useCameraAccess();
+  const { session } = useStocktake();
+  const { access, start, onReady, onFailure } = useCameraAccess();
   const [location] = useSetting('lastLocation');
   const [vibration, onVibration] = useSetting('vibrateOnScan');
-  const zoom = useStoreValue(settings, zoomStep);
+  const [zoom, setZoom] = useSetting('zoom');
   const [torch, onTorch] = useState(false);
   const view = useRef<Size>({ width: 0, height: 0 });
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true });
 
-  const onRead = useCallback(
-    (event: ScanEvent, bounds: Box | undefined) =>
-      camera.see(
-        event,
-        placeCode(bounds, { view: view.current, cropped: isPictureCropped() }),
-        offCentre(bounds, view.current),
-      ),
-    [camera],
-  );
+  function onRead(event: ScanEvent, bounds: Box | undefined): void {
+    const placement = placeCode(bounds, { view: view.current, cropped: isPictureCropped() });
+    session.camera.see(event, placement, offCentre(bounds, view.current));
+  }
 
   return {
     access,
-    feed: <CameraFeed {...{ torch, zoom, onRead, onReady, onFailure }} />,
+    feed: start !== null && (
+      <CameraFeed
+        key={start}
+        torch={torch}
+        zoom={zoom}
+        onRead={onRead}
+        onReady={onReady}
+        onFailure={onFailure}
+      />
+    ),
     onResize: (size) => void (view.current = size),
-    hardware: useKeyField(session.partialCode, session.takeKeys, 'held'),
+    hasScanner: useWatchable(session.keys.hasScanner),
     location,
     toggles: {
-      ...{ torch, onTorch, vibration, onVibration, zoom },
-      onZoom: () => void settings.change(nextZoom(settings.get())),
+      torch,
+      onTorch,
+      vibration,
+      onVibration,
+      zoom,
+      onZoom: () => setZoom(nextZoom(zoom)),
     },
-    hint: camera.hint,
-    partialCode: session.partialCode,
-    notice: session.notice,
+    hint: session.camera.hint,
+    caption: session.caption,
     progress: session.progress,
-    onOpenLabel: (label) => session.offer({ ok: true, value: label }),
-    onUndo: session.undo,
-    onCountAgain() {
-      const { last, undone } = session.progress.get();
-      if (undone) session.countAgain(undone.record, 'undo');
-      else if (last)
-        session.countAgain(last.record, originOf(last.record, last.line ? [last.line] : []));
-    },
-    onTypeBarcode: session.openTyping,
-    onChangeLocation: session.openLocation,
-    onRecent: session.openRecent,
+    actions: session,
   };
 }

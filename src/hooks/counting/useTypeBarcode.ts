@@ -1,26 +1,27 @@
-import { useMemo } from 'react';
+import { useState } from 'react';
 
-import type { Phase } from '@/core/counting/phase';
-import { partOf } from '@/core/store';
-import { useStoreValue } from '@/hooks/data/useStoreValue';
 import { useKeyField } from '@/hooks/input/useKeyField';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { TypeBarcodeProps } from '@/ui/screens/TypeBarcode';
+import { useWatchable } from '@/ui/useWatchable';
 
-import { usePhase } from './usePhase';
+import { useLayer } from './useLayer';
 
-const whileTyping = (phase: Phase): Extract<Phase, { name: 'typing' }> | null =>
-  phase.name === 'typing' ? phase : null;
-
-export function useTypeBarcode(): TypeBarcodeProps {
+/** Null until the Counter asks for letters. */
+export function useTypeBarcode(): TypeBarcodeProps | null {
   const { session } = useStocktake();
-  const typing = usePhase(whileTyping);
-  const text = useMemo(() => partOf(typing, (now) => now?.text ?? ''), [typing]);
+  const layer = useLayer('type-barcode');
+  const shown = useWatchable(session.typesLetters) && layer !== undefined;
+  const field = useKeyField(session.keys, shown ? 'held-with-keyboard' : 'free');
+  const [wasShown, setWasShown] = useState(false);
+  if (shown && !wasShown) setWasShown(true);
+  if (!wasShown) return null;
   return {
-    field: useKeyField(text, session.takeKeys, 'held'),
-    problem: useStoreValue(typing, (now) => now?.problem ?? null),
-    letters: useStoreValue(session.typesLetters, (on) => on),
-    onLetters: session.typesLetters.set,
-    onCancel: session.back,
+    shown,
+    field,
+    problem: layer?.problem ?? null,
+    onContinue: session.submit,
+    onUseKeypad: () => session.typesLetters.set(false),
+    onCancel: () => session.back('type-barcode'),
   };
 }

@@ -14,12 +14,10 @@ export function useSingleFlight(): SingleFlight {
     if (running.current) return;
     running.current = true;
     setBusy(true);
-    try {
-      await task();
-    } finally {
+    await task().finally(() => {
       running.current = false;
       setBusy(false);
-    }
+    });
   }
 
   return { busy, run };

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 
 import type { LocationFilter } from '@/core/records/location';
-import type { Summary } from '@/core/records/record';
+import type { Summary } from '@/core/records/totals';
 
 import { useQuery, type Query } from './useQuery';
 

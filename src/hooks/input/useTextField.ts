@@ -1,52 +1,56 @@
-import { useCallback, useLayoutEffect, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 
-import { applyRun, isScan, type KeyRun } from '@/core/input/keys';
+import { applyEdit } from '@/core/input/fieldText';
+import { hasSuffix, type Line } from '@/core/input/lines';
 import { createStore } from '@/core/store';
 import { printable } from '@/core/text';
-import { useStoreValue } from '@/hooks/data/useStoreValue';
+import { useStocktake } from '@/providers/StocktakeProvider';
 import type { FieldBinding } from '@/ui/components/Field';
+import { useWatchable } from '@/ui/useWatchable';
 
 import { useKeyField } from './useKeyField';
 
 interface TextFieldOptions {
   initial?: string;
-  focus: 'held' | 'free';
+  focus: 'free' | 'held-with-keyboard';
   /** With this, a scan leaves the text as it was. Without it, a scan replaces the text. */
   onRefusedScan?(code: string): void;
-  /** Enter, the end of a scan, or a button that taps 'enter'. */
-  onSubmit?(text: string, by: 'person' | 'scan'): void;
+  /** Enter, or the suffix of a scan. */
+  onSubmit(by: 'person' | 'scan'): void;
 }
 
 export interface TextField {
   binding: FieldBinding;
   /** Leaves out keys that may yet turn out to be a scan, so that those draw only the field. */
   text: string;
-  /** The same, without waiting for a render. */
-  read(): string;
 }
 
-/** A key field that keeps its own text. */
-export function useTextField(options: TextFieldOptions): TextField {
-  const [value] = useState(() => createStore(options.initial ?? ''));
-  const latest = useRef(options);
-  useLayoutEffect(() => void (latest.current = options));
+/** A field outside the count loop, which keeps its own text. */
+export function useTextField({
+  initial = '',
+  focus,
+  onRefusedScan,
+  onSubmit,
+}: TextFieldOptions): TextField {
+  const { judge } = useStocktake();
+  const [text] = useState(() => createStore(initial));
+  const [lines] = useState(() => createStore<Line | null>(null));
 
-  const receiver = useCallback(
-    (run: KeyRun) => {
-      const { onRefusedScan, onSubmit } = latest.current;
-      const scanned = isScan(run, 'field');
-      if (run.isRestOfScan) return;
-      if (scanned && onRefusedScan) return onRefusedScan(printable(run.text));
-      value.set(scanned ? run.text : applyRun(value.get(), run));
-      if (scanned || run.ending === 'enter') onSubmit?.(value.get(), scanned ? 'scan' : 'person');
-    },
-    [value],
-  );
-  const binding = useKeyField(value, receiver, options.focus);
+  const take = useEffectEvent((line: Line) => {
+    const verdict = judge.verdictOn(line, { kind: 'field', text: text.get() });
+    if (verdict.is === 'typing') {
+      text.set(applyEdit(text.get(), line));
+      judge.startAfresh();
+      if (line.ending === 'enter') onSubmit('person');
+    } else if (verdict.is === 'scan' && onRefusedScan) {
+      onRefusedScan(printable(verdict.code));
+    } else if (verdict.is === 'scan') {
+      text.set(verdict.code);
+      if (hasSuffix(line)) onSubmit('scan');
+    }
+  });
+  useEffect(() => lines.subscribe(() => take(lines.get()!)), [lines]);
 
-  return {
-    binding,
-    text: useStoreValue(value, (text) => text),
-    read: value.get,
-  };
+  const owner = { text, take: lines.set, needsWholeLine: () => onRefusedScan !== undefined };
+  return { binding: useKeyField(owner, focus), text: useWatchable(text) };
 }

@@ -9,6 +9,7 @@ import { useTextField } from '@/hooks/input/useTextField';
 import { useGuardedExit } from '@/hooks/navigation/useGuardedExit';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { Question, RecordDetailProps } from '@/ui/screens/RecordDetail';
+import { useWatchable } from '@/ui/useWatchable';
 
 function editOf(quantityText: string, locationText: string): RecordEdit | null {
   const [quantity, location] = [checkQuantity(quantityText), checkLocation(locationText)];
@@ -16,7 +17,7 @@ function editOf(quantityText: string, locationText: string): RecordEdit | null {
 }
 
 export function useRecordEditor(record: StoredRecord, leave: () => void): RecordDetailProps {
-  const { repository, session, lastEdit, keyReader } = useStocktake();
+  const { repository, session, lastEdit } = useStocktake();
   const [tried, setTried] = useState(false);
   const [question, setQuestion] = useState<Question | null>(null);
   const [setback, setSetback] = useState<RecordDetailProps['setback']>(null);
@@ -32,12 +33,15 @@ export function useRecordEditor(record: StoredRecord, leave: () => void): Record
   } as const;
   const quantity = useTextField({ ...options, initial: String(record.quantity) });
   const location = useTextField({ ...options, initial: record.location ?? '' });
-  const presentEdit = (): RecordEdit | null => editOf(quantity.read(), location.read());
+  const presentEdit = (): RecordEdit | null =>
+    editOf(quantity.binding.text.get(), location.binding.text.get());
   const isSame = (edit: RecordEdit | null): boolean =>
     edit?.quantity === record.quantity && edit.location === record.location;
 
   const askToDiscard = (): Promise<void> => run(async () => setQuestion({ about: 'discard' }));
-  const isUnsaved = !isSame(editOf(quantity.text, location.text));
+  const isUnsaved = !isSame(
+    editOf(useWatchable(quantity.binding.text), useWatchable(location.binding.text)),
+  );
   const finish = useGuardedExit(busy || isUnsaved, leave, askToDiscard);
 
   function save(replacing?: StoredRecord): Promise<void> {
@@ -53,7 +57,10 @@ export function useRecordEditor(record: StoredRecord, leave: () => void): Record
       if (outcome.value.status === 'occupied') {
         return setQuestion({ about: 'move', quantity: edit.quantity, other: outcome.value.by });
       }
-      if (outcome.value.status === 'saved') lastEdit.set(outcome.value.record);
+      if (outcome.value.status === 'same-place') {
+        return setSetback({ kind: 'location-respelled', name: record.location ?? '' });
+      }
+      if (outcome.value.status === 'saved') lastEdit.set(outcome.value.count);
       finish();
     });
   }
@@ -80,7 +87,7 @@ export function useRecordEditor(record: StoredRecord, leave: () => void): Record
     busy,
     setback,
     question,
-    onSave: () => keyReader.afterKeys(save),
+    onSave: () => void save(),
     onDelete: () => setQuestion({ about: 'delete' }),
     onConfirm() {
       if (question?.about === 'move') void save(question.other);
@@ -88,9 +95,6 @@ export function useRecordEditor(record: StoredRecord, leave: () => void): Record
       else void run(async () => finish());
     },
     onDecline: () => setQuestion(null),
-    onBack: () =>
-      keyReader.afterKeys(() =>
-        isSame(presentEdit()) ? run(async () => finish()) : askToDiscard(),
-      ),
+    onBack: () => void (isSame(presentEdit()) ? run(async () => finish()) : askToDiscard()),
   };
 }

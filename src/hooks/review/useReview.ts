@@ -5,19 +5,18 @@ import { Keyboard } from 'react-native';
 import { checkSearch, SEARCH_DELAY_MS } from '@/core/records/search';
 import { useLocationFilter } from '@/hooks/data/useLocationFilter';
 import { useQuery } from '@/hooks/data/useQuery';
-import { useStoreValue } from '@/hooks/data/useStoreValue';
-import { useUtcOffset } from '@/hooks/data/useUtcOffset';
 import { useTextField } from '@/hooks/input/useTextField';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import { createPager } from '@/services/pager';
 import type { ReviewProps } from '@/ui/screens/Review';
+import { useWatchable } from '@/ui/useWatchable';
 
 export function useReview(): Omit<ReviewProps, 'onOpen' | 'onStart'> {
   const { repository, session, lastEdit } = useStocktake();
   const location = useLocationFilter();
   const search = useTextField({
     focus: 'free',
-    onSubmit: (_, by) => by === 'person' && Keyboard.dismiss(),
+    onSubmit: (by) => by === 'person' && Keyboard.dismiss(),
   });
   const checked = checkSearch(search.text);
   const [query, setQuery] = useState('');
@@ -43,9 +42,7 @@ export function useReview(): Omit<ReviewProps, 'onOpen' | 'onStart'> {
   // After a round of counting, the list starts again from the newest rows.
   useEffect(
     () =>
-      session.phase.subscribe(
-        () => session.phase.get().name === 'closed' && setRound((n) => n + 1),
-      ),
+      session.layers.subscribe(() => session.layers.get().length === 0 && setRound((n) => n + 1)),
     [session],
   );
   useFocusEffect(useCallback(() => () => lastEdit.set(null), [lastEdit]));
@@ -63,8 +60,7 @@ export function useReview(): Omit<ReviewProps, 'onOpen' | 'onStart'> {
     listing: value,
     loading,
     failed: failure !== null && !loading,
-    saved: useStoreValue(lastEdit, (record) => record),
-    utcOffset: useUtcOffset(),
+    saved: useWatchable(lastEdit),
     onRetry: reload,
     onEndReached() {
       if (value && pager.extend(value)) reload();

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 
-import { CLEAR_WORD } from '@/core/storage/clearWord';
+import { matchOfClearWord } from '@/core/storage/clearWord';
 import { useSingleFlight } from '@/hooks/data/useSingleFlight';
-import { useStoreValue } from '@/hooks/data/useStoreValue';
 import { useSummary } from '@/hooks/data/useSummary';
 import { useTextField } from '@/hooks/input/useTextField';
 import { useGuardedExit } from '@/hooks/navigation/useGuardedExit';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import { clearAllData } from '@/services/storage/clearAllData';
 import type { ClearAllProps } from '@/ui/screens/ClearAll';
+import { useWatchable } from '@/ui/useWatchable';
 
 export function useClearAll(leave: () => void): ClearAllProps {
   const stocktake = useStocktake();
@@ -17,22 +17,27 @@ export function useClearAll(leave: () => void): ClearAllProps {
   const { busy, run } = useSingleFlight();
   const finish = useGuardedExit(busy, leave);
 
-  const { binding } = useTextField({
-    focus: 'held',
-    onSubmit: (typed) =>
-      run(async () => {
-        if (typed !== CLEAR_WORD) return;
-        setOutcome(null);
-        const ended = await clearAllData(stocktake);
-        if (ended.status === 'cleared') finish();
-        else setOutcome(ended);
-      }),
-  });
+  // While it works, the question goes on naming the records that it was asked about.
+  const [records, setRecords] = useState<number>();
+  if (records === undefined && summary.value) setRecords(summary.value.records);
+
+  const { binding } = useTextField({ focus: 'held-with-keyboard', onSubmit: () => clear() });
+
+  function clear(): void {
+    if (matchOfClearWord(binding.text.get()) !== 'whole') return;
+    void run(async () => {
+      setOutcome(null);
+      const ended = await clearAllData(stocktake);
+      if (ended.status === 'cleared') finish();
+      else setOutcome(ended);
+    });
+  }
 
   return {
-    records: summary.value?.records,
+    records,
     field: binding,
-    typed: useStoreValue(binding.text, (text) => text),
+    match: useWatchable(binding.text, matchOfClearWord),
+    onClear: clear,
     busy,
     outcome,
     onCancel: () => run(async () => finish()),

@@ -2,10 +2,9 @@ import { useState } from 'react';
 
 import { DOUBLE_TAP_MS } from '@/core/input/taps';
 import { useLocationFilter } from '@/hooks/data/useLocationFilter';
+import { useSetting } from '@/hooks/data/useSetting';
 import { useSingleFlight } from '@/hooks/data/useSingleFlight';
-import { useSetting } from '@/hooks/data/useStoreValue';
 import { useSummary } from '@/hooks/data/useSummary';
-import { useUtcOffset } from '@/hooks/data/useUtcOffset';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import { folderPicker } from '@/services/device/exportFiles';
 import { exportAndShare, exportToFolder } from '@/services/export/exportCounts';
@@ -20,7 +19,6 @@ export function useShare(): ShareProps {
   const [protect, onProtect] = useSetting('protectForSpreadsheets');
   const [outcome, setOutcome] = useState<ShareProps['outcome']>(null);
   const { busy, run } = useSingleFlight();
-  useUtcOffset();
 
   const exportBy = (way: typeof exportAndShare) => (): Promise<void> =>
     run(async () => {

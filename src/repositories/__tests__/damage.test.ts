@@ -53,7 +53,7 @@ async function rescue() {
   return result;
 }
 
-test.each(['records_identity', 'records_id', 'records_dates'])(
+test.each(['records_identity', 'records_id', 'records_dates', 'records_spellings'])(
   'a zeroed page of %s is found in steps, and every record is rescued',
   async (index) => {
     await zeroLeaf(file, index, 3);

@@ -24,15 +24,15 @@ test('a database at its page limit refuses a save, stays whole, and takes it lat
   while (await repository.upsert(variedCount(saved)).catch(() => null)) saved++;
   expect(saved).toBeGreaterThan(0);
   expect((await repository.summary('all')).records).toBe(saved);
-  expect((await repository.lastCount()).record.barcode).toBe(variedCount(saved - 1).barcode);
+  expect((await repository.recentCounts())[0].barcode).toBe(variedCount(saved - 1).barcode);
   expect(await readValue(sql, 'PRAGMA integrity_check')).toBe('ok');
   await sql.script('PRAGMA max_page_count = 1000');
-  expect((await repository.upsert(variedCount(saved))).line.record.timesCounted).toBe(1);
+  expect((await repository.upsert(variedCount(saved))).count.was).toBeNull();
 });
 
 const hasPrlimit = spawnSync('prlimit', ['--version']).status === 0;
 (hasPrlimit ? test : test.skip).each([0, 5000])(
-  'with %d bytes of room, save, move, undo, edit and clear fail whole and work on retry',
+  'with %d bytes of room, save, move, undo, redo, edit and clear fail whole and work on retry',
   async (room) => {
     await writeStockFile(file, variedCounts(500));
     const output = execFileSync(process.execPath, programArguments('writeWithNoRoom', file, room));
@@ -41,35 +41,42 @@ const hasPrlimit = spawnSync('prlimit', ['--version']).status === 0;
       save: each,
       move: each,
       undo: each,
+      redo: each,
       edit: each,
       clear: each,
     });
   },
 );
 
-test('a move that fails halfway loses neither record', async () => {
+test.each([
+  [
+    'Count again',
+    (repository, count) => repository.upsert({ ...variedCount(0), location: 'B' }, count.id),
+  ],
+  ['Move', (repository, count) => repository.move([count], 'B')],
+  ['Review', (repository, _, record) => repository.edit(record.id, { quantity: 1, location: 'B' })],
+])('a move by %s that fails halfway changes nothing', async (_, move) => {
   const { sql, repository } = await openFile(file);
-  const { record } = (await repository.upsert({ ...variedCount(0), location: 'A' })).line;
-  const { line } = await repository.upsert({ ...variedCount(0), location: 'B' });
-  const other = line.record;
+  const { count } = await repository.upsert({ ...variedCount(0), location: 'A' });
+  const records = await repository.page('', 'all', 0);
   await sql.script(
-    "CREATE TRIGGER fail BEFORE UPDATE ON records BEGIN SELECT raise(ABORT, 'no'); END",
+    "CREATE TRIGGER fail BEFORE INSERT ON records BEGIN SELECT raise(ABORT, 'no'); END",
   );
-  const move = repository.edit(record.id, { quantity: 1, location: 'B' }, other);
-  await expect(move).rejects.toMatchObject({ cause: { message: 'no' } });
-  await sql.script(
-    "CREATE TRIGGER fail_too BEFORE INSERT ON records BEGIN SELECT raise(ABORT, 'no'); END",
-  );
-  await expect(repository.move(line, 'C')).rejects.toMatchObject({ cause: { message: 'no' } });
-  expect(await repository.recentCounts()).toHaveLength(2);
-  expect(await repository.page('', 'all', 0)).toEqual([other, record]);
+  await expect(move(repository, count, records[0])).rejects.toMatchObject({
+    cause: { message: 'no' },
+  });
+  expect([await repository.recentCounts(), await repository.page('', 'all', 0)]).toEqual([
+    [count],
+    records,
+  ]);
 });
 
 test('clearing leaves no barcode or location readable in any file', async () => {
   const { repository } = await openFile(file);
   const counts = variedCounts(600);
   for (const count of [...counts, ...counts.slice(0, 100)]) {
-    const { record } = (await repository.upsert(count)).line;
+    await repository.upsert(count);
+    const [record] = await repository.find(count.barcode, count.location);
     if (count.quantity % 5 === 0) await repository.delete(record.id);
   }
   await repository.rememberLocation('Backroom 1');
@@ -112,9 +119,9 @@ test('overlapping calls act as if made one after another', async () => {
     save(4),
     exported(),
   ]);
-  expect(second.line.replaced.quantity).toBe(1);
+  expect(second.count.was).toBe(1);
   expect(before).toEqual([2501, 2]);
   expect(empty.records).toBe(0);
-  expect(last.line.replaced).toBeNull();
+  expect(last.count.was).toBeNull();
   expect(after).toEqual([1, 4]);
 });

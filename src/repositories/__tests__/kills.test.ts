@@ -42,7 +42,7 @@ test(
         const [{ quantity, timesCounted }] = await repository.find(`ITEM-${n % ITEMS}`, 'Bay');
         expect([quantity, timesCounted]).toEqual([n, Math.floor(n / ITEMS) + 1]);
       }
-      const journal = (await repository.recentCounts()).map((line) => line.quantity);
+      const journal = (await repository.recentCounts()).map((count) => count.shown.quantity);
       expect(journal).toEqual([...Array(Math.min(200, last + 1)).keys()].map((n) => last - n));
       await sql.close();
       next = last + 1;

@@ -1,83 +1,47 @@
-import type { Overwritten, RecentCount } from '@/core/records/journal';
-import type { StoredRecord } from '@/core/records/record';
+import { barcodeKey } from '@/core/barcode/label';
+import type { JournalCount, Version } from '@/core/records/journal';
+import { isWellFormed } from '@/core/storage/wellFormed';
 import { assertSound } from '@/db/integrity';
 import type { Sql } from '@/db/sql';
 
-import { RECORD_COLUMNS, rowWithId, STORED_COLUMNS, storedValues } from './records';
+const SELECT_COUNTS = `SELECT json_object('id', id, 'barcode', barcode, 'format', format,
+  'changed', changed, 'versions', json(versions), 'undone', json(undone)) AS count FROM journal`;
 
-interface LineRow extends StoredRecord {
-  lineId: number;
-  recordId: string;
-  lineSeq: number;
-  lineLocation: string | null;
-  lineQuantity: number;
-  savedAt: string;
-  correction: number;
-  /** An `Overwritten`, as JSON. */
-  replaced: string | null;
+function isSound(count: JournalCount): boolean {
+  const isValid = (version: Version): boolean =>
+    isWellFormed({ ...count, ...version, updatedAt: version.at }) &&
+    version.seq <= count.changed &&
+    version.twin >= 0 &&
+    version.times >= 1;
+  const all = [count.versions, count.undone].flat();
+  return all.length > 0 && all.every(isValid);
 }
 
-export async function selectLines(sql: Sql, limit: number): Promise<RecentCount[]> {
-  const rows = await sql.query<LineRow>(
-    `SELECT ${RECORD_COLUMNS}, journal.id AS lineId, record_id AS recordId,
-       journal.seq AS lineSeq, journal.location AS lineLocation,
-       journal.quantity AS lineQuantity, saved_at AS savedAt, correction,
-       iif(replaced_seq IS NULL, NULL, json_object('seq', replaced_seq,
-         'quantity', replaced_quantity, 'updatedAt', replaced_updated_at,
-         'timesCounted', replaced_times_counted)) AS replaced
-     FROM journal LEFT JOIN records ON records.seq = ${rowWithId('record_id')}
-     ORDER BY journal.id DESC LIMIT CAST(? AS INTEGER)`,
-    [limit],
+export async function selectCounts(sql: Sql, barcode?: string): Promise<JournalCount[]> {
+  const [filter, bindings] = barcode ? ['WHERE barcode_key = ?', [barcodeKey(barcode)]] : ['', []];
+  const rows = await sql.query<{ count: string }>(
+    `${SELECT_COUNTS} ${filter} ORDER BY id DESC`,
+    bindings,
   );
-  return rows.map((row) => {
-    const { lineId, recordId, lineSeq, lineLocation, lineQuantity, ...rest } = row;
-    const { savedAt, correction, replaced, ...record } = rest;
-    assertSound(record.id === recordId, 'A journal line has lost its record');
-    return {
-      id: lineId,
-      seq: lineSeq,
-      location: lineLocation,
-      quantity: lineQuantity,
-      savedAt,
-      correction: correction === 1,
-      replaced: replaced === null ? null : (JSON.parse(replaced) as Overwritten),
-      record,
-    };
-  });
+  const counts = rows.map((row): JournalCount => JSON.parse(row.count));
+  assertSound(counts.every(isSound), 'A count in the journal is not well formed');
+  return counts;
 }
 
-const SAVE_COLUMNS = `${STORED_COLUMNS}, line_id, correction,
-  replaced_seq, replaced_quantity, replaced_updated_at, replaced_times_counted`;
+export async function putCounts(sql: Sql, counts: JournalCount[]): Promise<void> {
+  const rows = counts.map(({ id, barcode, format, changed, versions, undone }) => {
+    return [id, barcode, barcodeKey(barcode), format, changed, versions, undone];
+  });
+  await sql.query(
+    `REPLACE INTO journal (id, barcode, barcode_key, format, changed, versions, undone)
+     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
+     FROM json_each(?)`,
+    [JSON.stringify(rows)],
+  );
+}
 
-const NEW_VALUES = STORED_COLUMNS.replace(/\w+/g, 'NEW.$&');
-
-/**
- * Lets one statement write a record and its line, which makes a save one trip to the database's
- * thread and one commit. It belongs to the connection, and is not in the file.
- */
-export const SAVES_VIEW = `
-  CREATE TEMP VIEW IF NOT EXISTS saves (${SAVE_COLUMNS}) AS SELECT ${SAVE_COLUMNS.replace(/\w+/g, 'NULL')};
-  CREATE TEMP TRIGGER IF NOT EXISTS save_added INSTEAD OF INSERT ON saves BEGIN
-    UPDATE records SET (${STORED_COLUMNS}) = (${NEW_VALUES}) WHERE seq = NEW.replaced_seq;
-    INSERT INTO records (${STORED_COLUMNS}) SELECT ${NEW_VALUES} WHERE NEW.replaced_seq IS NULL;
-    INSERT INTO journal VALUES (NEW.line_id, NEW.id, NEW.seq, NEW.location, NEW.quantity,
-      NEW.updated_at, NEW.correction, NEW.replaced_seq, NEW.replaced_quantity,
-      NEW.replaced_updated_at, NEW.replaced_times_counted);
-  END`;
-
-const INSERT_SAVE = `INSERT INTO saves VALUES (${SAVE_COLUMNS.replace(/\w+/g, '?')})`;
-
-export async function insertSave(
-  sql: Sql,
-  { id, correction, record, replaced }: RecentCount,
-): Promise<void> {
-  await sql.query(INSERT_SAVE, [
-    ...storedValues(record),
-    id,
-    Number(correction),
-    replaced && replaced.seq,
-    replaced && replaced.quantity,
-    replaced && replaced.updatedAt,
-    replaced && replaced.timesCounted,
+export async function deleteCounts(sql: Sql, counts: JournalCount[]): Promise<void> {
+  await sql.query('DELETE FROM journal WHERE id IN (SELECT value FROM json_each(?))', [
+    JSON.stringify(counts.map((count) => count.id)),
   ]);
 }

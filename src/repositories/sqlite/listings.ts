@@ -1,6 +1,7 @@
 import { locationKey, type LocationFilter } from '@/core/records/location';
-import type { ExportRow, StoredRecord, Summary } from '@/core/records/record';
+import type { ExportRow, StoredRecord } from '@/core/records/record';
 import { PAGE_SIZE, searchTerms } from '@/core/records/search';
+import type { Summary } from '@/core/records/totals';
 import { isBarcodeIntact, isWellFormed } from '@/core/storage/wellFormed';
 import { assertSound, checkWholeFile } from '@/db/integrity';
 import { withLargeCache, type Bindings, type Sql } from '@/db/sql';

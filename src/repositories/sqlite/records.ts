@@ -1,58 +1,54 @@
 import { barcodeKey } from '@/core/barcode/label';
 import { locationKey, sameLocation, type Location } from '@/core/records/location';
-import { isOfItem, type StoredRecord } from '@/core/records/record';
+import type { StoredRecord } from '@/core/records/record';
+import type { Place } from '@/core/records/totals';
 import { fold } from '@/core/text';
 import { assertSound } from '@/db/integrity';
-import { readValue, type Bindings, type Sql } from '@/db/sql';
-import type { Place, Slot } from '@/repositories/tables';
+import type { Bindings, Sql } from '@/db/sql';
+import type { Slot } from '@/repositories/tables';
 
-export const RECORD_COLUMNS = `records.seq, records.id, barcode, twin, format, records.location,
-  records.quantity, created_at AS createdAt, updated_at AS updatedAt, times_counted AS timesCounted`;
+export const RECORD_COLUMNS = `seq, id, barcode, twin, format, location, quantity,
+  created_at AS createdAt, updated_at AS updatedAt, times_counted AS timesCounted`;
 
 /**
  * An index only says where to look, and a damaged one can point at any row. So a row's own values
  * are read from the table and compared with what was asked for, and writes go by row number.
  */
-export const rowWithId = (id: string): string => `(SELECT seq FROM records WHERE id = ${id})`;
-
 export async function selectById(sql: Sql, id: string): Promise<StoredRecord | null> {
   const [record = null] = await sql.query<StoredRecord>(
-    `SELECT ${RECORD_COLUMNS} FROM records WHERE seq = ${rowWithId('?')}`,
+    `SELECT ${RECORD_COLUMNS} FROM records WHERE seq = (SELECT seq FROM records WHERE id = ?)`,
     [id],
   );
   assertSound(!record || record.id === id, 'The id index leads to another record');
   return record;
 }
 
-type SlotRow = StoredRecord & Omit<Slot, 'records' | 'place'> & Place;
-
 export async function selectSlot(sql: Sql, barcode: string, location: Location): Promise<Slot> {
   const key = barcodeKey(barcode);
-  const rows = await sql.query<SlotRow>(
-    `SELECT ${RECORD_COLUMNS}, name, items, units, nextSeq, nextLineId
-     FROM (SELECT (SELECT coalesce(max(seq), 0) + 1 FROM records) AS nextSeq,
-                  (SELECT coalesce(max(id), 0) + 1 FROM journal) AS nextLineId)
-     LEFT JOIN places ON places.location_key = ?
-     LEFT JOIN records ON records.location_key = ? AND barcode_key = ?`,
-    [locationKey(location), locationKey(location), key],
+  const rows = await sql.query<StoredRecord & Place>(
+    `SELECT ${RECORD_COLUMNS}, name, items, units FROM places
+     LEFT JOIN records ON records.location_key = places.location_key AND barcode_key = ?
+     WHERE places.location_key = ?`,
+    [key, locationKey(location)],
   );
+  const { name, items, units } = rows[0] ?? { name: location, items: 0, units: 0 };
   const records = rows
     .filter((row) => row.seq !== null)
-    .map(({ name, items, units, nextSeq, nextLineId, ...record }) => record);
-  const [first] = rows;
+    .map(({ name, items, units, ...record }) => record)
+    .sort((a, b) => b.seq - a.seq);
+  assertSound(sameLocation(name, location), 'A place has another name');
   assertSound(
-    first && records.every((r) => isOfItem(r, key) && sameLocation(r.location, location)),
+    records.every((r) => barcodeKey(r.barcode) === key && sameLocation(r.location, location)),
     'The identity index leads to another record',
   );
-  const { name, items, units, nextSeq, nextLineId } = first;
-  assertSound(items === null || sameLocation(name, location), 'A place has another name');
-  return { records, place: items === null ? null : { name, items, units }, nextSeq, nextLineId };
+  return { records, place: { name, items, units } };
 }
 
-export const STORED_COLUMNS = `seq, id, barcode, barcode_key, twin, barcode_folded, format, location,
+const STORED_COLUMNS = `seq, id, barcode, barcode_key, twin, barcode_folded, format, location,
   location_key, quantity, created_at, updated_at, times_counted`;
+const VALUES = '?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?, ?';
 
-export const storedValues = (record: StoredRecord): Bindings => [
+const storedValues = (record: StoredRecord): Bindings => [
   record.seq,
   record.id,
   record.barcode,
@@ -68,35 +64,33 @@ export const storedValues = (record: StoredRecord): Bindings => [
   record.timesCounted,
 ];
 
-const VALUES = STORED_COLUMNS.replace(/\w+/g, '?');
-const JSON_VALUES = STORED_COLUMNS.split(',').map((_, i) => `value ->> ${i}`);
-
-export async function putRecord(sql: Sql, record: StoredRecord, over: StoredRecord): Promise<void> {
-  await sql.query(`UPDATE records SET (${STORED_COLUMNS}) = (${VALUES}) WHERE seq = ?`, [
-    ...storedValues(record),
-    over.seq,
-  ]);
+export async function putRecord(
+  sql: Sql,
+  record: StoredRecord,
+  over?: StoredRecord,
+): Promise<void> {
+  const values = storedValues(record);
+  if (over) {
+    const update = `UPDATE records SET (${STORED_COLUMNS}) = (${VALUES}) WHERE seq = ?`;
+    await sql.query(update, [...values, over.seq]);
+  } else {
+    await sql.query(`INSERT INTO records (${STORED_COLUMNS}) VALUES (${VALUES})`, values);
+  }
 }
 
-/** Many new records in one statement. */
-export async function insertRecords(sql: Sql, records: StoredRecord[]): Promise<void> {
-  await sql.query(
-    `INSERT INTO records (${STORED_COLUMNS}) SELECT ${JSON_VALUES.join()} FROM json_each(?)`,
-    [JSON.stringify(records.map(storedValues))],
-  );
-}
+const ROWS_AT_ONCE = 1000;
 
-export async function deleteRow(sql: Sql, { seq }: StoredRecord): Promise<void> {
-  await sql.query('DELETE FROM records WHERE seq = ?', [seq]);
-}
-
-/** Needs a transaction around it. With the trigger in place, SQLite would delete row by row. */
-export async function deleteAllRecords(sql: Sql): Promise<void> {
-  const trigger = await readValue<string>(
-    sql,
-    "SELECT sql FROM sqlite_schema WHERE name = 'record_removed'",
-  );
+/** Fills a database that has no records. */
+export async function fillWith(sql: Sql, records: StoredRecord[]): Promise<void> {
+  const values = VALUES.split(',').map((_, i) => `value ->> ${i}`);
+  for (let done = 0; done < records.length; done += ROWS_AT_ONCE) {
+    await sql.query(
+      `INSERT INTO records (${STORED_COLUMNS}) SELECT ${values.join()} FROM json_each(?)`,
+      [JSON.stringify(records.slice(done, done + ROWS_AT_ONCE).map(storedValues))],
+    );
+  }
   await sql.script(
-    `DROP TRIGGER record_removed; DELETE FROM records; DELETE FROM places; ${trigger}`,
+    `INSERT INTO places SELECT location_key, location, count(*), sum(quantity) FROM records GROUP BY 1;
+     UPDATE ledger SET writes = (SELECT coalesce(max(seq), 0) FROM records)`,
   );
 }

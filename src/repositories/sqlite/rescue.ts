@@ -5,11 +5,9 @@ import type { RescueReport } from '@/core/storage/outcomes';
 import type { Database } from '@/db/database';
 import { inTransaction, withLargeCache, type Sql } from '@/db/sql';
 
-import { insertRecords } from './records';
+import { putRecentLocation } from './places';
+import { fillWith } from './records';
 import { readIfSound, salvageRecords } from './salvage';
-import { sqliteTables } from './sqliteStore';
-
-const ROWS_AT_ONCE = 1000;
 
 const TALLIES = 'SELECT location_key, items, units FROM places ORDER BY location_key';
 
@@ -50,13 +48,11 @@ export async function rescueInto(database: Database, damaged: Sql): Promise<Resc
   return database.run((sql) =>
     withLargeCache(sql, () =>
       inTransaction(sql, async () => {
-        for (let done = 0; done < rows.length; done += ROWS_AT_ONCE) {
-          await insertRecords(sql, rows.slice(done, done + ROWS_AT_ONCE));
-        }
+        await fillWith(sql, rows);
         for (const { name, usedAt } of recent ?? []) {
           const location = checkLocation(String(name));
           if (!location.ok || location.value === null) continue;
-          await sqliteTables(sql).putRecentLocation(location.value, String(usedAt));
+          await putRecentLocation(sql, location.value, String(usedAt));
         }
         const complete = !hasGaps && (await addsUp(damaged, sql, rows.length));
         return { records: rows.length, complete };

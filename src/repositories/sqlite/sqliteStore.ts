@@ -1,84 +1,71 @@
-import { locationKey, MAX_RECENT_LOCATIONS, type Location } from '@/core/records/location';
+import type { Ledger } from '@/core/storage/loss';
+import { fold } from '@/core/text';
 import type { Database } from '@/db/database';
-import { emptyLog, inTransaction, readValue, type Bindings, type Sql } from '@/db/sql';
-import type { Place, Slot, Tables, TableStore } from '@/repositories/tables';
+import { assertSound } from '@/db/integrity';
+import { emptyLog, inTransaction, readColumn, readValue, type Sql } from '@/db/sql';
+import type { Tables, TableStore } from '@/repositories/tables';
 
-import { insertSave, SAVES_VIEW, selectLines } from './journal';
+import { deleteCounts, putCounts, selectCounts } from './journal';
 import { selectForExport, selectPage, selectSummary } from './listings';
-import { deleteAllRecords, deleteRow, putRecord, selectById, selectSlot } from './records';
+import { putPlace, putRecentLocation, selectPlace } from './places';
+import { putRecord, selectById, selectSlot } from './records';
 
-export function sqliteTables(sql: Sql): Tables {
-  const run = async (source: string, bindings?: Bindings): Promise<void> =>
-    void (await sql.query(source, bindings));
-  const names = async <Name>(source: string): Promise<Name[]> =>
-    (await sql.query<{ name: Name }>(source)).map((row) => row.name);
+const NEXT_SEQ = `UPDATE ledger SET writes = 1 + max(writes, (SELECT coalesce(max(seq), 0) FROM records))
+  RETURNING writes`;
+
+const LEDGER = `SELECT writes, (SELECT total(items) FROM places) AS records,
+  (SELECT location FROM records ORDER BY seq DESC LIMIT 1) AS lastPlace FROM ledger`;
+
+function sqliteTables(sql: Sql): Tables {
+  async function fromLedger<Row>(source: string): Promise<Row> {
+    const [row] = await sql.query<Row>(source);
+    assertSound(row, 'The ledger is empty');
+    return row;
+  }
 
   return {
+    nextSeq: async () => (await fromLedger<{ writes: number }>(NEXT_SEQ)).writes,
+    ledger: () => fromLedger<Ledger>(LEDGER),
+
     get: (id) => selectById(sql, id),
     slot: (barcode, location) => selectSlot(sql, barcode, location),
-    put: (record, over) => putRecord(sql, record, over),
-    remove: (record) => deleteRow(sql, record),
+    spellings: (barcode) =>
+      readColumn(sql, 'SELECT DISTINCT barcode FROM records WHERE barcode_folded = ?', [
+        fold(barcode),
+      ]),
+    putRecord: (record, over) => putRecord(sql, record, over),
+    removeRecord: async ({ seq }) =>
+      void (await sql.query('DELETE FROM records WHERE seq = ?', [seq])),
 
     summary: (location) => selectSummary(sql, location),
     page: (query, location, offset) => selectPage(sql, query, location, offset),
     exportRows: (location, take) => selectForExport(sql, location, take),
 
-    lines: (limit) => selectLines(sql, limit),
-    putSave: (line) => insertSave(sql, line),
-    removeLine: ({ id }) => run('DELETE FROM journal WHERE id = ?', [id]),
-    removeLinesOf: ({ id }) => run('DELETE FROM journal WHERE record_id = ?', [id]),
+    counts: (barcode) => selectCounts(sql, barcode),
+    putCounts: (counts) => putCounts(sql, counts),
+    removeCounts: (counts) => deleteCounts(sql, counts),
 
-    async place(location) {
-      const source = 'SELECT name, items, units FROM places WHERE location_key = ?';
-      return (await sql.query<Place>(source, [locationKey(location)]))[0] ?? null;
-    },
-    locations: () => names<Location>('SELECT name FROM places ORDER BY location_key'),
-    recentLocations: () => names<string>('SELECT name FROM recent_locations ORDER BY seq DESC'),
-    async putRecentLocation(name, usedAt) {
-      await run(
-        'REPLACE INTO recent_locations (location_key, name, last_used_at) VALUES (?, ?, ?)',
-        [locationKey(name), name, usedAt],
-      );
-      await run(
-        `DELETE FROM recent_locations WHERE seq NOT IN
-         (SELECT seq FROM recent_locations ORDER BY seq DESC LIMIT ${MAX_RECENT_LOCATIONS})`,
-      );
-    },
+    place: (location) => selectPlace(sql, location),
+    putPlace: (place) => putPlace(sql, place),
+    locations: () => readColumn(sql, 'SELECT name FROM places ORDER BY location_key'),
+    recentLocations: () => readColumn(sql, 'SELECT name FROM recent_locations ORDER BY seq DESC'),
+    putRecentLocation: (name, usedAt) => putRecentLocation(sql, name, usedAt),
 
-    async removeEverything() {
-      await deleteAllRecords(sql);
-      await sql.script(
-        'DELETE FROM journal; DELETE FROM recent_locations; REPLACE INTO unfinished_clear VALUES (1)',
-      );
-    },
+    removeEverything: () =>
+      sql.script(
+        `DELETE FROM records; DELETE FROM places; DELETE FROM journal; DELETE FROM recent_locations;
+         REPLACE INTO unfinished_clear VALUES (1)`,
+      ),
     isClearUnfinished: async () =>
       0 < (await readValue<number>(sql, 'SELECT count(*) FROM unfinished_clear')),
-    markClearFinished: () => run('DELETE FROM unfinished_clear'),
+    markClearFinished: () => sql.script('DELETE FROM unfinished_clear'),
   };
 }
 
-export async function createSqliteStore({ run }: Database): Promise<TableStore> {
-  const tables = await run((sql) => sql.script(SAVES_VIEW).then(() => sqliteTables(sql)));
-
-  /** What the last lookup found. Until something is written, its save need not look again. */
-  let known: { barcode: string; location: Location; slot: Slot } | undefined;
-  const remembering: Tables = {
-    ...tables,
-    async slot(barcode, location) {
-      if (known?.barcode !== barcode || known.location !== location) {
-        known = { barcode, location, slot: await tables.slot(barcode, location) };
-      }
-      return known.slot;
-    },
-  };
-  const writing = <T>(work: (sql: Sql) => Promise<T>): Promise<T> =>
-    run((sql) => work(sql).finally(() => (known = undefined)));
-
+export function createSqliteStore({ run }: Database): TableStore {
   return {
-    read: (work) => run(() => work(remembering)),
-    writeOnce: (work) => writing(() => work(remembering)),
-    write: (work) => writing((sql) => inTransaction(sql, () => work(tables))),
-    rehearse: (work) => writing((sql) => inTransaction(sql, () => work(tables), 'ROLLBACK')),
+    read: (work) => run((sql) => work(sqliteTables(sql))),
+    write: (work) => run((sql) => inTransaction(sql, () => work(sqliteTables(sql)))),
     wipeDeleted: () =>
       run(async (sql) => {
         await emptyLog(sql);

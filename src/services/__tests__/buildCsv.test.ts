@@ -44,13 +44,13 @@ test.each([',', ';'])(
           });
           expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf]);
           expect(rows).toHaveLength(counts.length);
-          for (const r of receipts.map(({ line }) => line.record)) {
+          for (const r of receipts.map(({ count }) => ({ ...count, ...count.shown }))) {
             expect(rows).toContainEqual({
               barcode: r.barcode,
               location: r.location ?? '',
               quantity: String(r.quantity),
               format: 'qr',
-              updated_at: r.updatedAt,
+              updated_at: r.at,
             });
           }
         },

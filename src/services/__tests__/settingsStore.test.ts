@@ -6,8 +6,7 @@ import latest from '@/testing/released/1.1.0.json';
 const DEFAULTS = {
   lastLocation: null,
   vibrateOnScan: true,
-  zoomedIn: false,
-  zoomedFar: false,
+  zoom: 0,
   lastFault: null,
   lastFaultAt: null,
   csvDelimiter: ',',
@@ -19,7 +18,8 @@ test.each([
   ['1.1.0', latest],
 ])('settings stored by %s are read', async (_, released) => {
   const settings = await loadSettings(createKeyValueStorage(released.storedSettings));
-  expect(settings.get()).toEqual({ ...DEFAULTS, ...released.settings });
+  const { zoomedIn = false, zoomedFar = false, ...others } = released.settings;
+  expect(settings.get()).toEqual({ ...DEFAULTS, zoom: zoomedIn + zoomedFar, ...others });
 });
 
 test('a location that spells null is still a location after a restart', async () => {

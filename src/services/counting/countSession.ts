@@ -1,184 +1,139 @@
 import type { Label } from '@/core/barcode/label';
-import {
-  entryOf,
-  type Notice,
-  type Phase,
-  type Progress,
-  type VibrationKind,
-} from '@/core/counting/phase';
-import { isScan, type KeyReceiver, type KeyRun } from '@/core/input/keys';
-import type { Checked } from '@/core/problem';
-import type { CountOrigin, JournalLine, MoveReport, RecentCount } from '@/core/records/journal';
-import { sameLocation, type Location } from '@/core/records/location';
-import type { StoredRecord } from '@/core/records/record';
-import { attempt, type Attempt } from '@/core/storage/storageError';
+import type { Entry } from '@/core/counting/entry';
+import { SCANNER, type Layer, type LayerName } from '@/core/counting/layers';
+import type { Caption, Progress } from '@/core/counting/notice';
+import type { LabelPicker } from '@/core/labelPicker';
+import type { RecentCount } from '@/core/records/journal';
 import { createStore, type Store, type Watchable } from '@/core/store';
 
-import { createBarcodeKeys } from './barcodeKeys';
-import { createEntryFlow, type EntryFlow } from './entryFlow';
-import type { CountingParts, SessionParts } from './parts';
+import { attachCamera } from './camera';
+import { watchCaption } from './caption';
+import { createCodes } from './codes';
+import { createLoopKeys, type LoopKeys } from './keys';
+import { createLocationPrompt } from './locationPrompt';
+import { createLoop, type Loop, type LoopParts } from './loop';
+import { createMending } from './mending';
+import { createPlaces } from './places';
 import { trackProgress } from './progress';
+import { createQuantityTyping } from './quantity';
+import { createSheet } from './sheet';
 
-/** Long enough to read. A failure of storage stays until something else happens. */
-const NOTICE_MS = 5000;
-
-/** The count loop, free of any screen. A call that does not fit the phase does nothing. */
-export interface CountSession extends Pick<
-  EntryFlow,
-  'retryLookup' | 'keepEditing' | 'countScannedInstead'
-> {
-  phase: Watchable<Phase>;
+/** The count loop, free of any screen. A call that does not fit the layer in front does nothing. */
+export interface CountSession extends Pick<Loop, 'notice' | 'writing' | 'vibrate'> {
+  layers: Watchable<Layer[]>;
   progress: Watchable<Progress>;
-  notice: Watchable<Notice | null>;
-  partialCode: Watchable<string>;
-  /** Whether Type Barcode uses the system's keyboard, for as long as the Scanner is open. */
+  caption: Watchable<Caption>;
+  keys: LoopKeys;
+  camera: Pick<LabelPicker, 'see' | 'hint'>;
+  /** Whether Type Barcode uses the system's keyboard, for as long as the loop is open. */
   typesLetters: Store<boolean>;
 
-  /** Vibrates, unless the Counter has turned that off. */
-  vibrate(kind: VibrationKind): void;
-  enter(): void;
+  enter(first: 'location' | 'scan'): void;
   leave(): void;
-  /** Closes what is on top, unless that is in the middle of a write. */
-  back(): void;
-  /** Every key of the count loop, whichever of its fields had the focus. */
-  takeKeys: KeyReceiver;
-  /** A label from the camera. */
-  offer(reading: Checked<Label>): void;
-  /** From the sheet, it starts with that entry's barcode. */
+  /** Closes the layer in front, or drops the open item. With a name, only if that layer is in front. */
+  back(from?: LayerName): void;
+
+  /** A label that the camera would not open by itself. */
+  openLabel(label: Label): void;
+  countShelfLabel(): void;
+  /** From the sheet, it starts with the open item's barcode. */
   openTyping(): void;
+  /** A tap on Cancel can wait for a scan to end, so it names the item that it was meant for. */
+  cancel(entry: Entry): void;
+  /** Looks the open item up again, as another barcode if one is given. */
+  lookUpAgain(barcode?: string): void;
   openLocation(): void;
-  chooseLocation(location: Location): void;
+  chooseLocation(name: string): void;
+  /** Continue, in a prompt. */
+  submit(): void;
 
   openRecent(): void;
-  /** Reopens a record in its own location. */
-  countAgain(record: StoredRecord, origin: CountOrigin): void;
-  undo(line: RecentCount): Promise<void>;
-  openMove(first: JournalLine): void;
-  move(first: JournalLine, to: Location): Promise<Attempt<MoveReport>>;
+  countAgain(count: RecentCount): void;
+  undo(count: RecentCount): void;
+  redo(count: RecentCount): void;
+  openMove(counts: RecentCount[]): void;
+  move(): void;
 }
 
-export function createCountSession(given: CountingParts): CountSession {
-  const { repository, settings, clock } = given;
-  const phase = createStore<Phase>({ name: 'closed' });
-  const notice = createStore<Notice | null>(null);
+export function createCountSession(parts: LoopParts): CountSession {
+  const loop = createLoop(parts);
+  const progress = trackProgress(loop);
+  const places = createPlaces(loop, progress);
+  const sheet = createSheet(loop);
+  const codes = createCodes(loop, sheet, places);
+  const prompt = createLocationPrompt(loop, sheet, places);
+  const mending = createMending(loop, places, progress);
+  const typeQuantity = createQuantityTyping(loop, sheet, places, progress);
+  const keys = createLoopKeys(loop, { sheet, codes, prompt, typeQuantity });
   const typesLetters = createStore(false);
-  let cancelExpiry: (() => void) | undefined;
+  const openEntry = (): Entry | undefined => loop.inFront('quantity')?.open;
 
-  const parts: SessionParts = {
-    ...given,
-    phase,
-    vibrate: (kind) => settings.get().vibrateOnScan && given.vibrate(kind),
-    tell(next) {
-      cancelExpiry?.();
-      notice.set(next);
-      if (next && !('error' in next)) cancelExpiry = clock.after(NOTICE_MS, () => notice.set(null));
-    },
-    warn(next) {
-      parts.vibrate('warning');
-      parts.tell(next);
-    },
-  };
-  phase.subscribe(() => parts.tell(null));
-
-  const tracker = trackProgress(parts);
-  const entries = createEntryFlow(parts, { onSaved: tracker.noteSave, replay: takeKeys });
-  const barcodeKeys = createBarcodeKeys(parts, entries.open);
-  const isIn = (...names: Phase['name'][]): boolean => names.includes(phase.get().name);
-
-  function takeKeys(run: KeyRun): void {
-    const now = phase.get();
-    if (now.name === 'quantity') entries.takeKeys(now.entry, run);
-    else if (now.name === 'typing') barcodeKeys.inPrompt(now, run);
-    else if (isIn('scanning', 'recent')) barcodeKeys.onScanner(run);
-    else if (isScan(run, 'scanner')) parts.warn({ kind: 'scan-ignored', typed: run.text });
-  }
-
-  /** Storing the choice is a convenience. A full disk is reported when a count is saved. */
-  async function makeCurrent(location: Location): Promise<void> {
-    void settings.change({ lastLocation: location });
-    if (!isIn('closed')) void tracker.reload();
-    if (location === null) return;
-    const spelled = await attempt(() => repository.rememberLocation(location));
-    if (
-      spelled.ok &&
-      spelled.value !== location &&
-      sameLocation(location, settings.get().lastLocation)
-    ) {
-      void settings.change({ lastLocation: spelled.value });
-    }
+  /** A button's action. It takes its turn, needs one of some layers in front, and is off during a write. */
+  function on<Args extends unknown[]>(
+    names: LayerName[] | 'any',
+    action: (...args: Args) => unknown,
+  ) {
+    return (...args: Args): void => {
+      if (loop.writing.get() !== 'no') return;
+      loop.inTurn(() => (names === 'any' || names.some(loop.inFront)) && action(...args));
+    };
   }
 
   return {
-    phase,
-    notice,
-    takeKeys,
+    layers: loop.layers,
+    notice: loop.notice,
+    writing: loop.writing,
+    vibrate: loop.vibrate,
+    caption: watchCaption(loop, keys),
+    camera: attachCamera(loop, on(['scan'], codes.scanned)),
+    progress,
+    keys,
     typesLetters,
-    progress: tracker.progress,
-    partialCode: barcodeKeys.partialCode,
-    vibrate: parts.vibrate,
-    undo: tracker.undo,
-    retryLookup: entries.retryLookup,
-    keepEditing: entries.keepEditing,
-    countScannedInstead: entries.countScannedInstead,
 
-    enter() {
-      phase.set({ name: 'scanning' });
-      void tracker.reload();
+    enter(first) {
+      loop.tell(null);
+      void progress.restart();
+      void places.restart();
+      if (first === 'location') prompt.open();
+      else loop.show(SCANNER);
     },
     leave() {
-      phase.set({ name: 'closed' });
-      tracker.reset();
+      loop.layers.set([]);
       typesLetters.set(false);
     },
-    back() {
-      const now = phase.get();
-      const entry = entryOf(now);
-      if (now.name === 'closed' || entry?.saving) return;
-      if (now.name === 'moving') phase.set(now.busy ? now : { name: 'recent' });
-      else if (now.name === 'locating' && entry) phase.set({ name: 'quantity', entry });
-      else phase.set({ name: 'scanning' });
-    },
-    offer(reading) {
-      if (!isIn('scanning')) return;
-      if (reading.ok) entries.open(reading.value);
-      else parts.warn(reading.problem);
-    },
-    openTyping() {
-      const entry = entries.editable();
-      if (!entry && !isIn('scanning')) return;
-      const [text, quantity] = [entry?.label.barcode ?? '', entry?.typed ?? ''];
-      phase.set({ name: 'typing', text, quantity, problem: null });
-    },
-    openLocation() {
-      const entry = entries.editable();
-      if (entry || isIn('scanning')) phase.set({ name: 'locating', entry });
-    },
-    chooseLocation(location) {
-      const now = phase.get();
-      if (!isIn('closed', 'locating')) return;
-      const entry = entryOf(now);
-      if (entry) entries.relocate(entry, location);
-      void makeCurrent(location);
-      if (!entry && now.name === 'locating') phase.set({ name: 'scanning' });
-    },
-    openRecent: () => isIn('scanning') && phase.set({ name: 'recent' }),
-    countAgain({ id, barcode, format, location }, origin) {
-      if (!isIn('scanning', 'recent')) return;
-      const corrects = origin === 'undo' ? null : { recordId: id, movable: origin === 'save' };
-      entries.open({ barcode, format }, { location, corrects });
-    },
-    openMove: (first) => isIn('recent') && phase.set({ name: 'moving', first, busy: false }),
-    async move(first, to) {
-      phase.set({ name: 'moving', first, busy: true });
-      const moved = await attempt(() => repository.move(first, to));
-      if (isIn('moving'))
-        phase.set(moved.ok ? { name: 'scanning' } : { name: 'moving', first, busy: false });
-      if (moved.ok) {
-        tracker.reset();
-        void makeCurrent(to);
-        parts.tell({ kind: 'moved', report: moved.value, to });
-      }
-      return moved;
-    },
+    back: on('any', (from?: LayerName) => {
+      const top = loop.layers.get().slice(1).at(-1);
+      if (!top || top.name !== (from ?? top.name)) return;
+      if (top.name === 'quantity') sheet.drop(top.open);
+      else loop.close(top.name);
+    }),
+
+    openLabel: on(['scan'], (label: Label) => codes.scanned({ ok: true, value: label })),
+    countShelfLabel: on(['scan', 'quantity'], codes.countShelfLabel),
+    openTyping: on(['scan', 'quantity'], () => {
+      loop.tell(null);
+      loop.show({ name: 'type-barcode', text: openEntry()?.label.barcode ?? '', problem: null });
+    }),
+    cancel: on(['quantity'], sheet.drop),
+    lookUpAgain: on(['quantity'], (barcode?: string) => {
+      const open = openEntry();
+      if (open)
+        sheet.redirect(open, { label: { ...open.label, barcode: barcode ?? open.label.barcode } });
+    }),
+    openLocation: on(['scan', 'quantity'], () => prompt.open()),
+    chooseLocation: on(['location'], prompt.choose),
+    submit: on(['location', 'type-barcode'], () => keys.press('enter')),
+
+    openRecent: on(['scan'], () => {
+      loop.tell(null);
+      loop.show({ name: 'recent', text: '' });
+    }),
+    countAgain: on(['scan', 'recent'], (count: RecentCount) =>
+      sheet.open({ barcode: count.barcode, format: count.format }, { corrects: count }),
+    ),
+    undo: on(['scan', 'recent'], mending.undo),
+    redo: on(['scan', 'recent'], mending.redo),
+    openMove: on(['recent'], prompt.open),
+    move: on(['move'], mending.move),
   };
 }

@@ -7,14 +7,7 @@ import {
 
 import type { Watchable } from '@/core/store';
 
-/** A phone ignores a field's new text if a key press is on its way at that moment. */
-export const FIELD_MAY_MISS_TEXT: boolean = true;
-
-/** A phone stamps a change of text with the time of its key. */
-export const CHANGE_IS_STAMPED_LATE: boolean = false;
-
-/** On a phone a Tab moves the focus before the app hears of it, so a field must be there to take it. */
-export const NEEDS_TAB_STOP: boolean = true;
+export const IS_NATIVE_FIELD: boolean = true;
 
 /** `inputMode="none"` would force iOS's default keyboard, which turns a scanner's -- into a dash. */
 export const NO_SYSTEM_KEYBOARD: TextInputProps = {
@@ -23,7 +16,7 @@ export const NO_SYSTEM_KEYBOARD: TextInputProps = {
 };
 
 /** The waits between requests. They stop, so that a dialog of the system is not fought for ever. */
-const RETRY_MS = [30, 60, 120, 250, 500, 1000, 2000];
+const RETRY_MS = [120, 120, 250, 500, 1000, 2000];
 
 /**
  * Keeps hardware keys going to a field, until the returned function is called. A request for the
@@ -60,9 +53,14 @@ export function shieldButtons(): () => void {
 }
 
 /** A phone tells of a hardware key only through the text that it leaves in the field. */
-export function takeCharacter(_event: TextInputKeyPressEvent): string | null {
+export function takeKey(_event: TextInputKeyPressEvent): string | null {
   return null;
 }
 
 /** A phone's field follows its caret, whoever set the text. */
 export function scrollToEnd(_field: TextInput | null): void {}
+
+/** iOS's `autoFocus` ignores `selectTextOnFocus`. */
+export function selectAll(field: TextInput | null, text: string): void {
+  field?.setSelection(0, text.length);
+}

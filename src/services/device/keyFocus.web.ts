@@ -1,11 +1,8 @@
 import type { TextInput, TextInputKeyPressEvent, TextInputProps } from 'react-native';
 
-import { PAUSE_MS } from '@/core/input/keys';
+import { SLOWEST_SCANNER_MS } from '@/core/input/lines';
 
-export const FIELD_MAY_MISS_TEXT: boolean = false;
-/** A browser stamps a change when it gets round to it. Only the key press before has the true time. */
-export const CHANGE_IS_STAMPED_LATE: boolean = true;
-export const NEEDS_TAB_STOP: boolean = false;
+export const IS_NATIVE_FIELD: boolean = false;
 export const NO_SYSTEM_KEYBOARD: TextInputProps = { inputMode: 'none' };
 
 const isCharacter = (event: KeyboardEvent): boolean =>
@@ -45,7 +42,8 @@ export function shieldButtons(): () => void {
   let lastKeyAt = -Infinity;
   return listen({
     keydown(event) {
-      const isSuffix = /^(Enter|Tab| )$/.test(event.key) && event.timeStamp - lastKeyAt <= PAUSE_MS;
+      const isSuffix =
+        /^(Enter|Tab| )$/.test(event.key) && event.timeStamp - lastKeyAt <= SLOWEST_SCANNER_MS;
       if (isSuffix || isCharacter(event)) lastKeyAt = event.timeStamp;
       if (!isSuffix || event.target instanceof HTMLInputElement) return;
       event.preventDefault();
@@ -54,13 +52,17 @@ export function shieldButtons(): () => void {
   });
 }
 
-/** Takes a key's character before the browser spends an edit, a layout and a paint on it. */
-export function takeCharacter(event: TextInputKeyPressEvent): string | null {
-  const key = event.nativeEvent as unknown as KeyboardEvent;
-  if (!isCharacter(key) || key.isComposing) return null;
+/** The character that a key types, or \b for Backspace. The field does not get it. */
+export function takeKey(event: TextInputKeyPressEvent): string | null {
+  const press = event.nativeEvent as unknown as KeyboardEvent;
+  const isEdit = isCharacter(press) || press.key === ' ' || press.key === 'Backspace';
+  if (!isEdit || press.isComposing) return null;
   event.preventDefault();
-  return key.key;
+  return press.key === 'Backspace' ? '\b' : press.key;
 }
+
+/** `selectTextOnFocus` is enough here. */
+export function selectAll(_field: TextInput | null, _text: string): void {}
 
 /** A browser follows the caret only for its own edits, so the keypad's would go out of view. */
 export function scrollToEnd(field: TextInput | null): void {

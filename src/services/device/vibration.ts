@@ -6,7 +6,7 @@ import {
 } from 'expo-haptics';
 import { Platform, Vibration } from 'react-native';
 
-import type { VibrationKind } from '@/core/counting/phase';
+import type { VibrationKind } from '@/core/counting/notice';
 
 /** One and two pulses. Android's haptic for an error is its faintest, so a warning has none. */
 const HAPTICS: Partial<Record<VibrationKind, () => Promise<void>>> = {
@@ -18,6 +18,7 @@ const HAPTICS: Partial<Record<VibrationKind, () => Promise<void>>> = {
 const ANDROID_PATTERNS: Record<VibrationKind, number[]> = {
   'new-item': [0, 40],
   'known-item': [0, 40, 90, 40],
+  changed: [0, 250, 400, 250],
   warning: [0, 200, 80, 200, 80, 200],
 };
 
@@ -25,6 +26,7 @@ const ANDROID_PATTERNS: Record<VibrationKind, number[]> = {
 const IOS_PATTERNS: Record<VibrationKind, number[]> = {
   'new-item': [0],
   'known-item': [0, 500],
+  changed: [0, 1000],
   warning: [0, 500, 500],
 };
 

@@ -8,7 +8,7 @@ import { closeStocktake, openStocktake } from '@/services/stocktake';
 import { readStep, STEP_GAP_MS } from '@/testing/keyScript';
 import { writeStockFile } from '@/testing/stockFile';
 
-import { FRAME_MS } from './native/bridge';
+import { FRAME_MS, nextFrame } from './native/bridge';
 import { inputNamed, pressKey } from './native/textInput';
 import { touchDown } from './native/touches';
 import { phone } from './phone';
@@ -40,11 +40,11 @@ export function databaseFile(name = 'stocktake.db') {
 }
 export const seed = (counts, until) => writeStockFile(databaseFile(), counts, until);
 
-/** Long enough for a command to reach the native side, and for its event to come back. */
-const ROUND_TRIP_MS = 3 * FRAME_MS;
+/** Long enough for a tap to arrive, and for the focus and the routes to follow it. */
+const SETTLE_MS = 6 * FRAME_MS;
 
 /** Lets time pass. What each timer sets off is drawn before the next one runs. */
-export async function wait(ms = ROUND_TRIP_MS) {
+export async function wait(ms = SETTLE_MS) {
   let isOver = false;
   setTimeout(() => (isOver = true), ms);
   await act(() => jest.advanceTimersByTimeAsync(0));
@@ -80,9 +80,9 @@ export const warnings = () =>
 export const rows = () => screen.queryAllByTestId('record-row');
 export const stored = async () => (await openStocktake()).repository.page('', 'all', 0);
 
-export async function press(element) {
-  act(() => touchDown(element)());
-  await wait();
+export async function press(element, restMs, place) {
+  nextFrame(() => touchDown(element, place)());
+  await wait(restMs);
 }
 
 export const tap = (name) => press(button(name));
@@ -103,11 +103,11 @@ export async function focusOn(name) {
 
 /** Plays lines of a key script, each followed by `restMs`. */
 export async function play(steps, restMs = STEP_GAP_MS) {
-  for (const { taps = [], keys = [], gapMs } of steps.map(readStep)) {
+  for (const { taps, keys } of steps.map(readStep)) {
     for (const name of taps) await tap(name);
-    for (const key of keys) {
+    for (const { key, afterMs } of keys) {
+      if (afterMs > 0) await wait(afterMs);
       pressKey(key);
-      await wait(gapMs);
     }
     await wait(restMs);
   }
@@ -125,7 +125,7 @@ export function holdSql(pattern) {
 }
 
 export async function chooseLocation(location) {
-  await play([`keys ${location || '⌫'}`], 0);
+  await play([`keys ${location || '⌫'}`], 200);
   await tap('Continue');
 }
 
@@ -156,7 +156,7 @@ export async function finish(quantity) {
 
 export async function typeBarcode(barcode) {
   await tap('Type Barcode');
-  await play([`keys ${barcode}`], 0);
+  await play([`keys ${barcode}`], 200);
   await tap('Continue');
 }
 
@@ -170,7 +170,7 @@ export async function androidBack() {
   await wait();
 }
 
-function setAppState(status) {
+export function setAppState(status) {
   phone.isActive = status === 'active';
   AppState.currentState = status;
   act(() => [...appStateListeners].forEach((listener) => listener(status)));

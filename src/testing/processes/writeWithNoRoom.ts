@@ -12,13 +12,17 @@ function limitFiles(bytes: string): void {
 async function main([file = '', room = '0']: string[]): Promise<void> {
   const { repository } = await openFile(file);
   const count = { barcode: 'LAST', format: 'manual', location: null, quantity: 1 };
-  const { id } = (await repository.upsert(count)).line.record;
-  const lastLine = async (): Promise<RecentCount> => (await repository.recentCounts())[0]!;
+  await repository.upsert(count);
+  const last = async (): Promise<RecentCount> => (await repository.recentCounts())[0]!;
   const writes = {
     save: () => repository.upsert({ ...count, quantity: 2 }),
-    move: async () => repository.move(await lastLine(), 'Bay'),
-    undo: async () => repository.undo(await lastLine()),
-    edit: () => repository.edit(id, { quantity: 3, location: 'Moved' }),
+    move: async () => repository.move([await last()], 'Bay'),
+    undo: async () => repository.undo(await last()),
+    redo: async () => repository.redo(await last()),
+    async edit() {
+      const [record] = await repository.find('LAST', 'Bay');
+      return repository.edit(record!.id, { quantity: 3, location: 'Moved' });
+    },
     clear: () => repository.clearAll(),
   };
   const snapshot = async (): Promise<string> => {

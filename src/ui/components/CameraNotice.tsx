@@ -28,13 +28,34 @@ const STEPS: Record<Obstacle, Step[]> = {
 };
 
 /** Why there is no picture, and the steps that would bring one. */
-export function CameraNotice({ state, onStep }: CameraAccess & { state: Obstacle }): ReactNode {
+export function CameraNotice({
+  state,
+  brief,
+  onStep,
+}: CameraAccess & { state: Obstacle; brief: boolean }): ReactNode {
   const { title, help } = strings.camera[state];
+  const { accent } = usePalette();
   useAnnouncement(title);
+  if (brief) {
+    const step = STEPS[state].at(-1)!;
+    return (
+      <Card role="status" style={styles.line}>
+        <AppText size="note" tone="muted">
+          {strings.scanner.cameraOff}
+        </AppText>
+        <Button
+          title={strings.cameraStep[step]}
+          look="link"
+          size="tag"
+          onPress={() => onStep(step)}
+        />
+      </Card>
+    );
+  }
   return (
     <Card role="status" style={styles.card}>
       <View style={layout.row}>
-        <Icon name="camera" color={usePalette().accent} />
+        <Icon name="camera" color={accent} />
         <AppText size="strong" style={layout.shrink}>
           {title}
         </AppText>
@@ -55,4 +76,7 @@ export function CameraNotice({ state, onStep }: CameraAccess & { state: Obstacle
   );
 }
 
-const styles = StyleSheet.create({ card: { gap: space.md, marginVertical: 'auto' } });
+const styles = StyleSheet.create({
+  card: { gap: space.md, marginVertical: 'auto' },
+  line: { ...layout.wrap, justifyContent: 'space-between', padding: 0, paddingLeft: space.md },
+});

@@ -6,22 +6,22 @@ import { strings } from '@/i18n/strings';
 import { layout, space } from '@/ui/theme';
 
 import { AppText } from './AppText';
-import { LocationPill, Pill } from './Pill';
+import { LocationPill, WasPill } from './Pill';
 
 interface CountSummaryProps extends Pick<Count, 'barcode' | 'location'> {
   /** Null for a count that is no longer there. */
   quantity: number | null;
   /** The quantity that it replaced. */
-  was?: number;
+  was?: number | null;
   note?: string;
 }
 
-/** One count, as the Scanner, Recent counts and the home tab show it. */
+/** One count, as Recent counts and the home tab show it. */
 export function CountSummary({
   barcode,
   location,
   quantity,
-  was,
+  was = null,
   note,
 }: CountSummaryProps): ReactNode {
   return (
@@ -30,11 +30,7 @@ export function CountSummary({
         <AppText size="strong">{barcode}</AppText>
         <View style={styles.facts}>
           <LocationPill location={location} />
-          {was !== undefined && (
-            <Pill ground="caution" tone="onCaution">
-              {strings.scanner.was(was)}
-            </Pill>
-          )}
+          <WasPill quantity={was} />
           {note && (
             <AppText size="note" tone="muted">
               {note}
@@ -43,7 +39,7 @@ export function CountSummary({
         </View>
       </View>
       {quantity !== null && (
-        <AppText size="figure" maxFontSizeMultiplier={1.2} style={styles.quantity}>
+        <AppText size="key" maxFontSizeMultiplier={1.2} style={styles.quantity}>
           {quantity}
         </AppText>
       )}

@@ -1,7 +1,6 @@
 import type { ReactNode, Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import type { PadKey } from '@/core/input/keys';
 import type { Watchable } from '@/core/store';
 import { corner, layout, space, target, typeScale, usePalette } from '@/ui/theme';
 import { useWatchable } from '@/ui/useWatchable';
@@ -15,12 +14,13 @@ export interface FieldBinding {
   events: TextInputProps & { ref: Ref<TextInput> };
   /** The events of an unseen field that follows this one, where a Tab cannot be stopped. */
   tabStop: TextInputProps | null;
-  /** Events for a field that nobody sees, in place of the usual ones. */
+  /** For a field that nobody sees. */
   unseen: TextInputProps;
   /** Keeps the system's keyboard away. */
   noKeyboard: TextInputProps;
-  /** For a keypad, or a button that does what Enter does. */
-  tap(key: PadKey): void;
+  /** Has the text selected whenever the field takes the focus. */
+  selected: TextInputProps;
+  showEnd(): void;
 }
 
 /** What is typed is what is meant, and Enter keeps the focus. No `maxLength`: it cuts silently. */
@@ -40,9 +40,10 @@ interface KeyInputProps extends TextInputProps {
 }
 
 export function KeyInput({ name, field, ...rest }: KeyInputProps): ReactNode {
-  const value = useWatchable(field.text);
+  const value = useWatchable(field.text, (text) => rest.value ?? text);
   return (
-    <>
+    // A Tab is sure to reach the next field only if the two are in one native view.
+    <View collapsable={false} style={styles.pair}>
       <TextInput {...LITERAL_INPUT} aria-label={name} {...field.events} {...rest} value={value} />
       {/* A scanner's Tab, and any Enter after it, land here and not on a button. */}
       {field.tabStop && (
@@ -54,7 +55,7 @@ export function KeyInput({ name, field, ...rest }: KeyInputProps): ReactNode {
           style={styles.tabStop}
         />
       )}
-    </>
+    </View>
   );
 }
 
@@ -71,14 +72,12 @@ export function Input({ invalid, style, ...rest }: InputProps): ReactNode {
     outlineColor: invalid ? palette.danger : palette.accent,
   };
   return (
-    <View>
-      <KeyInput
-        aria-invalid={invalid}
-        placeholderTextColor={palette.muted}
-        {...rest}
-        style={[styles.input, colours, style]}
-      />
-    </View>
+    <KeyInput
+      aria-invalid={invalid}
+      placeholderTextColor={palette.muted}
+      {...rest}
+      style={[styles.input, colours, style]}
+    />
   );
 }
 
@@ -110,5 +109,6 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     fontVariant: ['tabular-nums'],
   },
+  pair: { pointerEvents: 'box-none' },
   tabStop: { ...layout.unseen, right: 0 },
 });

@@ -1,5 +1,5 @@
 import { SymbolView, type AndroidSymbol, type SFSymbol } from 'expo-symbols';
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { Platform, StyleSheet, useWindowDimensions, View, type ColorValue } from 'react-native';
 
 const SYMBOLS = {
@@ -35,7 +35,7 @@ interface IconProps {
 }
 
 /** Decoration only: the control around an icon carries the name. */
-export const Icon = memo(function Icon({ name, color, size = 24 }: IconProps): ReactNode {
+export function Icon({ name, color, size = 24 }: IconProps): ReactNode {
   const [ios, material] = SYMBOLS[name];
   const { fontScale } = useWindowDimensions();
   // Android draws a symbol as text, which would grow with the text size and out of its box.
@@ -50,6 +50,6 @@ export const Icon = memo(function Icon({ name, color, size = 24 }: IconProps): R
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({ centred: { alignItems: 'center', justifyContent: 'center' } });

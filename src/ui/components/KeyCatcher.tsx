@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { strings } from '@/i18n/strings';
@@ -7,7 +7,7 @@ import { layout } from '@/ui/theme';
 import { KeyInput, type FieldBinding } from './Field';
 
 /** An unseen field, since only a focused field receives a hardware scanner's keys. */
-export const KeyCatcher = memo(function KeyCatcher({ field }: { field: FieldBinding }): ReactNode {
+export function KeyCatcher({ field }: { field: FieldBinding }): ReactNode {
   return (
     <View style={styles.corner}>
       <KeyInput
@@ -21,7 +21,7 @@ export const KeyCatcher = memo(function KeyCatcher({ field }: { field: FieldBind
       />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   corner: { position: 'absolute', top: 0, left: 0, width: 2, height: 1 },

@@ -1,8 +1,9 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import type { Progress } from '@/core/counting/phase';
-import { isCurrent, type RecentCount } from '@/core/records/journal';
+import type { Progress } from '@/core/counting/notice';
+import { isListed, standing, type RecentCount } from '@/core/records/journal';
+import { sameLocation, type Location } from '@/core/records/location';
 import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
 import { layout, space } from '@/ui/theme';
@@ -11,54 +12,62 @@ import { useWatchable } from '@/ui/useWatchable';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
-import { CountSummary } from './CountSummary';
 import { useAnnouncement } from './Message';
+import { LocationPill, WasPill } from './Pill';
+
+export type CountActions = Record<'undo' | 'redo' | 'countAgain', (count: RecentCount) => void>;
 
 interface LastSaveLineProps {
   progress: Watchable<Progress>;
-  onUndo(line: RecentCount): void;
-  onCountAgain(): void;
+  /** The current one. A count's own is named only if it differs. */
+  location: Location;
+  actions: CountActions;
 }
 
-export const LastSaveLine = memo(function LastSaveLine(props: LastSaveLineProps): ReactNode {
-  const { last, undone } = useWatchable(props.progress);
-  const undoneText = undone && strings.scanner.undone(undone.restored);
-  useAnnouncement(undoneText);
-  const record = (undone ?? last)?.record;
-  if (!record) return null;
-  const line = !undone && last?.line && isCurrent(last.line) ? last.line : null;
+const words = strings.scanner;
+
+/** After Undo, only words take its place, so a second tap does nothing. */
+export function LastSaveLine({ progress, location, actions }: LastSaveLineProps): ReactNode {
+  const count = useWatchable(progress, ({ last }) => last);
+  const undone = count?.undone.length ? words.undone(count) : null;
+  useAnnouncement(undone);
+  if (!count) return null;
+  const now = standing(count);
   return (
     <Card testID="last-save" style={styles.card}>
-      <CountSummary
-        barcode={record.barcode}
-        location={record.location}
-        quantity={undone ? null : record.quantity}
-        was={line?.replaced?.quantity}
-      />
       <View style={layout.row}>
-        <View role="status" style={layout.fill}>
-          {undoneText && <AppText size="tag">{undoneText}</AppText>}
-          {line && (
-            <Button
-              title={strings.scanner.undo}
-              look="plain"
-              surface={line}
-              onPress={() => props.onUndo(line)}
-            />
+        <AppText size="strong" style={layout.fill}>
+          {count.barcode}
+        </AppText>
+        {!undone && <WasPill quantity={count.was} />}
+        <AppText size="title">{now?.quantity}</AppText>
+      </View>
+      <View style={layout.wrap}>
+        {undone && <Action name="redo" progress={progress} actions={actions} />}
+        <View role="status" style={styles.words}>
+          {undone && <AppText size="tag">{undone}</AppText>}
+          {!undone && now && !sameLocation(now.location, location) && (
+            <LocationPill location={now.location} />
           )}
         </View>
-        <View style={layout.fill}>
-          <CountAgain onPress={props.onCountAgain} />
-        </View>
+        {isListed(count) && !undone && <Action name="undo" progress={progress} actions={actions} />}
+        {isListed(count) && <Action name="countAgain" progress={progress} actions={actions} />}
       </View>
     </Card>
   );
-});
+}
 
-const CountAgain = memo(function CountAgain({ onPress }: { onPress(): void }): ReactNode {
-  return <Button title={strings.scanner.countAgain} look="plain" onPress={onPress} />;
-});
+function Action({
+  name,
+  progress,
+  actions,
+}: Omit<LastSaveLineProps, 'location'> & { name: keyof CountActions }): ReactNode {
+  return (
+    <Button title={words[name]} look="plain" onPress={() => actions[name](progress.get().last!)} />
+  );
+}
 
 const styles = StyleSheet.create({
-  card: { padding: space.sm, paddingHorizontal: space.md, gap: space.xs },
+  card: { paddingVertical: space.sm - 2, paddingHorizontal: space.md, gap: 2 },
+  words: { flexGrow: 1, flexShrink: 1, flexBasis: 100, alignItems: 'flex-start' },
 });

@@ -23,6 +23,7 @@ export function useAnnouncement(text: string | null | undefined, occasion?: unkn
 const LOOKS = {
   error: { ground: 'dangerWash', ink: 'danger', role: 'alert' },
   caution: { ground: 'caution', ink: 'onCaution', role: 'alert' },
+  headline: { ground: 'accent', ink: 'onAccent', role: 'status' },
   note: { ground: 'accentWash', ink: 'accent', role: 'status' },
 } satisfies Record<string, { ground: Tone; ink: Tone; role: string }>;
 
@@ -48,7 +49,7 @@ function Banner({ text, detail, look = 'error', action, occasion }: MessageProps
   return (
     <View style={[styles.banner, grounds[ground]]}>
       <View role={role as 'alert' | 'status'} style={styles.words}>
-        <AppText size="strong" tone={ink}>
+        <AppText size={look === 'headline' ? 'key' : 'strong'} tone={ink}>
           {text}
         </AppText>
         {detail && (

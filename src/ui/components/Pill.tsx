@@ -25,6 +25,17 @@ export function LocationPill({ location }: { location: Location }): ReactNode {
   );
 }
 
+/** The quantity that a count replaced, if any. */
+export function WasPill({ quantity }: { quantity: number | null }): ReactNode {
+  return (
+    quantity !== null && (
+      <Pill ground="caution" tone="onCaution">
+        {strings.scanner.was(quantity)}
+      </Pill>
+    )
+  );
+}
+
 const styles = StyleSheet.create({
   pill: {
     paddingHorizontal: space.sm + 2,

@@ -9,7 +9,9 @@ import { AppText } from './AppText';
 import { Button } from './Button';
 import { Card } from './Card';
 import { dialogProps } from './dialogProps';
+import { useAnnouncement } from './Message';
 import { Touchable } from './Touchable';
+import { Veil } from './Veil';
 
 interface PromptProps {
   title: string;
@@ -42,11 +44,14 @@ function PromptCard({ title, children, low }: PromptProps): ReactNode {
 }
 
 /** A route's dialog. It sits at the top, where the keyboard cannot cover its field or buttons. */
-export function Prompt(props: PromptProps): ReactNode {
+export function Prompt({ closed, ...props }: PromptProps & { closed?: boolean }): ReactNode {
+  useAnnouncement(closed ? null : props.title);
   return (
-    <View {...dialogProps(props.title)} style={layout.fill}>
-      <PromptCard {...props} />
-    </View>
+    <Veil depth={closed ? 'hidden' : 'front'} fills>
+      <View collapsable={false} {...(!closed && dialogProps(props.title))} style={layout.fill}>
+        <PromptCard {...props} />
+      </View>
+    </Veil>
   );
 }
 

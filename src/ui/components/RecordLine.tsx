@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { CountRecord } from '@/core/records/record';
@@ -11,12 +11,10 @@ import { Touchable } from './Touchable';
 
 interface RecordLineProps {
   record: CountRecord;
-  /** Only there to draw the time again when the zone changes. */
-  utcOffset: number;
   onOpen(id: string): void;
 }
 
-export const RecordLine = memo(function RecordLine({ record, onOpen }: RecordLineProps): ReactNode {
+export function RecordLine({ record, onOpen }: RecordLineProps): ReactNode {
   const { card, line } = usePalette();
   return (
     <Touchable
@@ -36,7 +34,7 @@ export const RecordLine = memo(function RecordLine({ record, onOpen }: RecordLin
       <Pill size="title">{record.quantity}</Pill>
     </Touchable>
   );
-});
+}
 
 const styles = StyleSheet.create({
   line: {

@@ -1,8 +1,8 @@
-import { memo, useEffect, useState, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import type { Progress } from '@/core/counting/phase';
+import type { Progress } from '@/core/counting/notice';
 import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
 import { corner, space, useLook } from '@/ui/theme';
@@ -17,14 +17,10 @@ const SHOWN_MS = 1000;
 const POP = { animationName: { from: { transform: [{ scale: 0.85 }] } }, animationDuration: 120 };
 
 /** Shows for a second after each save. It takes its own room, so it covers nothing. */
-export const SavedToast = memo(function SavedToast({
-  progress,
-}: {
-  progress: Watchable<Progress>;
-}): ReactNode {
+export function SavedToast({ progress }: { progress: Watchable<Progress> }): ReactNode {
   const { ground } = useLook();
   const isStill = useReducedMotion();
-  const { justSaved } = useWatchable(progress);
+  const justSaved = useWatchable(progress, (now) => now.justSaved);
   const [expired, setExpired] = useState(justSaved);
   const current = justSaved === expired ? null : justSaved;
   useAnnouncement(current && strings.scanner.savedAloud(current), current);
@@ -38,7 +34,10 @@ export const SavedToast = memo(function SavedToast({
   return (
     <View role="status" style={styles.place}>
       {current && (
-        <Animated.View key={current.seq} style={[styles.toast, ground.success, !isStill && POP]}>
+        <Animated.View
+          key={current.changed}
+          style={[styles.toast, ground.success, !isStill && POP]}
+        >
           <AppText size="title" tone="onSuccess">
             {strings.scanner.saved}
           </AppText>
@@ -46,7 +45,7 @@ export const SavedToast = memo(function SavedToast({
       )}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   place: { alignSelf: 'center' },

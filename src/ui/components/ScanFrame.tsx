@@ -1,4 +1,4 @@
-import { memo, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Box } from '@/core/labelPicker/placement';
@@ -12,7 +12,7 @@ const CORNERS = [
   { bottom: 0, right: 0, transform: [{ scale: -1 }] },
 ];
 
-export const ScanFrame = memo(function ScanFrame({ box }: { box: Box }): ReactNode {
+export function ScanFrame({ box }: { box: Box }): ReactNode {
   const { x: left, y: top, width, height } = box;
   return (
     <View testID="scan-frame" style={[styles.frame, { left, top, width, height }]}>
@@ -21,12 +21,21 @@ export const ScanFrame = memo(function ScanFrame({ box }: { box: Box }): ReactNo
           <View style={styles.stroke} />
         </View>
       ))}
+      <View style={styles.centre} />
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
-  frame: { position: 'absolute' },
+  frame: { position: 'absolute', alignItems: 'center', justifyContent: 'center' },
+  centre: {
+    width: 14,
+    height: 14,
+    borderRadius: corner.round,
+    borderWidth: 3,
+    borderColor: overCamera.scrim,
+    backgroundColor: overCamera.ink,
+  },
   // A dark line outside the white one keeps the frame visible on a white label.
   bracket: {
     position: 'absolute',

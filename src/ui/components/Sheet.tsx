@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo, type ReactNode } from 'react';
+import { use, useMemo, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector, GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -9,6 +9,7 @@ import { BACKDROP, corner, layout, space, useLook } from '@/ui/theme';
 import { AppText } from './AppText';
 import { Button } from './Button';
 import { dialogProps } from './dialogProps';
+import { TapGateContext } from './Touchable';
 
 const DISMISS_DISTANCE = 120;
 
@@ -16,6 +17,8 @@ interface SheetProps {
   name: string;
   /** For a list, which takes most of the screen however long it is. */
   tall?: boolean;
+  /** A closed sheet is unseen and lets taps through, but a field in it can keep the focus. */
+  closed: boolean;
   onDismiss(): void;
   children: ReactNode;
 }
@@ -24,36 +27,34 @@ interface SheetProps {
  * A bottom sheet that is in place at once, so that no key moves under the thumb. Dragging its
  * handle down dismisses it. A tap beside it does not, since that would lose typed digits.
  */
-export function Sheet({ name, tall, onDismiss, children }: SheetProps): ReactNode {
+export function Sheet({ name, tall, closed, onDismiss, children }: SheetProps): ReactNode {
   const { ground } = useLook();
+  const gate = use(TapGateContext);
   const { top, bottom } = useSafeAreaInsets();
   const drop = useSharedValue(0);
   const dropped = useAnimatedStyle(() => ({ transform: [{ translateY: drop.get() }] }));
   const drag = useMemo(
     () =>
       Gesture.Pan()
-        .withTestId('sheet-drag')
+        .withTestId(`Drag ${name}`)
         .runOnJS(true)
         .onUpdate(({ translationY }) => drop.set(Math.max(0, translationY)))
         .onEnd(({ translationY }, completed) => {
-          if (completed && translationY > DISMISS_DISTANCE) onDismiss();
+          if (completed && translationY > DISMISS_DISTANCE) gate(onDismiss);
           drop.set(withTiming(0));
         }),
-    [drop, onDismiss],
-  );
-
-  // The gesture is slow to attach, and nobody drags a sheet that they have yet to see.
-  const isDrawn = useDeferredValue(true, false);
-  const grip = (
-    <View collapsable={false} style={styles.grip}>
-      <View style={[styles.handle, ground.line]} />
-    </View>
+    [drop, gate, name, onDismiss],
   );
 
   return (
-    <GestureHandlerRootView style={[styles.backdrop, { paddingTop: top }]}>
+    <GestureHandlerRootView
+      collapsable={false}
+      style={[styles.backdrop, closed && styles.closed, { paddingTop: top }]}
+    >
       <Animated.View
-        {...dialogProps(name)}
+        collapsable={false}
+        {...(!closed && dialogProps(name))}
+        pointerEvents={closed ? 'box-none' : 'auto'}
         style={[
           styles.sheet,
           tall && styles.tall,
@@ -62,7 +63,13 @@ export function Sheet({ name, tall, onDismiss, children }: SheetProps): ReactNod
           dropped,
         ]}
       >
-        {isDrawn ? <GestureDetector gesture={drag}>{grip}</GestureDetector> : grip}
+        <View collapsable={false} style={closed && styles.untouchable}>
+          <GestureDetector gesture={drag}>
+            <View collapsable={false} style={styles.grip}>
+              <View style={[styles.handle, ground.line]} />
+            </View>
+          </GestureDetector>
+        </View>
         {children}
       </Animated.View>
     </GestureHandlerRootView>
@@ -87,7 +94,9 @@ export function SheetTitle({ title, action, onAction }: SheetTitleProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  backdrop: { flex: 1, justifyContent: 'flex-end', backgroundColor: BACKDROP },
+  closed: { opacity: 0, pointerEvents: 'box-none' },
+  untouchable: { pointerEvents: 'none' },
+  backdrop: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', backgroundColor: BACKDROP },
   sheet: {
     flexShrink: 1,
     paddingHorizontal: space.md,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 
-import type { Summary } from '@/core/records/record';
+import type { Summary } from '@/core/records/totals';
 import { strings } from '@/i18n/strings';
 
 import { Message } from './Message';

@@ -1,41 +1,41 @@
-import { useState, type ReactNode } from 'react';
+import { createContext, use, useState, type ComponentProps, type ReactNode } from 'react';
 import {
   Pressable,
   StyleSheet,
   type GestureResponderEvent,
-  type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 
-import { createTapGuard } from '@/core/input/taps';
+import { createTapGate, type Tap } from '@/core/input/taps';
 import { PRESSED_OPACITY, target } from '@/ui/theme';
 
-export interface TouchableProps extends Omit<PressableProps, 'style' | 'onPress'> {
+export const TapGateContext = createContext(createTapGate());
+
+/** A press by keyboard or screen reader has no place, and so is no tap. */
+export function tapOf(event: GestureResponderEvent | undefined, surface: unknown): Tap | undefined {
+  const { pageX: x, pageY: y } =
+    event?.nativeEvent?.changedTouches?.[0] ?? event?.nativeEvent ?? {};
+  return event && x && y ? { at: event.timeStamp, x, y, surface } : undefined;
+}
+
+export interface TouchableProps extends Omit<
+  ComponentProps<typeof Pressable>,
+  'style' | 'onPress'
+> {
   style?: StyleProp<ViewStyle>;
-  /** Shared by neighbours that may be tapped in quick succession, such as the keys of one keypad. */
-  surface?: unknown;
   onPress(): void;
 }
 
-const isMeant = createTapGuard();
-
 /** Anything that can be tapped: big enough for a thumb, visibly pressed, and safe from double taps. */
-export function Touchable({ style, surface, onPress, ...rest }: TouchableProps): ReactNode {
-  const [own] = useState(Symbol);
-
-  function press(event?: GestureResponderEvent): void {
-    const { pageX: x, pageY: y } = event?.nativeEvent ?? {};
-    // A press by keyboard or screen reader has no place.
-    if (!event || !x || !y || isMeant({ at: event.timeStamp, x, y, surface: surface ?? own }))
-      onPress();
-  }
-
+export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactNode {
+  const gate = use(TapGateContext);
+  const [surface] = useState(Symbol);
   return (
     <Pressable
       role="button"
       {...rest}
-      onPress={press}
+      onPress={(event) => gate(onPress, tapOf(event, surface))}
       style={({ pressed }) => [styles.base, pressed && styles.pressed, style]}
     />
   );

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 
-import { CLEAR_WORD } from '@/core/storage/clearWord';
 import type { ClearOutcome } from '@/core/storage/outcomes';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
@@ -11,32 +10,35 @@ import { Prompt, PromptButtons } from '@/ui/components/Prompt';
 
 export interface ClearAllProps {
   records: number | undefined;
-  typed: string;
+  /** How far the text is the word that confirms. */
+  match: 'whole' | 'begun' | 'wrong';
   field: FieldBinding;
   busy: boolean;
   outcome: Exclude<ClearOutcome, { status: 'cleared' }> | null;
+  onClear(): void;
   onCancel(): void;
 }
 
-export function ClearAll({ typed, field, outcome, ...props }: ClearAllProps): ReactNode {
+export function ClearAll({ match, field, outcome, ...props }: ClearAllProps): ReactNode {
   const words = strings.clear;
   return (
     <Prompt title={words.title}>
       <AppText>{words.warning(props.records)}</AppText>
       <Field
         name={words.field}
+        autoFocus
         autoCapitalize="characters"
         field={field}
-        error={CLEAR_WORD.startsWith(typed) ? null : words.mismatch}
+        error={match === 'wrong' ? words.mismatch : null}
       />
       <Message text={outcome && words.failure[outcome.status]} />
       <PromptButtons onCancel={props.onCancel} busy={props.busy}>
         <Button
           title={words.confirm}
           look="danger"
-          disabled={typed !== CLEAR_WORD}
+          disabled={match !== 'whole'}
           busy={props.busy}
-          onPress={() => field.tap('enter')}
+          onPress={props.onClear}
         />
       </PromptButtons>
     </Prompt>

@@ -2,7 +2,8 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Location } from '@/core/records/location';
-import type { CountRecord, Summary } from '@/core/records/record';
+import type { CountRecord } from '@/core/records/record';
+import type { Summary } from '@/core/records/totals';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
@@ -39,7 +40,10 @@ export function Home({ location, overview, ...props }: HomeProps): ReactNode {
   const { muted } = usePalette();
   const footer = (
     <>
-      <Message look="caution" text={props.scannedEarly ? words.startFirst : null} />
+      <Message
+        look="caution"
+        text={props.scannedEarly ? strings.explain({ kind: 'not-started' }) : null}
+      />
       <Button
         title={strings.action.start}
         icon="scan"

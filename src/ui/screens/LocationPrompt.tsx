@@ -1,91 +1,83 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
+import type { Notice } from '@/core/counting/notice';
 import type { Problem } from '@/core/problem';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Field, type FieldBinding } from '@/ui/components/Field';
+import { NoticeBanner } from '@/ui/components/Guidance';
 import { Message } from '@/ui/components/Message';
 import { Option } from '@/ui/components/Option';
 import { Prompt, PromptButtons } from '@/ui/components/Prompt';
 
-export interface LocationChooser {
-  field: FieldBinding;
-  problem: Problem | null;
-  /** Why Continue was refused, for a name that may be used all the same. */
-  doubt: Problem | null;
-  /** The next name in the series. */
-  next: string | null;
-  recent: string[];
-  onChoose(name: string): void;
-  onUseAnyway(): void;
-}
+const OFFERS = [
+  { kind: 'label', icon: 'scan', tone: 'accent' },
+  { kind: 'next', icon: 'next', tone: 'accent' },
+  { kind: 'recent', icon: 'recent', tone: 'ink' },
+] as const;
 
 export interface LocationPromptProps {
-  chooser: LocationChooser;
+  shown: boolean;
   purpose: 'count' | 'move';
-  children?: ReactNode;
+  field: FieldBinding;
+  problem: Problem | null;
+  failure: Notice | null;
+  /** Names to tap: the code on the sheet, the next in the series, and recent ones. */
+  offers: Record<(typeof OFFERS)[number]['kind'], string[]>;
+  onChoose(name: string): void;
+  onUseAnyway(): void;
+  onContinue(): void;
   onCancel(): void;
 }
 
 const words = strings.locationPrompt;
 
 export function LocationPrompt({
-  chooser,
-  purpose,
-  children,
-  onCancel,
+  field,
+  problem,
+  offers,
+  onChoose,
+  ...props
 }: LocationPromptProps): ReactNode {
-  const { field, problem, doubt, next, recent, onChoose } = chooser;
-  const heading = (text: string): ReactNode => (
-    <AppText size="label" tone="muted">
-      {text}
-    </AppText>
-  );
+  const isDoubt = problem?.kind === 'location-is-code' || problem?.kind === 'keyboard-layout';
+  const explanation = problem && strings.explain(problem);
   return (
-    <Prompt title={words.title[purpose]}>
+    <Prompt title={words.title[props.purpose]} closed={!props.shown}>
       <Field
+        {...field.selected}
         name={strings.field.location}
         field={field}
         placeholder={words.example}
+        autoFocus
         autoCapitalize="sentences"
         enterKeyHint="go"
-        selectTextOnFocus
-        error={problem && strings.explain(problem)}
+        error={isDoubt ? null : explanation}
       />
-      <Message
-        text={doubt && strings.explain(doubt)}
-        action={{ title: words.useAnyway, onPress: chooser.onUseAnyway }}
-      />
-      {children}
-      <PromptButtons onCancel={onCancel}>
-        <Button title={strings.action.continue} onPress={() => field.tap('enter')} />
-      </PromptButtons>
-      {next !== null && (
-        <View>
-          {heading(words.next)}
-          <Option
-            title={strings.place(next)}
-            icon="next"
-            tone="accent"
-            onPress={() => onChoose(next)}
-          />
-        </View>
+      {isDoubt && (
+        <Message text={explanation} action={{ title: words.anyway, onPress: props.onUseAnyway }} />
       )}
-      {recent.length > 0 && (
-        <View>
-          {heading(words.recent)}
-          {recent.map((name) => (
+      <NoticeBanner notice={props.failure} />
+      <PromptButtons onCancel={props.onCancel}>
+        <Button title={strings.action.continue} onPress={props.onContinue} />
+      </PromptButtons>
+      {OFFERS.filter(({ kind }) => offers[kind].length > 0).map(({ kind, ...look }) => (
+        <View key={kind}>
+          <AppText size="label" tone="muted">
+            {words.offers[kind]}
+          </AppText>
+          {offers[kind].map((name) => (
             <Option
               key={name}
               title={strings.place(name)}
-              icon="recent"
+              {...look}
               onPress={() => onChoose(name)}
             />
           ))}
         </View>
-      )}
+      ))}
+      <Option title={strings.place(null)} icon="close" onPress={() => onChoose('')} />
     </Prompt>
   );
 }

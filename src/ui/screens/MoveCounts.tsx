@@ -1,28 +1,18 @@
 import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
-import type { Notice } from '@/core/counting/phase';
-import type { Problem } from '@/core/problem';
-import type { MoveReport } from '@/core/records/journal';
-import type { Location } from '@/core/records/location';
-import type { WriteFailure } from '@/core/storage/outcomes';
+import { replacesRecord, type Layer } from '@/core/counting/layers';
+import type { Notice } from '@/core/counting/notice';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
-import type { FieldBinding } from '@/ui/components/Field';
 import { NoticeBanner } from '@/ui/components/Guidance';
-import { KeyCatcher } from '@/ui/components/KeyCatcher';
 import { Message } from '@/ui/components/Message';
+import { Pill } from '@/ui/components/Pill';
 import { Prompt, PromptButtons } from '@/ui/components/Prompt';
+import { layout } from '@/ui/theme';
 
-import { LocationPrompt, type LocationChooser } from './LocationPrompt';
-
-export interface MoveCountsProps {
-  chooser: LocationChooser;
-  /** Null until the new location has been chosen. */
-  plan: { from: Location; to: Location; report: MoveReport } | null;
-  setback: Problem | WriteFailure | null;
-  /** Without it, a scan that began as the move ended would reach the Scanner with its start missing. */
-  hardware: FieldBinding;
+export interface MoveCountsProps extends Pick<Layer<'move'>, 'moves' | 'to'> {
   notice: Notice | null;
   busy: boolean;
   onMove(): void;
@@ -32,42 +22,42 @@ export interface MoveCountsProps {
 const words = strings.move;
 
 export function MoveCounts({
-  chooser,
-  plan,
-  setback,
-  hardware,
+  moves,
+  to,
   notice,
   busy,
   onMove,
   onCancel,
 }: MoveCountsProps): ReactNode {
-  const failure = <Message text={setback && strings.explain(setback)} occasion={setback} />;
-  if (!plan) {
-    return (
-      <LocationPrompt chooser={chooser} purpose="move" onCancel={onCancel}>
-        {failure}
-      </LocationPrompt>
-    );
-  }
-  const { from, to, report } = plan;
+  const replaced = new Set(moves.filter(replacesRecord).map(({ meets }) => meets?.id)).size;
   return (
-    <Prompt title={words.title(report.moved, to)} low>
-      <Message
-        look={report.replaced > 0 ? 'caution' : 'note'}
-        text={words.replaces(report.replaced, to)}
-      />
-      <AppText>{words.help(report, from, to)}</AppText>
-      {failure}
+    <Prompt title={words.title(moves.length, to)} low>
+      <ScrollView
+        tabIndex={0}
+        nestedScrollEnabled
+        style={styles.list}
+        contentContainerStyle={layout.tight}
+      >
+        {moves.map(({ count, meets }) => (
+          <View key={count.id} style={layout.wrap}>
+            <AppText>{strings.times(count.barcode, count.shown.quantity)}</AppText>
+            {meets && (
+              <Pill ground="caution" tone="onCaution">
+                {replacesRecord({ count, meets })
+                  ? words.replacesOne(meets.quantity)
+                  : words.laterStands(meets.quantity)}
+              </Pill>
+            )}
+          </View>
+        ))}
+      </ScrollView>
+      {replaced > 0 && <Message look="caution" text={words.replaces(replaced, to)} />}
       <NoticeBanner notice={notice} />
-      <KeyCatcher field={hardware} />
       <PromptButtons onCancel={onCancel} busy={busy}>
-        <Button
-          title={words.confirm}
-          busy={busy}
-          disabled={report.moved + report.recounted === 0}
-          onPress={onMove}
-        />
+        <Button title={words.confirm} busy={busy} onPress={onMove} />
       </PromptButtons>
     </Prompt>
   );
 }
+
+const styles = StyleSheet.create({ list: { maxHeight: 240 } });

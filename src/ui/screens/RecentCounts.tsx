@@ -1,51 +1,64 @@
 import type { ReactNode } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
-import type { Notice } from '@/core/counting/phase';
+import type { Notice } from '@/core/counting/notice';
 import type { RecentCount } from '@/core/records/journal';
 import { strings } from '@/i18n/strings';
-import type { FieldBinding } from '@/ui/components/Field';
 import { NoticeBanner } from '@/ui/components/Guidance';
-import { KeyCatcher } from '@/ui/components/KeyCatcher';
+import { useAnnouncement } from '@/ui/components/Message';
 import { RecentLine, type RecentActions } from '@/ui/components/RecentLine';
 import { Sheet, SheetTitle } from '@/ui/components/Sheet';
 import { Spinner } from '@/ui/components/Spinner';
 import { ReadFailed, StatusPanel } from '@/ui/components/StatusPanel';
+import { Veil } from '@/ui/components/Veil';
 
-export interface RecentCountsProps extends RecentActions {
+export interface RecentCountsProps {
+  /** Under the sheet or a prompt, the list is hidden and keeps its place. */
+  shown: boolean;
   /** Undefined while loading. */
-  lines: RecentCount[] | undefined;
+  counts: RecentCount[] | undefined;
   failed: boolean;
   notice: Notice | null;
-  hardware: FieldBinding;
+  actions: RecentActions;
   onRetry(): void;
   onClose(): void;
 }
 
 const words = strings.recent;
-const keyOf = (line: RecentCount): string => `${line.id} ${line.seq}`;
+const keyOf = (count: RecentCount): string => String(count.id);
 
-export function RecentCounts(props: RecentCountsProps): ReactNode {
-  const { lines, onCountAgain, onUndo, onMove } = props;
-  const empty = lines ? (
+export function RecentCounts({
+  shown,
+  counts,
+  failed,
+  notice,
+  actions,
+  onRetry,
+  onClose,
+}: RecentCountsProps): ReactNode {
+  useAnnouncement(shown ? words.title : null);
+  const empty = counts ? (
     <StatusPanel icon="recent" title={words.empty} help={words.emptyHelp} />
   ) : (
     <Spinner name={strings.loading} />
   );
   return (
-    <Sheet name={words.title} onDismiss={props.onClose} tall>
-      <KeyCatcher field={props.hardware} />
-      <SheetTitle title={words.title} action={strings.action.back} onAction={props.onClose} />
-      <FlatList
-        data={props.failed ? [] : lines}
-        keyExtractor={keyOf}
-        renderItem={({ item }) => <RecentLine line={item} {...{ onCountAgain, onUndo, onMove }} />}
-        keyboardShouldPersistTaps="always"
-        contentContainerStyle={styles.list}
-        ListEmptyComponent={props.failed ? <ReadFailed onRetry={props.onRetry} /> : empty}
-      />
-      <NoticeBanner notice={props.notice} />
-    </Sheet>
+    <Veil depth={shown ? 'front' : 'hidden'} fills>
+      <Sheet name={words.title} closed={!shown} onDismiss={onClose} tall>
+        <SheetTitle title={words.title} action={strings.action.back} onAction={onClose} />
+        <FlatList
+          data={failed ? [] : counts}
+          keyExtractor={keyOf}
+          renderItem={({ item }) => (
+            <RecentLine count={item} all={counts ?? []} actions={actions} />
+          )}
+          keyboardShouldPersistTaps="always"
+          contentContainerStyle={styles.list}
+          ListEmptyComponent={failed ? <ReadFailed onRetry={onRetry} /> : empty}
+        />
+        <NoticeBanner notice={notice} />
+      </Sheet>
+    </Veil>
   );
 }
 

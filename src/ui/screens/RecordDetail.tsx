@@ -74,7 +74,7 @@ export function RecordDetail(props: RecordDetailProps): ReactNode {
       <Field
         name={strings.field.quantity}
         inputMode="numeric"
-        selectTextOnFocus
+        {...props.quantity.selected}
         field={props.quantity}
         error={quantityProblem && strings.explain(quantityProblem)}
       />

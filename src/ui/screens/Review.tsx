@@ -1,15 +1,8 @@
-import { useCallback, type ReactNode } from 'react';
-import {
-  FlatList,
-  ScrollView,
-  StyleSheet,
-  View,
-  type ListRenderItem,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { FlatList, ScrollView, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import type { Problem } from '@/core/problem';
-import type { CountRecord } from '@/core/records/record';
+import type { Count, CountRecord } from '@/core/records/record';
 import type { Listing } from '@/core/records/search';
 import { strings } from '@/i18n/strings';
 import { Input, type FieldBinding } from '@/ui/components/Field';
@@ -30,8 +23,7 @@ export interface ReviewProps {
   loading: boolean;
   failed: boolean;
   /** What Record Detail has just saved. */
-  saved: CountRecord | null;
-  utcOffset: number;
+  saved: Count | null;
   onEndReached(): void;
   onRetry(): void;
   onOpen(id: string): void;
@@ -41,11 +33,7 @@ export interface ReviewProps {
 const keyOf = (record: CountRecord): string => record.id;
 
 export function Review(props: ReviewProps): ReactNode {
-  const { listing, searchProblem, saved, utcOffset, onOpen } = props;
-  const renderItem = useCallback<ListRenderItem<CountRecord>>(
-    ({ item }) => <RecordLine record={item} onOpen={onOpen} utcOffset={utcOffset} />,
-    [onOpen, utcOffset],
-  );
+  const { listing, searchProblem, saved, onOpen } = props;
   return (
     <View style={layout.fill}>
       <View style={styles.controls}>
@@ -77,7 +65,7 @@ export function Review(props: ReviewProps): ReactNode {
         testID="record-list"
         data={listing?.rows}
         keyExtractor={keyOf}
-        renderItem={renderItem}
+        renderItem={({ item }) => <RecordLine record={item} onOpen={onOpen} />}
         onEndReached={props.onEndReached}
         onEndReachedThreshold={2}
         keyboardShouldPersistTaps="handled"

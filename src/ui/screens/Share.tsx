@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { DELIMITERS, type Delimiter } from '@/core/export/csv';
-import type { Summary } from '@/core/records/record';
+import type { Summary } from '@/core/records/totals';
 import type { ExportOutcome } from '@/core/storage/outcomes';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';

@@ -1,5 +1,5 @@
 import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
-import { memo, useCallback, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 
 import type { CameraFeedProps } from './feedProps';
@@ -40,27 +40,30 @@ export const isPictureCropped = (): boolean => lens().cropped;
 export function loadDecoder(): void {}
 
 /** Mounted once and never paused: unsetting the callback would rebind the camera. */
-export const CameraFeed = memo(function CameraFeed(props: CameraFeedProps): ReactNode {
-  const { onRead } = props;
-  const passOnRead = useCallback(
-    (result: BarcodeScanningResult) => {
-      // Despite the types, there may be no bounds.
-      const { bounds } = result as Partial<BarcodeScanningResult>;
-      onRead(result, bounds && { ...bounds.origin, ...bounds.size });
-    },
-    [onRead],
-  );
+export function CameraFeed(props: CameraFeedProps): ReactNode {
+  // Android loses the zoom whenever it opens the camera again, and sets it only if its value changes.
+  const [nudge, setNudge] = useState(0);
+
+  function passOnRead(result: BarcodeScanningResult): void {
+    // Despite the types, there may be no bounds.
+    const { bounds } = result as Partial<BarcodeScanningResult>;
+    props.onRead(result, bounds && { ...bounds.origin, ...bounds.size });
+  }
+
   return (
     <CameraView
       {...lens().picture}
       facing="back"
       enableTorch={props.torch}
-      zoom={lens().zoom[props.zoom]}
+      zoom={lens().zoom[props.zoom] * (1 + nudge)}
       barcodeScannerSettings={FORMATS}
       onBarcodeScanned={passOnRead}
-      onCameraReady={props.onReady}
+      onCameraReady={() => {
+        setNudge((last) => (last ? 0 : 0.001));
+        props.onReady();
+      }}
       onMountError={props.onFailure}
       style={StyleSheet.absoluteFill}
     />
   );
-});
+}

@@ -1,5 +1,5 @@
 import { CameraView } from 'expo-camera';
-import { memo, useEffect, useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { decodeVideo } from './decodeVideo.web';
@@ -14,7 +14,7 @@ const ZOOM = [Number.EPSILON, 0.15, 0.4] as const;
 export const isPictureCropped = (): boolean => false;
 
 /** expo-camera gives the picture. Its own decoding is slow, blocks the page and misplaces codes. */
-export const CameraFeed = memo(function CameraFeed(props: CameraFeedProps): ReactNode {
+export function CameraFeed(props: CameraFeedProps): ReactNode {
   const { onRead, onFailure } = props;
   const holder = useRef<HTMLDivElement>(null);
 
@@ -35,4 +35,4 @@ export const CameraFeed = memo(function CameraFeed(props: CameraFeedProps): Reac
       />
     </div>
   );
-});
+}

@@ -1,0 +1,104 @@
+import { act, screen } from 'expo-router/testing-library';
+import { View } from 'react-native';
+
+import * as app from '@/testing/app/counter';
+import { touchDown } from '@/testing/app/native/touches';
+import { phone } from '@/testing/app/phone';
+
+const { EAN } = app;
+const nativeScreens = () =>
+  screen.UNSAFE_root.findAll((view) => /^RNS(Modal)?Screen$/.test(view.type)).length;
+const buttons = () =>
+  screen.getAllByRole('button').map((button) => button.props.accessibilityLabel);
+
+beforeEach(async () => {
+  await app.launch();
+  await app.start('Aisle 3');
+});
+
+test('a whole count runs from a location typed by hand to the exported file', async () => {
+  await app.play([
+    `scan ${EAN}⏎`,
+    'tap 1 2 Done Aisle_3,_change',
+    'scan BAY-A-07⏎',
+    'tap Use_anyway',
+  ]);
+  await app.scan('4006381333931');
+  await app.play([
+    'keys 7⏎',
+    'tap Type_Barcode ABC',
+    'keys AB-1⏎',
+    'tap 3 Done Close Share Export_&_Share',
+  ]);
+  expect(
+    phone.shared[0].text
+      .split('\r\n')
+      .slice(1, -1)
+      .map((row) => row.split(',', 3).join()),
+  ).toEqual([`"${EAN}",Aisle 3,12`, '"4006381333931",BAY-A-07,7', '"AB-1",BAY-A-07,3']);
+});
+
+test('twenty items send no focus or blur command, and add no native screen', async () => {
+  const screens = nativeScreens();
+  phone.focusCommands = [];
+  for (let n = 0; n < 10; n++) {
+    for (const opening of [`scan SKU-${n}⏎`, `tap Type_Barcode 7 ${n} Continue`]) {
+      await app.play([opening], 200);
+      expect([app.path(), nativeScreens()]).toEqual(['/quantity', screens]);
+      await app.finish(n);
+    }
+  }
+  expect([(await app.stored()).length, screens > 0, phone.focusCommands]).toEqual([20, true, []]);
+});
+
+test('the system keyboard shows for Location and ABC, and nowhere else', async () => {
+  for (const [name, hasKeyboard] of [
+    ['Type Barcode', false],
+    ['ABC', true],
+    ['Use the keypad', false],
+    ['1', false],
+    ['Continue', false],
+    ['Change Location', true],
+    ['Continue', false],
+    ['Cancel', false],
+    ['Aisle 3, change', true],
+    ['Cancel', false],
+    ['Recent counts', false],
+    ['Back', false],
+    ['Close', false],
+    ['Start Counting', true],
+    ['Cancel', false],
+  ]) {
+    await app.tap(name);
+    expect([name, phone.keyboardShown]).toEqual([name, hasKeyboard]);
+  }
+});
+
+test('a screen reader reaches only what is in front', async () => {
+  const reach = () => ['Close', 'Backspace'].filter((name) => buttons().includes(name));
+  expect(reach()).toEqual(['Close']);
+  await app.scan();
+  expect([reach(), app.spoken().at(-1)]).toEqual([['Backspace'], `Quantity of ${EAN}`]);
+  await app.tap('Change Location');
+  expect(reach()).toEqual([]);
+});
+
+test('two thumbs that overlap each press their key', async () => {
+  await app.scan();
+  const leftOf = (digit) => 100 * digit;
+  const keys = [...'123'].map((digit) => [digit, app.button(digit).parent.instance]);
+  keys.forEach(([digit, view]) => {
+    expect(view).toBeInstanceOf(View);
+    view.measure = (tell) => tell(0, 0, 90, 60, leftOf(digit), 400);
+  });
+  const land = (digit) => touchDown(app.button(digit), { pageX: leftOf(digit) + 40, pageY: 430 });
+  act(() => {
+    const [liftOne, liftTwo] = [land('1'), land('2')];
+    liftOne();
+    const liftThree = land('3');
+    liftTwo();
+    liftThree();
+  });
+  await app.finish(4);
+  expect(await app.stored()).toMatchObject([{ quantity: 1234 }]);
+});
