@@ -56,9 +56,9 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await counter.tap('ABC');
   await counter.field('Barcode').fill('AB—12');
   await at('type-letters', /cannot be typed/);
-  await counter.tap('Cancel');
+  await counter.play(['tap Cancel', 'tap Cancel'], 500);
 
-  if (item === ORDINARY) await show(page, { bcid: 'ean13', text: item.barcode });
+  if (item !== LONGEST) await show(page, { bcid: 'ean13', text: item.barcode });
   else await counter.typeBarcode(item.barcode);
   await at('quantity-new', 'First count here');
   await counter.finish(item.quantity);

@@ -8,7 +8,7 @@ import {
   type Location,
   type LocationFilter,
 } from '@/core/records/location';
-import { MAX_QUANTITY, MAX_SUM_LENGTH } from '@/core/records/quantity';
+import { checkQuantity, MAX_QUANTITY, MAX_SUM_LENGTH } from '@/core/records/quantity';
 import type { Count, CountRecord } from '@/core/records/record';
 import { MAX_SEARCH_LENGTH } from '@/core/records/search';
 import type { Tally } from '@/core/records/totals';
@@ -46,6 +46,11 @@ function ago(iso: string): string {
 }
 
 const times = (barcode: string, quantity: number | string): string => `${barcode} × ${quantity}`;
+
+function unsaved({ label, text }: Entry): string {
+  const quantity = checkQuantity(text);
+  return times(label.barcode, quantity.ok ? quantity.value : text);
+}
 
 /** What the last Undo took away, and what stands now. */
 function undone(count: RecentCount): string {
@@ -351,15 +356,16 @@ export const strings = {
     checkFailed: 'Could not check for an earlier count',
     existing: (quantity: number): string => `Existing: ${quantity} — will be replaced`,
     isNew: 'First count here',
-    existingHelp: ({ quantity, updatedAt }: CountRecord, twins: number): string =>
-      `Found more? Enter ${quantity} + the rest. Counted ${ago(updatedAt)}${twins > 0 ? `. Review has ${some(twins, 'more record')} of this product here` : ''}`,
+    existingHelp: ({ quantity, updatedAt }: CountRecord, twins: number): string[] => [
+      `Found more? Enter ${quantity} + the rest`,
+      `Counted ${ago(updatedAt)}${twins > 0 ? `. Review has ${some(twins, 'more record')} of this product here` : ''}`,
+    ],
     opened: (barcode: string): string => `Quantity of ${barcode}`,
     moves: ({ quantity, location }: Version): string =>
       `Done moves this count (${quantity}) here from ${place(location)}`,
     lookalike: (barcode: string): string => `${barcode} has been counted. It differs only in case.`,
     countLookalike: (barcode: string): string => `Count ${barcode}`,
-    waiting: (entries: Entry[]): string =>
-      `Not saved yet: ${entries.map(({ label, text }) => times(label.barcode, text)).join(', ')}`,
+    waiting: (entries: Entry[]): string => `Not saved yet: ${entries.map(unsaved).join(', ')}`,
     notes: {
       'check-digit': 'The check digit does not match. Is it typed right?',
       case: 'A case’s code: count cases, not units',

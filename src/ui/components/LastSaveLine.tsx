@@ -19,10 +19,12 @@ export type CountActions = Record<'undo' | 'redo' | 'countAgain', (count: Recent
 
 interface LastSaveLineProps {
   progress: Watchable<Progress>;
-  /** The current one. A count's own is named only if it differs. */
+  /** The current one. A count's own is named if it differs, or is short enough to fit. */
   location: Location;
   actions: CountActions;
 }
+
+const SHORT_NAME = 12;
 
 const words = strings.scanner;
 
@@ -32,7 +34,8 @@ export function LastSaveLine({ progress, location, actions }: LastSaveLineProps)
   const undone = count?.undone.length ? words.undone(count) : null;
   useAnnouncement(undone);
   if (!count) return null;
-  const now = standing(count);
+  const place = count.shown.location;
+  const namesPlace = strings.place(place).length <= SHORT_NAME || !sameLocation(place, location);
   return (
     <Card testID="last-save" style={styles.card}>
       <View style={layout.row}>
@@ -40,15 +43,13 @@ export function LastSaveLine({ progress, location, actions }: LastSaveLineProps)
           {count.barcode}
         </AppText>
         {!undone && <WasPill quantity={count.was} />}
-        <AppText size="title">{now?.quantity}</AppText>
+        <AppText size="title">{standing(count)?.quantity}</AppText>
       </View>
       <View style={layout.wrap}>
         {undone && <Action name="redo" progress={progress} actions={actions} />}
         <View role="status" style={styles.words}>
           {undone && <AppText size="tag">{undone}</AppText>}
-          {!undone && now && !sameLocation(now.location, location) && (
-            <LocationPill location={now.location} />
-          )}
+          {!undone && namesPlace && <LocationPill location={place} />}
         </View>
         {isListed(count) && !undone && <Action name="undo" progress={progress} actions={actions} />}
         {isListed(count) && <Action name="countAgain" progress={progress} actions={actions} />}

@@ -23,14 +23,14 @@ export function useAnnouncement(text: string | null | undefined, occasion?: unkn
 const LOOKS = {
   error: { ground: 'dangerWash', ink: 'danger', role: 'alert' },
   caution: { ground: 'caution', ink: 'onCaution', role: 'alert' },
-  headline: { ground: 'accent', ink: 'onAccent', role: 'status' },
+  headline: { ground: 'accentWash', ink: 'accent', role: 'status' },
   note: { ground: 'accentWash', ink: 'accent', role: 'status' },
 } satisfies Record<string, { ground: Tone; ink: Tone; role: string }>;
 
 interface MessageProps {
   text: string | null | undefined;
-  /** A quieter second line. */
-  detail?: string;
+  /** One or more quieter lines. */
+  detail?: string | string[];
   look?: keyof typeof LOOKS;
   action?: { title: string; onPress(): void };
   /** Changes when the same text should be spoken again. */
@@ -42,21 +42,21 @@ export function Message({ text, ...rest }: MessageProps): ReactNode {
   return text ? <Banner text={text} {...rest} /> : null;
 }
 
-function Banner({ text, detail, look = 'error', action, occasion }: MessageProps): ReactNode {
+function Banner({ text, detail = [], look = 'error', action, occasion }: MessageProps): ReactNode {
   const grounds = useLook().ground;
   const { ground, ink, role } = LOOKS[look];
-  useAnnouncement(detail ? `${text}. ${detail}` : text, occasion);
+  useAnnouncement([text, detail].flat().join('. '), occasion);
   return (
     <View style={[styles.banner, grounds[ground]]}>
       <View role={role as 'alert' | 'status'} style={styles.words}>
-        <AppText size={look === 'headline' ? 'key' : 'strong'} tone={ink}>
+        <AppText size={look === 'headline' ? 'title' : 'strong'} tone={ink}>
           {text}
         </AppText>
-        {detail && (
-          <AppText size="note" tone={ink}>
-            {detail}
+        {[detail].flat().map((line) => (
+          <AppText key={line} size="note" tone={ink}>
+            {line}
           </AppText>
-        )}
+        ))}
       </View>
       {action && <Button {...action} look="card" style={styles.action} />}
     </View>

@@ -25,6 +25,7 @@ interface SheetFieldProps {
 /** The largest thing on the sheet is what Done will save: the digits, or the result of their sum. */
 export function SheetField({ asks, field, invalid }: SheetFieldProps): ReactNode {
   const sum = useWatchable(field.text, (text) => (asks === 'quantity' && isSum(text) ? text : ''));
+  const isBlank = useWatchable(field.text, (text) => !asks || text === '');
   const result = sum ? checkQuantity(sum) : null;
   useEffect(() => void (sum && field.showEnd()), [sum, field]);
   return (
@@ -39,7 +40,11 @@ export function SheetField({ asks, field, invalid }: SheetFieldProps): ReactNode
           invalid={invalid}
           caretHidden={!asks}
           maxFontSizeMultiplier={LARGEST_FIGURE}
-          style={asks ? [styles.input, styles[sum ? 'sum' : asks]] : styles.unseen}
+          style={
+            asks
+              ? [styles.input, styles[sum ? 'sum' : asks], isBlank && styles.blank]
+              : styles.unseen
+          }
         />
       </View>
       {result && (
@@ -69,6 +74,7 @@ const styles = StyleSheet.create({
     borderWidth: 0,
   },
   'type-barcode': typeScale.key,
+  blank: { ...typeScale.title, fontWeight: '400' },
   sum: { ...typeScale.title, textAlign: 'right' },
   quantity: { ...typeScale.quantity, textAlign: 'right' },
 });

@@ -8,15 +8,12 @@ import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
 import { Field, type FieldBinding } from '@/ui/components/Field';
 import { NoticeBanner } from '@/ui/components/Guidance';
+import type { IconName } from '@/ui/components/Icon';
 import { Message } from '@/ui/components/Message';
 import { Option } from '@/ui/components/Option';
 import { Prompt, PromptButtons } from '@/ui/components/Prompt';
 
-const OFFERS = [
-  { kind: 'label', icon: 'scan', tone: 'accent' },
-  { kind: 'next', icon: 'next', tone: 'accent' },
-  { kind: 'recent', icon: 'recent', tone: 'ink' },
-] as const;
+type Offer = 'label' | 'next' | 'recent';
 
 export interface LocationPromptProps {
   shown: boolean;
@@ -25,7 +22,7 @@ export interface LocationPromptProps {
   problem: Problem | null;
   failure: Notice | null;
   /** Names to tap: the code on the sheet, the next in the series, and recent ones. */
-  offers: Record<(typeof OFFERS)[number]['kind'], string[]>;
+  offers: Record<Offer, string[]>;
   onChoose(name: string): void;
   onUseAnyway(): void;
   onContinue(): void;
@@ -43,6 +40,23 @@ export function LocationPrompt({
 }: LocationPromptProps): ReactNode {
   const isDoubt = problem?.kind === 'location-is-code' || problem?.kind === 'keyboard-layout';
   const explanation = problem && strings.explain(problem);
+  const offer = (kind: Offer, icon: IconName): ReactNode =>
+    offers[kind].length > 0 && (
+      <View>
+        <AppText size="label" tone="muted">
+          {words.offers[kind]}
+        </AppText>
+        {offers[kind].map((name) => (
+          <Option
+            key={name}
+            title={strings.place(name)}
+            icon={icon}
+            tone={kind === 'recent' ? 'ink' : 'accent'}
+            onPress={() => onChoose(name)}
+          />
+        ))}
+      </View>
+    );
   return (
     <Prompt title={words.title[props.purpose]} closed={!props.shown}>
       <Field
@@ -62,22 +76,10 @@ export function LocationPrompt({
       <PromptButtons onCancel={props.onCancel}>
         <Button title={strings.action.continue} onPress={props.onContinue} />
       </PromptButtons>
-      {OFFERS.filter(({ kind }) => offers[kind].length > 0).map(({ kind, ...look }) => (
-        <View key={kind}>
-          <AppText size="label" tone="muted">
-            {words.offers[kind]}
-          </AppText>
-          {offers[kind].map((name) => (
-            <Option
-              key={name}
-              title={strings.place(name)}
-              {...look}
-              onPress={() => onChoose(name)}
-            />
-          ))}
-        </View>
-      ))}
+      {offer('label', 'scan')}
+      {offer('next', 'next')}
       <Option title={strings.place(null)} icon="close" onPress={() => onChoose('')} />
+      {offer('recent', 'recent')}
     </Prompt>
   );
 }
