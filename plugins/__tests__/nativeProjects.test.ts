@@ -113,6 +113,17 @@ describe('iOS', () => {
     );
   });
 
+  test('the app declares each kind of API that expo-file-system would', () => {
+    const kinds = (name) => text(name).match(/NSPrivacyAccessedAPICategory\w+/g);
+    expect(kinds('ios/Stocktake/PrivacyInfo.xcprivacy')).toEqual(
+      expect.arrayContaining(kinds('node_modules/expo-file-system/ios/PrivacyInfo.xcprivacy')),
+    );
+  });
+
+  test('screens set the status bar', () => {
+    expect(text('ios/Stocktake/Info.plist')).toMatch(/StatusBarAppearance<\/key>\s*<true\/>/);
+  });
+
   test('ZXing is left out', () => {
     const properties = JSON.parse(text('ios/Podfile.properties.json'));
     expect(properties['expo.camera.barcode-scanner-enabled']).toBe('false');
