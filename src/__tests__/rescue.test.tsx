@@ -1,9 +1,10 @@
 import { existsSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { dirname } from 'node:path';
 
+import { openStocktake } from '@/services/stocktake';
 import * as app from '@/testing/app/counter';
 import { phone } from '@/testing/app/phone';
-import { zeroLeaf } from '@/testing/damage';
+import { leavesOf, zeroLeaf } from '@/testing/damage';
 import { variedCounts } from '@/testing/stockFile';
 
 async function launchDamaged(name = 'records_identity') {
@@ -37,20 +38,29 @@ test('a damaged index is rescued whole, and its file is kept untouched until Cle
   expect(app.shows('0 records')).toBe(true);
 });
 
-test('a rescue that cannot read everything says so', async () => {
+test('a rescue that cannot read everything says so, on Count and Share, until Clear', async () => {
   await launchDamaged('records');
   await app.tap('Rescue counts');
-  expect([app.shows(/^1,9\d\d records rescued/), app.shows(/may be missing/)]).toEqual([
-    true,
-    true,
-  ]);
+  expect(app.shows(/^1,9\d\d records rescued/)).toBe(true);
+  await app.tap('Continue');
+  await app.restart();
+  const lost = 2000 - (await (await openStocktake()).repository.summary('all')).records;
+  const saysSo = () =>
+    app.shows(`At least ${lost} counts are missing`) && app.shows(/^Check Aisle \d/);
+  expect(saysSo()).toBe(true);
+  await app.goTo('Share');
+  expect(saysSo()).toBe(true);
+  await app.play(['tap Menu Clear_All_Data', 'keys CLEAR⏎']);
+  expect(app.shows(/missing/)).toBe(false);
+  await app.play(['tap Menu About']);
+  expect(app.shows('Last storage failure')).toBe(false);
 });
 
 test('with nothing readable, the app says so and starts afresh', async () => {
   writeFileSync(app.databaseFile(), 'not a database'.repeat(999));
   await app.launch();
   await app.tap('Rescue counts');
-  expect(app.shows('No counts could be read')).toBe(true);
+  expect([app.shows('No counts could be read'), app.shows(/file is kept/)]).toEqual([true, true]);
   await app.tap('Continue');
   expect(app.shows('0 records')).toBe(true);
 });
@@ -73,27 +83,103 @@ test.each([
   expect([app.shows('2,000 records'), isUntouched()]).toEqual([true, true]);
 });
 
-test('a newer version’s file is not offered for rescue', async () => {
-  await app.seed(variedCounts(3));
-  writeFileSync(app.databaseFile(), readFileSync(app.databaseFile()).fill(99, 63, 64));
+test.each([
+  [60, /Update the app/],
+  [18, /Nothing has been deleted/],
+])(
+  'with byte %d of the header wrong, Rescue comes second, and leaves the file as it is',
+  async (at, advice) => {
+    await app.seed(variedCounts(3));
+    await app.launch();
+    let bytes;
+    await app.restart(() =>
+      writeFileSync(
+        app.databaseFile(),
+        (bytes = readFileSync(app.databaseFile()).fill(9, at, at + 1)),
+      ),
+    );
+    expect([app.shows(advice), app.shows('Try Again')]).toEqual([true, true]);
+    await app.play(['tap Rescue_counts Continue']);
+    expect([app.shows('3 records'), app.shows(/missing/)]).toEqual([true, false]);
+    expect(readFileSync(app.databaseFile()).equals(bytes)).toBe(true);
+  },
+);
+
+test('a recount that meets damage is named', async () => {
   await app.launch();
-  expect([app.shows(/newer version/), app.shows('Rescue counts')]).toEqual([true, false]);
+  await app.start('Bay');
+  await app.play(['scan ABCD⏎', 'tap 1 Done', 'scan ABCD⏎']);
+  await (
+    await openStocktake()
+  ).database.run((sql) => sql.script("UPDATE records SET barcode = 'ABCE'"));
+  await app.play(['tap 7 Done Rescue_counts']);
+  expect([app.shows('ABCD × 7 in Bay'), app.shows(/None is missing/)]).toEqual([true, false]);
 });
 
-test('counting and Review do not wait for the check of the file', async () => {
+describe('killed with three saves still in the log', () => {
+  const log = () => app.databaseFile('stocktake.db-wal');
+  const readFiles = () => [readFileSync(app.databaseFile()), readFileSync(log())];
+
+  async function relaunch(spoil) {
+    await app.seed(variedCounts(2000));
+    await app.launch();
+    await app.start('Bay');
+    for (const code of ['AAAA', 'BBBB', 'CCCC'])
+      await app.play([`scan ${code}⏎`, 'tap 1 Done'], 100);
+    const files = readFiles();
+    await app.restart(async () => {
+      await spoil(files);
+      writeFileSync(app.databaseFile(), files[0]);
+      writeFileSync(log(), files[1]);
+    });
+    return files;
+  }
+
+  test.each([
+    ['one bit of the log is wrong', (files) => (files[1][100] ^= 1), '3'],
+    ['the file is emptied', (files) => files.fill(Buffer.alloc(0)), '2,003'],
+  ])('if %s, the loss is named', async (_, spoil, lost) => {
+    await relaunch(spoil);
+    expect([app.shows(`At least ${lost} counts are missing`), app.shows(/^Check Bay/)]).toEqual([
+      true,
+      true,
+    ]);
+  });
+
+  test('a rescue reads them, and rewrites neither file', async () => {
+    const files = await relaunch(async ([bytes]) => {
+      const [start] = await leavesOf(app.databaseFile(), 'records_dates');
+      bytes.fill(0, start, start + 100);
+    });
+    await app.wait(2000);
+    await app.play(['tap Rescue_counts Continue']);
+    expect([app.shows('2,003 records'), app.shows(/missing/)]).toEqual([true, false]);
+    expect(readFiles().map((bytes, i) => bytes.equals(files[i]))).toEqual([true, true]);
+  });
+});
+
+test('the file is checked, and the log emptied, only while storage is quiet', async () => {
   await app.seed(variedCounts(20_000));
-  const statements = [];
-  phone.beforeSql = async (source) => void statements.push(source);
   await app.launch();
   await app.start();
-  await app.show(app.EAN);
-  await app.finish(1);
-  await app.review();
-  const checks = () =>
-    statements.filter((source) => /_check/.test(source) && /^PRAGMA/.test(source));
-  expect([app.rows().length > 0, checks()]).toEqual([true, []]);
-  await app.wait(10_000);
-  expect(checks()).not.toEqual([]);
+  const statements = [];
+  phone.beforeSql = async (source) => void statements.push(source);
+  const upkeep = () => [/INDEXED BY/, /wal_checkpoint/].map((sign) => sign.test(statements.join()));
+  for (let n = 0; n < 8; n++) await app.play([`scan SKU-${n}⏎`, 'tap 1 Done'], 100);
+  expect(upkeep()).toEqual([false, false]);
+  await app.wait(2000);
+  expect([upkeep(), readFileSync(app.databaseFile('stocktake.db-wal')).length]).toEqual([
+    [true, true],
+    0,
+  ]);
+});
+
+test('About names the cause of a file that would not open', async () => {
+  phone.beforeSql = () => Promise.reject(new Error('Could not open database'));
+  await app.launch();
+  await app.restart(() => (phone.beforeSql = async () => {}));
+  await app.play(['tap Menu About']);
+  expect(app.shows(/^The device could not read or write/)).toBe(true);
 });
 
 test('About names the cause of a failed save, and nothing that was counted', async () => {

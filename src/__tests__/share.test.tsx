@@ -70,10 +70,14 @@ app.on('android', () => {
     expect([app.shows('Could not save export'), readdirSync(folder)]).toEqual([true, []]);
 
     phone.writesShort = false;
+    jest.setSystemTime(new Date().setSeconds(0));
     await app.play(['tap Save_to_Folder']);
     const [name] = readdirSync(folder);
     expect(readFileSync(join(folder, name), 'utf8').split('\r\n')).toHaveLength(5);
     expect(app.shows(`Saved ${name}`)).toBe(true);
+
+    await app.play(['tap Save_to_Folder']);
+    expect(app.shows(`Saved ${name.replace('.csv', ' (1).csv')}`)).toBe(true);
   });
 });
 
@@ -105,10 +109,11 @@ test('no search, filter or message outlives a Clear', async () => {
 
 test('a Clear under way cannot be cancelled', async () => {
   await askToClear();
-  const commit = app.holdSql(/COMMIT/);
+  const commit = app.holdSql(/VACUUM/);
   await app.tap('Clear');
   await app.androidBack();
   expect(app.button('Cancel')).toBeDisabled();
+  expect(app.shows(/deletes 3 records/)).toBe(true);
   await commit();
   expect([app.path(), app.shows('0 records')]).toEqual(['/', true]);
 });
@@ -132,6 +137,15 @@ test.each([
   await app.restart(() => Object.assign(phone, { undeletable: false, beforeSql: wipes }));
   expect([app.shows('No location'), exports()]).toEqual([true, []]);
   expect(wipes).toHaveBeenCalledWith('VACUUM', []);
+});
+
+test('a Clear that is finished later leaves alone a location chosen since', async () => {
+  await askToClear();
+  phone.beforeSql = (source) => source === 'VACUUM' && Promise.reject(new Error('full'));
+  await app.play(['tap Clear Cancel']);
+  await app.start('Loft');
+  await app.restart(() => (phone.beforeSql = async () => {}));
+  expect(app.shows('Loft')).toBe(true);
 });
 
 test('Clear deletes nothing when it fails, and everything when it works', async () => {

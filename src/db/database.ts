@@ -1,9 +1,9 @@
-import { asStorageError, StorageError } from '@/core/storage/storageError';
+import { asStorageError, attempt, StorageError } from '@/core/storage/storageError';
 import { createStore, type Watchable } from '@/core/store';
 
-import { checkPages } from './integrity';
+import { checkPages, checkWholeFile } from './integrity';
 import { migrate, MIGRATIONS, type Migration } from './migrations';
-import { readValue, withPreparedStatements, type Connection, type Sql } from './sql';
+import { readValue, type Sql } from './sql';
 
 /** expo-sqlite runs calls concurrently on one connection, so all work takes its turn here. */
 export interface Database {
@@ -32,25 +32,30 @@ async function prepare(sql: Sql, migrations: readonly Migration[]): Promise<void
   const version = await readValue<number>(sql, 'PRAGMA user_version');
   if (version > migrations.length) throw new StorageError('newer');
   const objects = await readValue<number>(sql, 'SELECT count(*) FROM sqlite_schema');
-  if (version > 0 !== objects > 0) throw new StorageError('damaged');
+  if (version > 0 !== objects > 0 || version < 0) throw new StorageError('damaged');
   const isOutdated = version < migrations.length;
   if (isOutdated) await checkPages(sql, 'quick_check(1)');
 
   await sql.script(CONNECTION_SETUP);
   if (isOutdated) await migrate(sql, version, migrations);
+  // This writes nothing, but fails if the file's header says that it is read-only.
+  await sql.script('UPDATE ledger SET writes = 0 WHERE false');
 }
 
-/** Takes over a connection and brings its schema up to date, or closes it and says why not. */
-export async function openDatabase(
-  connection: Connection,
-  migrations = MIGRATIONS,
-): Promise<Database> {
-  const sql = withPreparedStatements(connection);
+/** An error that only suggests damage may be a mistake in a statement, so the file is checked first. */
+async function causeOf(error: unknown, check: () => Promise<void>): Promise<StorageError> {
+  const failure = asStorageError(error);
+  if (failure.fault !== 'damaged' || failure === error) return failure;
+  const checked = await attempt(check);
+  return checked.ok ? new StorageError('unknown', error) : checked.error;
+}
+
+/** Brings a file's schema up to date, or says why not. */
+export async function openDatabase(sql: Sql, migrations = MIGRATIONS): Promise<Database> {
   try {
     await prepare(sql, migrations);
   } catch (error) {
-    await sql.close().catch(() => {});
-    throw asStorageError(error);
+    throw await causeOf(error, () => checkPages(sql, 'integrity_check(1)'));
   }
 
   const lastFailure = createStore<StorageError | null>(null);
@@ -71,8 +76,8 @@ export async function openDatabase(
       inTurn(async () => {
         const earlier = lastFailure.get();
         if (earlier?.fault === 'damaged') throw earlier;
-        return work(sql).catch((error: unknown) => {
-          const failure = asStorageError(error);
+        return work(sql).catch(async (error: unknown) => {
+          const failure = await causeOf(error, () => checkWholeFile(sql));
           lastFailure.set(failure);
           throw failure;
         });

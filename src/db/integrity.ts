@@ -41,7 +41,7 @@ export async function checkPages(sql: Sql, pragma: string): Promise<void> {
   assertSound(verdict === 'ok', verdict);
 }
 
-/** Every page, every index against its table, and every tally against its records. */
+/** Every page, every index against its table, every tally against its records, and the schema. */
 export async function checkWholeFile(sql: Sql): Promise<void> {
   await checkPages(sql, 'integrity_check(1)');
   const disagreements = await readValue<number>(
@@ -50,6 +50,12 @@ export async function checkWholeFile(sql: Sql): Promise<void> {
        GROUP BY location_key, items, units HAVING count(*) <> 2)`,
   );
   assertSound(disagreements === 0, 'A tally disagrees with its records');
+  const isIntact = await readValue<number>(
+    sql,
+    `SELECT schema = ${SCHEMA_TEXT} AND NOT EXISTS
+       (SELECT 1 FROM journal WHERE NOT (json_valid(versions) AND json_valid(undone))) FROM ledger`,
+  );
+  assertSound(isIntact, 'The schema or the journal has changed');
 }
 
 /**

@@ -42,7 +42,9 @@ export async function rekey(sql: Sql): Promise<void> {
     [JSON.stringify(await outdatedKeys(sql))],
   );
   await sql.script(
-    `UPDATE records SET barcode_key = key, twin = twin + shift
+    `UPDATE new_keys SET shift = 0 WHERE key NOT IN (SELECT barcode_key FROM records)
+       AND key IN (SELECT key FROM new_keys GROUP BY key HAVING count(*) = 1);
+     UPDATE records SET barcode_key = key, twin = twin + shift
      FROM new_keys WHERE new_keys.barcode = records.barcode;
      UPDATE journal SET barcode_key = new_keys.key,
        versions = ${withTwinsShifted('versions')}, undone = ${withTwinsShifted('undone')}

@@ -13,7 +13,8 @@ import type { Count, CountRecord } from '@/core/records/record';
 import { MAX_SEARCH_LENGTH } from '@/core/records/search';
 import type { Tally } from '@/core/records/totals';
 import { CLEAR_WORD } from '@/core/storage/clearWord';
-import type { RescueReport } from '@/core/storage/outcomes';
+import type { Loss } from '@/core/storage/loss';
+import type { RescueReport, Unsaved } from '@/core/storage/outcomes';
 import type { StorageFault } from '@/core/storage/storageError';
 
 import { date, time } from './time';
@@ -146,15 +147,29 @@ function explain(notice: Notice): string {
   }
 }
 
-function rescued({ records: saved, complete }: RescueReport): { title: string; help: string } {
+const PLACES_NAMED = 12;
+
+const loss = {
+  missing: ({ records: lost }: Loss): string =>
+    lost > 0
+      ? `At least ${some(lost, 'count')} ${lost === 1 ? 'is' : 'are'} missing`
+      : 'Some counts may be missing or wrong',
+  help({ places }: Loss): string {
+    if (places.length === 0) return 'Check your counts in Review.';
+    const named = places.slice(0, PLACES_NAMED).map(({ name }) => place(name));
+    const more = places.length - named.length;
+    return `Check ${named.join(', ')}${more > 0 ? ` and ${some(more, 'more location')}` : ''}.`;
+  },
+};
+
+function rescued(report: RescueReport, hasUnsaved: boolean): { title: string; help: string } {
   const kept = 'The damaged file is kept aside until you clear all data.';
-  if (saved === 0 && !complete) {
-    return { title: 'No counts could be read', help: `The app will start afresh. ${kept}` };
+  if (report.records === 0 && report.loss) {
+    return { title: 'No counts could be read', help: `${kept} The app will start afresh.` };
   }
-  const missing = complete
-    ? 'None is missing.'
-    : 'Some may be missing or wrong, so check them in Review.';
-  return { title: `${records(saved)} rescued`, help: `${missing} ${kept}` };
+  const whole = hasUnsaved ? 'Every count that showed Saved is among them.' : 'None is missing.';
+  const missing = report.loss ? `${loss.missing(report.loss)}. ${loss.help(report.loss)}` : whole;
+  return { title: `${records(report.records)} rescued`, help: `${missing} ${kept}` };
 }
 
 const FAULT_NAMES: Record<StorageFault, string> = {
@@ -202,6 +217,7 @@ export const strings = {
   date,
   ago,
   times,
+  loss,
   loading: 'Loading',
   span: {
     dates: (first: string, last: string): string => `Counted ${date(first)} to ${date(last)}`,
@@ -236,6 +252,10 @@ export const strings = {
       title: 'The rescue did not finish',
       help: 'Nothing has been lost. If storage is full, free some space, then try again.',
     },
+    mayBeDamage: 'If that does not help, the file may be damaged',
+    unsaved: 'Not saved. Count again after the rescue:',
+    unsavedCount: ({ barcode, quantity, location }: Unsaved): string =>
+      `${quantity === '' ? barcode : times(barcode, quantity)} in ${place(location)}`,
     rescue: 'Rescue counts',
     rescuing: 'Rescuing your counts',
     rescued,
@@ -416,7 +436,7 @@ export const strings = {
       'Keeps leading zeros and stops text running as a formula. In LibreOffice Calc, tick “Evaluate formulas” as you open the file. Turn this off to import into a stock system.',
     export: 'Export & Share',
     saveToFolder: 'Save to Folder',
-    saved: (fileName: string): string => `Saved ${fileName}`,
+    saved: (fileName: string | null): string => `Saved ${fileName ?? 'in that folder'}`,
     failure: {
       'not-saved': 'Could not save export',
       'not-shared': 'The share sheet did not open. Try again.',

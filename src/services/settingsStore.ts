@@ -32,7 +32,10 @@ export async function loadSettings(storage: KeyValueStorage): Promise<SettingsSt
           Object.entries(change).map(([name, value]) =>
             value === null
               ? storage.removeItem(KEY_PREFIX + name)
-              : storage.setItem(KEY_PREFIX + name, String(value)),
+              : storage.setItem(
+                  KEY_PREFIX + name,
+                  typeof value === 'string' ? value : JSON.stringify(value),
+                ),
           ),
         ),
       );

@@ -6,6 +6,7 @@ import { createJudge, type Judge } from '@/core/input/judge';
 import { createLineReader, type LineReader } from '@/core/input/lines';
 import { createTapGate, type TapGate } from '@/core/input/taps';
 import type { Count } from '@/core/records/record';
+import type { RescueReport } from '@/core/storage/outcomes';
 import { attempt } from '@/core/storage/storageError';
 import { createStore, type Store } from '@/core/store';
 import type { Database } from '@/db/database';
@@ -18,7 +19,8 @@ import { claimStorage } from './device/storageClaim';
 import { vibrate } from './device/vibration';
 import { loadSettings, noteFailure, type SettingsStore } from './settingsStore';
 import { finishClear } from './storage/clearAllData';
-import { openCurrentDatabase } from './storage/databaseFile';
+import { closeFiles, openCurrentDatabase, rescueDatabase } from './storage/databaseFile';
+import { watchForLoss } from './storage/watchForLoss';
 
 /** The running app, without its screens. */
 export interface Stocktake {
@@ -32,8 +34,8 @@ export interface Stocktake {
   tapGate: TapGate;
   /** Rises with each Clear, so that screens drop what they held about the last stocktake. */
   clearings: Store<number>;
-  /** What Record Detail saved last, for Review to confirm. */
-  lastEdit: Store<Count | null>;
+  /** What Record Detail is saving or has saved, for Review to confirm. */
+  lastEdit: Store<(Count & { saved: boolean }) | null>;
 }
 
 const clock: Clock = {
@@ -76,8 +78,9 @@ async function assemble(): Promise<Stocktake> {
     tapGate: createTapGate(parts.reader),
     database,
     clearings: createStore(0),
-    lastEdit: createStore<Count | null>(null),
+    lastEdit: createStore<(Count & { saved: boolean }) | null>(null),
   };
+  await watchForLoss(repository, settings);
   const unfinished = await attempt(repository.isClearUnfinished);
   if (unfinished.ok && unfinished.value) await finishClear(stocktake);
   return stocktake;
@@ -94,9 +97,14 @@ export function openStocktake(): Promise<Stocktake> {
   return running;
 }
 
-/** Lets go of the file, so that the next `openStocktake` starts afresh. */
-export async function closeStocktake(): Promise<void> {
-  const closing = running;
+/** Once this has worked, `openStocktake` opens the rescued counts. */
+export async function rescueStocktake(): Promise<RescueReport> {
   running = undefined;
-  await closing?.then(({ database }) => database.close()).catch(() => {});
+  return rescueDatabase(await loadSettings(AsyncStorage));
+}
+
+/** Lets go of every file, as the end of the process does. */
+export function closeStocktake(): Promise<void> {
+  running = undefined;
+  return closeFiles();
 }

@@ -58,7 +58,10 @@ export async function openFile(
   source = realIdsAndTime,
   connection = connectInNode(file),
 ): Promise<OpenFile> {
-  const database = await openDatabase(connection);
-  const sql = await database.run(async (own) => own);
+  const sql = withPreparedStatements(connection);
+  const database = await openDatabase(sql).catch(async (error: unknown) => {
+    await sql.close();
+    throw error;
+  });
   return { sql, database, repository: createRepository(createSqliteStore(database), source) };
 }

@@ -1,9 +1,12 @@
+import type { Count } from '@/core/records/record';
+
+import type { Loss } from './loss';
 import type { StorageError } from './storageError';
 
 export type ExportOutcome =
   /** The share sheet does not say whether it was cancelled, so that counts as shared too. */
   | { status: 'shared' | 'cancelled' }
-  | { status: 'saved'; fileName: string }
+  | { status: 'saved'; fileName: string | null }
   | { status: 'not-saved' | 'not-shared'; error: StorageError };
 
 export type ClearOutcome =
@@ -12,9 +15,12 @@ export type ClearOutcome =
 /** What was copied out of a damaged file. */
 export interface RescueReport {
   records: number;
-  /** Every row was read, and they add up to the file's own tallies. */
-  complete: boolean;
+  /** Null if every row was read, and they add up to the file's own tallies. */
+  loss: Loss | null;
 }
+
+/** A count that was being entered, with its quantity as far as that had come. */
+export type Unsaved = Pick<Count, 'barcode' | 'location'> & { quantity: number | string };
 
 /** A write that did not happen. */
 export interface WriteFailure {

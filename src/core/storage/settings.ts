@@ -2,6 +2,7 @@ import { DELIMITERS, type Delimiter } from '@/core/export/csv';
 import { checkLocation, type Location } from '@/core/records/location';
 import { isInstant } from '@/core/storage/wellFormed';
 
+import type { Loss, Witness } from './loss';
 import { STORAGE_FAULTS, type StorageFault } from './storageError';
 
 const ZOOM_STEPS = [0, 1, 2] as const;
@@ -15,6 +16,9 @@ export interface Settings {
   protectForSpreadsheets: boolean;
   lastFault: StorageFault | null;
   lastFaultAt: string | null;
+  witness: Witness | null;
+  /** What has gone missing since the last Clear. */
+  loss: Loss | null;
 }
 
 type Stored = Partial<Record<string, string | null>>;
@@ -23,6 +27,15 @@ type Stored = Partial<Record<string, string | null>>;
 function zoomOfEarlierRelease({ zoomedIn, zoomedFar }: Stored): ZoomStep {
   if (zoomedIn !== 'true') return 0;
   return zoomedFar === 'true' ? 2 : 1;
+}
+
+function readNote<Note extends Loss>(json: string | null | undefined): Note | null {
+  try {
+    const note: Note = JSON.parse(json ?? '');
+    return note.places.every(({ name }) => checkLocation(name ?? '').ok) ? note : null;
+  } catch {
+    return null;
+  }
 }
 
 /** Settings are stored as plain text. A missing or unreadable one takes its default. */
@@ -36,6 +49,8 @@ export function readSettings(stored: Stored): Settings {
     protectForSpreadsheets: stored.protectForSpreadsheets !== 'false',
     lastFault: STORAGE_FAULTS.find((fault) => fault === stored.lastFault) ?? null,
     lastFaultAt: (isInstant(stored.lastFaultAt) && stored.lastFaultAt) || null,
+    witness: readNote<Witness>(stored.witness),
+    loss: readNote<Loss>(stored.loss),
   };
 }
 

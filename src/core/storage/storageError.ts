@@ -25,14 +25,14 @@ export class StorageError extends Error {
   }
 }
 
-/** The app's statements and values are sound, so only a damaged file can make them seem not to be. */
+/** A damaged file can make a sound statement seem wrong. The database checks before it believes that. */
 const SIGNS: [StorageFault, RegExp][] = [
   ['damaged', /not a database|malformed|corrupt|file format|too big/i],
   ['damaged', /constraint failed|no such (table|column|index)|has no column|already exists/i],
   ['full', /is full|no space|ENOSPC|quota/i],
   ['read-only', /readonly|read-only/i],
   ['locked', /is locked/i],
-  ['io', /I\/O|unable to open/i],
+  ['io', /I\/O|unable to open|could not open/i],
 ];
 
 /** Only the kind of fault is ever shown or stored: an error's own text could hold a barcode. */

@@ -42,3 +42,20 @@ test.each([
   await expect(openFile(file)).rejects.toMatchObject({ fault });
   expect(readFileSync(file).equals(before)).toBe(true);
 });
+
+test.each(['SELECT nothing FROM records', 'INSERT INTO records SELECT * FROM records'])(
+  'the mistake "%s" is not taken for damage',
+  async (source) => {
+    const { database, repository } = await openFile(file);
+    await expect(database.run((sql) => sql.query(source))).rejects.toMatchObject({
+      fault: 'unknown',
+    });
+    expect((await repository.summary('all')).records).toBe(2000);
+  },
+);
+
+test('a column whose name has changed is', async () => {
+  await alter('ALTER TABLE records RENAME created_at TO bReated_at');
+  const { repository } = await openFile(file);
+  await expect(repository.page('', 'all', 0)).rejects.toMatchObject({ fault: 'damaged' });
+});

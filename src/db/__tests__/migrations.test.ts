@@ -4,7 +4,7 @@ import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 import { openDatabase } from '@/db/database';
 import { MIGRATIONS } from '@/db/migrations';
 import { readValue } from '@/db/sql';
-import { connectInNode, openFile, rawSql } from '@/testing/nodeSql';
+import { openFile, rawSql } from '@/testing/nodeSql';
 import { programArguments } from '@/testing/processes/command';
 import { createScratch } from '@/testing/scratch';
 import { variedCounts, writeFirstReleaseFile, writeSecondReleaseFile } from '@/testing/stockFile';
@@ -114,7 +114,7 @@ test('only the missing steps run', async () => {
   await writeFirstReleaseFile(file, []);
   await (await openFile(file)).database.close();
   const step = jest.fn(async () => {});
-  const database = await openDatabase(connectInNode(file), [...MIGRATIONS.map(() => null), step]);
+  const database = await openDatabase(rawSql(file), [...MIGRATIONS.map(() => null), step]);
   expect(step).toHaveBeenCalledTimes(1);
   expect(await database.run((sql) => readValue(sql, 'PRAGMA user_version'))).toBe(
     MIGRATIONS.length + 1,
@@ -125,7 +125,7 @@ test('an upgrade that fails leaves the earlier version whole', async () => {
   await writeFirstReleaseFile(file, variedCounts(200));
   const before = await contents();
   const steps = [...MIGRATIONS, () => Promise.reject(new Error('database or disk is full'))];
-  await expect(openDatabase(connectInNode(file), steps)).rejects.toMatchObject({ fault: 'full' });
+  await expect(openDatabase(rawSql(file), steps)).rejects.toMatchObject({ fault: 'full' });
   expect(await contents()).toEqual(before);
 });
 

@@ -19,9 +19,11 @@ async function readOverview(repository: CountRepository): Promise<Overview> {
 export function useHome(): Omit<HomeProps, 'onStart'> {
   const { session } = useStocktake();
   const [location] = useSetting('lastLocation');
+  const [loss] = useSetting('loss');
   const { value, failure, reload } = useQuery(readOverview);
   return {
     location,
+    loss,
     overview: failure ? undefined : value,
     failed: failure !== null,
     scannedEarly: useWatchable(session.notice, (notice) => notice?.kind === 'not-started'),

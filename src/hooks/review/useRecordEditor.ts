@@ -52,7 +52,9 @@ export function useRecordEditor(record: StoredRecord, leave: () => void): Record
       const edit = presentEdit();
       if (!edit) return;
       if (isSame(edit)) return finish();
+      lastEdit.set({ ...record, ...edit, saved: false });
       const outcome = await attempt(() => repository.edit(record.id, edit, replacing));
+      lastEdit.set(null);
       if (!outcome.ok) return setSetback({ kind: 'save-failed', error: outcome.error });
       if (outcome.value.status === 'occupied') {
         return setQuestion({ about: 'move', quantity: edit.quantity, other: outcome.value.by });
@@ -60,7 +62,7 @@ export function useRecordEditor(record: StoredRecord, leave: () => void): Record
       if (outcome.value.status === 'same-place') {
         return setSetback({ kind: 'location-respelled', name: record.location ?? '' });
       }
-      if (outcome.value.status === 'saved') lastEdit.set(outcome.value.count);
+      if (outcome.value.status === 'saved') lastEdit.set({ ...outcome.value.count, saved: true });
       finish();
     });
   }

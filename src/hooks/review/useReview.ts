@@ -60,7 +60,7 @@ export function useReview(): Omit<ReviewProps, 'onOpen' | 'onStart'> {
     listing: value,
     loading,
     failed: failure !== null && !loading,
-    saved: useWatchable(lastEdit),
+    saved: useWatchable(lastEdit, (edit) => (edit?.saved ? edit : null)),
     onRetry: reload,
     onEndReached() {
       if (value && pager.extend(value)) reload();

@@ -17,6 +17,7 @@ export function useShare(): ShareProps {
   const all = useSummary();
   const [delimiter, onDelimiter] = useSetting('csvDelimiter');
   const [protect, onProtect] = useSetting('protectForSpreadsheets');
+  const [loss] = useSetting('loss');
   const [outcome, setOutcome] = useState<ShareProps['outcome']>(null);
   const { busy, run } = useSingleFlight();
 
@@ -35,6 +36,7 @@ export function useShare(): ShareProps {
     failed: chosen.failure !== null,
     onRetry: () => [chosen, all].forEach((query) => query.reload()),
     location,
+    loss,
     delimiter,
     onDelimiter,
     protect,

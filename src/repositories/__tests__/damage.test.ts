@@ -41,11 +41,12 @@ async function rescue() {
   const before = readFileSync(file);
   const { database, repository } = await openFile(':memory:');
   const damaged = rawSql(file);
-  const report = await rescueInto(database, damaged);
+  const report = await rescueInto(database, damaged, null);
   await damaged.close();
   expect(readFileSync(file).equals(before)).toBe(true);
   const result = {
-    ...report,
+    records: report.records,
+    complete: report.loss === null,
     rows: await exported(repository),
     recent: await repository.recentLocations(),
   };

@@ -1,6 +1,8 @@
 import { barcodeKey } from '@/core/barcode/label';
 import { checkLocation, locationKey } from '@/core/records/location';
 import type { CountRecord, StoredRecord } from '@/core/records/record';
+import type { Place } from '@/core/records/totals';
+import { lossSince, together, type Loss, type Witness } from '@/core/storage/loss';
 import type { RescueReport } from '@/core/storage/outcomes';
 import type { Database } from '@/db/database';
 import { inTransaction, withLargeCache, type Sql } from '@/db/sql';
@@ -9,7 +11,7 @@ import { putRecentLocation } from './places';
 import { fillWith } from './records';
 import { readIfSound, salvageRecords } from './salvage';
 
-const TALLIES = 'SELECT location_key, items, units FROM places ORDER BY location_key';
+const TALLIES = 'SELECT location_key AS key, name, items, units FROM places ORDER BY location_key';
 
 /** Records of one item in one place are all kept, as twins. */
 function numbered(records: CountRecord[]): StoredRecord[] {
@@ -22,16 +24,38 @@ function numbered(records: CountRecord[]): StoredRecord[] {
   });
 }
 
-/** The damaged file's own account of what it held. Schema 1 kept only a total. */
-async function addsUp(damaged: Sql, fresh: Sql, rescued: number): Promise<boolean> {
-  const tallies = await readIfSound(damaged, TALLIES);
-  if (tallies) return JSON.stringify(tallies) === JSON.stringify(await fresh.query(TALLIES));
-  const totals = await readIfSound<{ records: number }>(damaged, 'SELECT records FROM totals');
-  return totals?.[0]?.records === rescued;
+type Tally = Place & { key: string };
+
+/** What is missing by the damaged file's own account of what it held. Schema 1 kept only a total. */
+async function shortfall(damaged: Sql, fresh: Sql, rescued: number): Promise<Loss | null> {
+  const tallies = await readIfSound<Tally>(damaged, TALLIES);
+  if (!tallies) {
+    const [total] =
+      (await readIfSound<{ records: number }>(damaged, 'SELECT records FROM totals')) ?? [];
+    return total?.records === rescued
+      ? null
+      : { records: Math.max(0, (total?.records ?? 0) - rescued), places: [] };
+  }
+  const found = new Map((await fresh.query<Tally>(TALLIES)).map((tally) => [tally.key, tally]));
+  const short = tallies.filter(
+    ({ key, items, units }) => found.get(key)?.items !== items || found.get(key)?.units !== units,
+  );
+  if (short.length === 0 && tallies.length === found.size) return null;
+  return {
+    records: Math.max(0, tallies.reduce((sum, { items }) => sum + items, 0) - rescued) || 0,
+    places: short.flatMap(({ name }) => {
+      const location = checkLocation(String(name ?? ''));
+      return location.ok ? { name: location.value } : [];
+    }),
+  };
 }
 
 /** Copies what can be read from a damaged file into an empty database. The file is only read. */
-export async function rescueInto(database: Database, damaged: Sql): Promise<RescueReport> {
+export async function rescueInto(
+  database: Database,
+  damaged: Sql,
+  witness: Witness | null,
+): Promise<RescueReport> {
   // `writable_schema` has SQLite put up with a bad schema row, and with a file that is cut short.
   await damaged.script('PRAGMA query_only = ON; PRAGMA writable_schema = ON');
   const { records, hasGaps } = await salvageRecords(damaged);
@@ -44,6 +68,8 @@ export async function rescueInto(database: Database, damaged: Sql): Promise<Resc
   if (!(await readIfSound(damaged, 'SELECT twin FROM records LIMIT 0'))) {
     records.sort((a, b) => Date.parse(a.updatedAt) - Date.parse(b.updatedAt));
   }
+  const [ledger] =
+    (await readIfSound<{ writes: number }>(damaged, 'SELECT writes FROM ledger')) ?? [];
   const rows = numbered(records);
   return database.run((sql) =>
     withLargeCache(sql, () =>
@@ -54,8 +80,14 @@ export async function rescueInto(database: Database, damaged: Sql): Promise<Resc
           if (!location.ok || location.value === null) continue;
           await putRecentLocation(sql, location.value, String(usedAt));
         }
-        const complete = !hasGaps && (await addsUp(damaged, sql, rows.length));
-        return { records: rows.length, complete };
+        const loss = together(
+          await shortfall(damaged, sql, rows.length),
+          hasGaps ? { records: 0, places: [] } : null,
+        );
+        const writes = ledger?.writes ?? (loss ? 0 : Infinity);
+        const lostWrites = lossSince(witness, { writes, records: rows.length });
+        await sql.query('UPDATE ledger SET writes = max(writes, ?)', [witness?.writes ?? 0]);
+        return { records: rows.length, loss: together(loss, lostWrites) };
       }),
     ),
   );

@@ -7,6 +7,8 @@ const DEFAULTS = {
   lastLocation: null,
   vibrateOnScan: true,
   zoom: 0,
+  witness: null,
+  loss: null,
   lastFault: null,
   lastFaultAt: null,
   csvDelimiter: ',',

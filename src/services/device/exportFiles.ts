@@ -11,7 +11,8 @@ export interface SavedExport {
 }
 
 export interface PickedFolder {
-  save(fileName: string, bytes: FileBytes): void;
+  /** Gives the file's name, which the system changes if the one asked for is taken. Null if its address hides that. */
+  save(fileName: string, bytes: FileBytes): string | null;
 }
 
 const CSV = 'text/csv';
@@ -64,6 +65,7 @@ async function askForFolder(): Promise<PickedFolder | null> {
         const file = folder.createFile(fileName, CSV);
         try {
           writeWhole(file, bytes);
+          return /[^:]+\.csv$/.exec(file.name)?.[0] ?? null;
         } catch (error) {
           file.delete();
           throw error;

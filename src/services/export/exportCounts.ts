@@ -45,8 +45,7 @@ export async function exportToFolder(
   const outcome = await attempt(async (): Promise<ExportOutcome> => {
     const folder = await folderPicker()?.();
     if (!folder) return { status: 'cancelled' };
-    const fileName = exportFileName(new Date());
-    folder.save(fileName, await csvOf(stocktake, location));
+    const fileName = folder.save(exportFileName(new Date()), await csvOf(stocktake, location));
     return { status: 'saved', fileName };
   });
   return outcome.ok ? outcome.value : notSaved(stocktake, outcome.error);

@@ -1,18 +1,31 @@
 import type { ClearOutcome } from '@/core/storage/outcomes';
 import { attempt } from '@/core/storage/storageError';
+import type { Store } from '@/core/store';
+import type { CountRepository } from '@/repositories/countRepository';
 import { removeExports } from '@/services/device/exportFiles';
-import { noteFailure } from '@/services/settingsStore';
-import type { Stocktake } from '@/services/stocktake';
+import { noteFailure, type SettingsStore } from '@/services/settingsStore';
 
 import { removeDamagedFiles } from './databaseFile';
 
+interface ClearParts {
+  repository: CountRepository;
+  settings: SettingsStore;
+  clearings: Store<number>;
+}
+
 /** Everything after the delete. It runs again at each launch until it has worked. */
-export async function finishClear({ repository, settings }: Stocktake): Promise<ClearOutcome> {
+export async function finishClear({ repository, settings }: ClearParts): Promise<ClearOutcome> {
   const steps = await Promise.all([
     attempt(async () => {
       // A location that has been chosen since the delete belongs to the next stocktake.
       if ((await repository.recentLocations()).length > 0) return;
-      const stored = await settings.change({ lastLocation: null });
+      const stored = await settings.change({
+        lastLocation: null,
+        lastFault: null,
+        lastFaultAt: null,
+        witness: null,
+        loss: null,
+      });
       if (!stored.ok) throw stored.error;
     }),
     attempt(() => removeExports(Infinity)),
@@ -26,7 +39,7 @@ export async function finishClear({ repository, settings }: Stocktake): Promise<
 }
 
 /** The database goes first: it is the step that can fail for lack of room, and it is atomic. */
-export async function clearAllData(stocktake: Stocktake): Promise<ClearOutcome> {
+export async function clearAllData(stocktake: ClearParts): Promise<ClearOutcome> {
   const deleted = await attempt(stocktake.repository.clearAll);
   if (!deleted.ok) return { status: 'nothing-deleted', error: deleted.error };
   stocktake.clearings.set(stocktake.clearings.get() + 1);

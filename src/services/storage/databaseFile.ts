@@ -1,10 +1,12 @@
 import { openDatabaseAsync } from 'expo-sqlite';
 
+import { together } from '@/core/storage/loss';
 import type { RescueReport } from '@/core/storage/outcomes';
 import { openDatabase, type Database } from '@/db/database';
-import { withPreparedStatements, type Connection } from '@/db/sql';
+import { withPreparedStatements, type Sql } from '@/db/sql';
 import { rescueInto } from '@/repositories/sqlite/rescue';
 import { addMarker, listMarkers, removeDatabase } from '@/services/device/databaseFolder';
+import type { SettingsStore } from '@/services/settingsStore';
 
 /**
  * Each rescue makes a new generation of the file, and leaves the damaged one where it is. An empty
@@ -20,31 +22,51 @@ async function generationInUse(): Promise<number> {
   return Math.max(0, ...markers.map((name) => Number(name.slice(MARKER.length))));
 }
 
-/** Without its own connection, Android shares a handle that garbage collection can close. */
-const connect = (generation: number): Promise<Connection> =>
-  openDatabaseAsync(fileOf(generation), { useNewConnection: true });
+/** Closing a file writes its log into it. So even a damaged file stays open, until it is removed. */
+const connections = new Map<number, Sql>();
+
+async function connect(generation: number): Promise<Sql> {
+  const sql =
+    connections.get(generation) ??
+    // Without its own connection, Android shares a handle that garbage collection can close.
+    withPreparedStatements(await openDatabaseAsync(fileOf(generation), { useNewConnection: true }));
+  connections.set(generation, sql);
+  return sql;
+}
+
+async function disconnect(generation: number): Promise<void> {
+  const sql = connections.get(generation);
+  connections.delete(generation);
+  await sql?.close().catch(() => {});
+}
+
+async function remove(generation: number): Promise<void> {
+  await disconnect(generation);
+  await removeDatabase(fileOf(generation));
+}
+
+export async function closeFiles(): Promise<void> {
+  await Promise.all([...connections.keys()].map(disconnect));
+}
 
 export async function openCurrentDatabase(): Promise<Database> {
   return openDatabase(await connect(await generationInUse()));
 }
 
-/** The file in use must be closed. Until the last step nothing has changed, so it can be tried again. */
-export async function rescueDatabase(): Promise<RescueReport> {
+/** Until the last step the file in use is the same, so this can be tried again. */
+export async function rescueDatabase(settings: SettingsStore): Promise<RescueReport> {
   const generation = await generationInUse();
-  await removeDatabase(fileOf(generation + 1));
-  const damaged = withPreparedStatements(await connect(generation));
-  try {
-    const fresh = await openDatabase(await connect(generation + 1));
-    const report = await rescueInto(fresh, damaged).finally(fresh.close);
-    await addMarker(MARKER + (generation + 1));
-    return report;
-  } finally {
-    await damaged.close().catch(() => {});
-  }
+  await remove(generation + 1);
+  const fresh = await openDatabase(await connect(generation + 1));
+  const { witness, loss } = settings.get();
+  const report = await rescueInto(fresh, await connect(generation), witness);
+  const noted = await settings.change({ loss: together(loss, report.loss) });
+  if (report.loss && !noted.ok && noted.error.fault === 'full') throw noted.error;
+  await addMarker(MARKER + (generation + 1));
+  return report;
 }
 
 export async function removeDamagedFiles(): Promise<void> {
   const inUse = await generationInUse();
-  for (let generation = 0; generation < inUse; generation++)
-    await removeDatabase(fileOf(generation));
+  for (let generation = 0; generation < inUse; generation++) await remove(generation);
 }

@@ -1,4 +1,5 @@
 import { openDatabase } from '@/db/database';
+import { withPreparedStatements } from '@/db/sql';
 import { connectInNode } from '@/testing/nodeSql';
 
 /** Upgrades a file, and is killed just before the first statement that starts with some words. */
@@ -10,4 +11,4 @@ const connection = connectInNode(file, async (source) => {
   if (source.startsWith(fatal)) process.kill(process.pid, 'SIGKILL');
 });
 
-void openDatabase(connection);
+void openDatabase(withPreparedStatements(connection));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Location } from '@/core/records/location';
 import type { CountRecord } from '@/core/records/record';
 import type { Summary } from '@/core/records/totals';
+import type { Loss } from '@/core/storage/loss';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
@@ -14,8 +15,8 @@ import { Icon, type IconName } from '@/ui/components/Icon';
 import { KeyCatcher } from '@/ui/components/KeyCatcher';
 import { Message } from '@/ui/components/Message';
 import { Page } from '@/ui/components/Page';
-import { SpanNote } from '@/ui/components/SpanNote';
 import { ReadFailed } from '@/ui/components/StatusPanel';
+import { LossNote, SpanNote } from '@/ui/components/StockNotes';
 import { corner, layout, space, target, usePalette } from '@/ui/theme';
 
 export interface Overview {
@@ -27,6 +28,7 @@ export interface HomeProps {
   location: Location;
   overview: Overview | undefined;
   failed: boolean;
+  loss: Loss | null;
   /** A hardware scanner was used here, where it counts nothing. */
   scannedEarly: boolean;
   hardware: FieldBinding;
@@ -56,6 +58,7 @@ export function Home({ location, overview, ...props }: HomeProps): ReactNode {
     <View style={layout.fill}>
       <Page footer={footer}>
         {props.failed && <ReadFailed onRetry={props.onRetry} />}
+        <LossNote loss={props.loss} />
         {overview && (
           <>
             <SpanNote span={overview.summary.span} />

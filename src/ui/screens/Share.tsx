@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DELIMITERS, type Delimiter } from '@/core/export/csv';
 import type { Summary } from '@/core/records/totals';
+import type { Loss } from '@/core/storage/loss';
 import type { ExportOutcome } from '@/core/storage/outcomes';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
@@ -11,8 +12,8 @@ import { Card, Fact } from '@/ui/components/Card';
 import { LocationFilterChip, type LocationChoice } from '@/ui/components/LocationFilterChip';
 import { Message } from '@/ui/components/Message';
 import { Page } from '@/ui/components/Page';
-import { SpanNote } from '@/ui/components/SpanNote';
 import { ReadFailed } from '@/ui/components/StatusPanel';
+import { LossNote, SpanNote } from '@/ui/components/StockNotes';
 import { SwitchRow } from '@/ui/components/SwitchRow';
 import { layout, target } from '@/ui/theme';
 
@@ -21,6 +22,7 @@ export interface ShareProps {
   /** All the records there are, when only some are chosen. */
   outOf: number | undefined;
   failed: boolean;
+  loss: Loss | null;
   location: LocationChoice;
   delimiter: Delimiter;
   protect: boolean;
@@ -67,6 +69,7 @@ export function Share(props: ShareProps): ReactNode {
   return (
     <Page footer={footer}>
       {props.failed && <ReadFailed onRetry={props.onRetry} />}
+      <LossNote loss={props.loss} />
       <SpanNote span={summary?.span ?? null} />
       {records !== undefined && (
         <Card>

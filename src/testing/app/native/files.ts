@@ -43,7 +43,9 @@ class Directory extends Entry {
     fs.mkdirSync(this.uri, { recursive: intermediates });
   }
   createFile(name) {
+    // Android's FileUtils.buildUniqueFile numbers a name that is taken.
     const file = new File(this, name);
+    if (file.exists) return this.createFile(name.replace('.csv', ' (1).csv'));
     file.create();
     return file;
   }

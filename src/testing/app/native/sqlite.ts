@@ -10,7 +10,8 @@ import BetterSqlite from 'better-sqlite3';
 
 import { phone } from '../phone';
 
-const NEEDS_ROOM = /^\s*(INSERT(?! INTO export_order)|UPDATE|DELETE|REPLACE|COMMIT|VACUUM)/;
+const NEEDS_ROOM =
+  /^\s*(INSERT(?! INTO export_order)|UPDATE(?!.*WHERE false)|DELETE|REPLACE|COMMIT|VACUUM)/;
 
 async function before(source, bindings) {
   await phone.beforeSql(source, bindings);

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 
 import type { Summary } from '@/core/records/totals';
+import type { Loss } from '@/core/storage/loss';
 import { strings } from '@/i18n/strings';
 
 import { Message } from './Message';
@@ -15,4 +16,8 @@ export function SpanNote({ span }: Pick<Summary, 'span'>): ReactNode {
       detail={strings.span.help}
     />
   );
+}
+
+export function LossNote({ loss }: { loss: Loss | null }): ReactNode {
+  return loss && <Message text={strings.loss.missing(loss)} detail={strings.loss.help(loss)} />;
 }
