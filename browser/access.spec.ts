@@ -1,8 +1,8 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { EAN, expect, test } from './fixtures';
-import { SMALL_PHONE } from './support/counter';
-import { doubleText, LONGEST, ORDINARY, tour } from './support/tour';
+import { SMALL_PHONE, SMALL_PHONES } from './support/counter';
+import { doubleText, LONG_PLACE, LONGEST, ORDINARY, tour } from './support/tour';
 
 test.describe.configure({ timeout: 300_000 });
 
@@ -79,6 +79,37 @@ test.describe('on a small phone', () => {
     }
   });
 });
+
+const overlap = (a, b) =>
+  a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
+const boxesOf = (locators) => Promise.all(locators.map((each) => each.boundingBox()));
+
+for (const { viewport, insets } of SMALL_PHONES) {
+  test(`at ${viewport.width}x${viewport.height}, no control is on the frame, an inset, a digit or Done`, async ({
+    counter,
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    await counter.setInsets(insets);
+    await counter.open();
+    await counter.start(LONG_PLACE.location);
+    await counter.scan(EAN);
+    const taken = await boxesOf([
+      page.getByTestId('scan-frame'),
+      ...[...'0123456789', 'Done'].map((name) => counter.button(name)),
+    ]);
+    taken.push(
+      { ...viewport, x: 0, y: 0, height: insets.top },
+      { ...viewport, x: 0, y: viewport.height - insets.bottom },
+    );
+    await counter.finish(12);
+    for (const step of ['tap Undo', 'tap Redo', `scan ${LONG_PLACE.location}⏎`]) {
+      await counter.play([step], 500);
+      const boxes = await boxesOf([counter.lastSave, ...(await page.getByRole('button').all())]);
+      expect(boxes.filter((box) => taken.some((other) => overlap(box, other)))).toEqual([]);
+    }
+  });
+}
 
 test('with reduced motion the toast does not move', async ({ counter, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });

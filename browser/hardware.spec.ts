@@ -91,3 +91,39 @@ test('a scan replaces what is in Search', async ({ counter }) => {
   await counter.play([`scan ${OTHER_EAN.text}⏎`, `scan ${EAN.text}⇥`]);
   await expectRows(counter, [[EAN.text, 'Bay', 12]]);
 });
+
+test.describe('on a touch screen', () => {
+  test.use({ hasTouch: true });
+
+  test('two thumbs that overlap each press their key, and a lone one presses once', async ({
+    counter,
+    page,
+  }) => {
+    await counter.play([`scan ${EAN.text}⏎`], 0);
+    const [one, two] = await Promise.all(
+      [1, 2].map(async (id) => ({ id, ...(await counter.centreOf(`${id}`)) })),
+    );
+    const devtools = await page.context().newCDPSession(page);
+    for (const [type, ...touchPoints] of [
+      ['touchStart', one],
+      ['touchStart', one, two],
+      ['touchEnd', one],
+      ['touchEnd'],
+    ]) {
+      await devtools.send('Input.dispatchTouchEvent', { type, touchPoints });
+    }
+    await counter.button('3').tap();
+    await counter.button('Done').tap();
+    await expect(counter.text('1 item · 123 units')).toBeVisible();
+  });
+});
+
+test('quick deliberate taps all count', async ({ counter }) => {
+  await counter.play(['tap Type_Barcode 0 3 6 Continue', 'keys@20 12', 'tap Done'], 0);
+  await expect(counter.lastSave).toContainText('03612');
+});
+
+test('a scan over a selected location that it starts with is whole', async ({ counter }) => {
+  await counter.play(['tap Bay,_change', 'keys 5⏎', 'tap 5,_change', `scan ${EAN.text}⏎`]);
+  await expect(counter.field('Location')).toHaveValue(EAN.text);
+});

@@ -76,6 +76,19 @@ for (const top of [120, 680]) {
   });
 }
 
+for (const [aimed, other] of [
+  [420, 335],
+  [385, 470],
+]) {
+  test(`of two labels in the frame, the one at ${aimed} beats the one at ${other}`, async ({
+    counter,
+    page,
+  }) => {
+    await show(page, { ...OTHER_EAN, top: other, height: 5 }, { ...EAN, top: aimed, height: 5 });
+    await expect(counter.sheet).toContainText(EAN.text);
+  });
+}
+
 test('a code outside the frame gets a hint, and counts once it has stayed', async ({
   counter,
   page,

@@ -53,7 +53,7 @@ test('Count again and Undo mend the last count, after a restart too', async ({ c
   await page.goto('/scan');
   await expect(counter.lastSave).toContainText('was 12');
   await counter.tap('Undo');
-  await expect(counter.text(/^Undone: back to 12/)).toBeVisible();
+  await expect(counter.text('Undone: 9 removed, back to 12')).toBeVisible();
   await counter.review();
   await expectRows(counter, [[EAN.text, 'Bay 9', 12]]);
 });
@@ -83,7 +83,8 @@ test('fifteen items under a forgotten location move in five taps and the name', 
   const taps = await tapsIn(page, async () => {
     await counter.tap('Recent counts');
     await counter.look();
-    await counter.inRecent(14, 'Move from here').click();
+    await counter.recentRows.nth(14).click();
+    await counter.inRecent(14, 'Move this and 14 later').click();
     await expect(counter.field('Location')).toBeFocused();
     await counter.play(['keys Loft'], 0);
     await counter.tap('Continue');

@@ -1,6 +1,6 @@
 import { parse } from 'csv-parse/sync';
 
-import { records as earlier } from '@/testing/released/1.0.0.json';
+import { records as earlier } from '@/testing/released/1.1.0.json';
 import { variedCounts } from '@/testing/stockFile';
 
 import { expect, test } from './fixtures';
@@ -16,7 +16,7 @@ test('a whole stocktake: upgraded, 150 mixed items with slips and a restart, exp
   test.setTimeout(600_000);
   const items = variedCounts(150).map((count, n) => ({ ...count, location: shelfOf(n) }));
   const lookAndTap = (control) => counter.look().then(() => control.click());
-  await counter.open(releasedDatabase('1.0.0'));
+  await counter.open(releasedDatabase('1.1.0'));
   await counter.start(shelfOf(0));
 
   for (const [n, { barcode, format, location, quantity }] of items.entries()) {
@@ -29,7 +29,8 @@ test('a whole stocktake: upgraded, 150 mixed items with slips and a restart, exp
     // The second shelf is forgotten, and its first five counts are moved afterwards.
     if (n === SHELF + 5) {
       await counter.tap('Recent counts');
-      await lookAndTap(counter.inRecent(4, 'Move from here'));
+      await lookAndTap(counter.recentRows.nth(4));
+      await lookAndTap(counter.inRecent(4, 'Move this'));
       await lookAndTap(counter.button(location));
       await lookAndTap(counter.button('Move'));
       await expect(counter.text(`Moved 5 counts to ${location}`)).toBeVisible();

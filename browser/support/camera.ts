@@ -8,6 +8,8 @@ export interface Print {
   /** Where its top edge lies in the picture, which is 480 by 900. In the middle, if left out. */
   top?: number;
   left?: number;
+  /** Of its bars, in millimetres. */
+  height?: number;
 }
 
 export interface StagedCamera {
@@ -74,8 +76,8 @@ export function stageCamera(): void {
 export async function show(page: Page, ...prints: Print[]): Promise<void> {
   const look = { scale: 2, padding: 14, backgroundcolor: 'FFFFFF', includetext: true };
   const images = await Promise.all(
-    prints.map(async ({ bcid, text, ...place }) => {
-      const size = /qrcode|datamatrix/.test(bcid) ? { scale: 3 } : { height: 14 };
+    prints.map(async ({ bcid, text, height = 14, ...place }) => {
+      const size = /qrcode|datamatrix/.test(bcid) ? { scale: 3 } : { height };
       const png = await toBuffer({ ...look, ...size, bcid, text });
       return { ...place, png: png.toString('base64') };
     }),

@@ -114,6 +114,11 @@ export class Counter {
     await this.button(name).click();
   }
 
+  async centreOf(name: string): Promise<{ x: number; y: number }> {
+    const { x, y, width, height } = (await this.button(name).boundingBox())!;
+    return { x: x + width / 2, y: y + height / 2 };
+  }
+
   /** The taps are stamped 200 ms apart, and the second is sent once the page has dealt with the first. */
   async doubleTap(control: Locator): Promise<void> {
     await control.click({ trial: true });

@@ -134,14 +134,17 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
 
 /** Doubles all text, as a phone's largest setting does. Icons keep their size, and keys stop at their cap. */
 export function doubleText(): void {
-  const doubled = new WeakSet<Element>();
+  const doubled = new WeakMap<Element, string>();
   new MutationObserver(() => {
     for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
+      if (doubled.get(element) === element.className) continue;
+      if (doubled.has(element)) element.style.fontSize = '';
       const { fontSize, fontFamily } = getComputedStyle(element);
-      if (doubled.has(element) || fontFamily.includes('MaterialSymbols')) continue;
-      doubled.add(element);
-      const scale = element.closest('[data-testid="keypad"]') ? 1.6 : 2;
+      if (fontFamily.includes('MaterialSymbols')) continue;
+      doubled.set(element, element.className);
+      const cap = element.closest('[data-testid="keypad"]') ? 1.6 : 2;
+      const scale = element.dataset.testid === 'fixed-size' ? 1.2 : cap;
       element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
     }
-  }).observe(document, { childList: true, subtree: true });
+  }).observe(document, { childList: true, subtree: true, attributeFilter: ['class'] });
 }

@@ -33,7 +33,7 @@ export interface Line extends Edit {
 export interface KeyOwner {
   text: Watchable<string>;
   /** Whether the start of a scan would spoil that text, so that a tap must wait out a stall. */
-  needsWholeLine?(): boolean;
+  needsWholeLine?(typed: string): boolean;
   /** Whether that text is a doubtful code, which the next key takes the place of. */
   typingReplacesText?(): boolean;
   take(line: Line): void;
@@ -84,7 +84,7 @@ export function createLineReader(clock: Clock): LineReader {
     const pace = paceOf(line) ?? lastLine?.pace ?? 0;
     if (line.taps.length > 0) {
       if (pace > SLOWEST_SCANNER_MS || line.pasted) return 0;
-      if (!line.owner.needsWholeLine?.()) return Math.max(TAP_PAUSE_MS, 1.5 * pace);
+      if (!line.owner.needsWholeLine?.(line.typed)) return Math.max(TAP_PAUSE_MS, 1.5 * pace);
     }
     const cameAtOnce = line.pasted && line.gaps.length === 0;
     const isWhole = cameAtOnce || (line.typed.length === 13 && isValidGtin(line.typed));

@@ -32,7 +32,7 @@ export function useTextField({
   onRefusedScan,
   onSubmit,
 }: TextFieldOptions): TextField {
-  const { judge } = useStocktake();
+  const { judge, session } = useStocktake();
   const [text] = useState(() => createStore(initial));
   const [lines] = useState(() => createStore<Line | null>(null));
 
@@ -51,6 +51,7 @@ export function useTextField({
   });
   useEffect(() => lines.subscribe(() => take(lines.get()!)), [lines]);
 
-  const owner = { text, take: lines.set, needsWholeLine: () => onRefusedScan !== undefined };
+  const mayBeScan = (typed: string): boolean => typed.length > 1 || session.keys.hasScanner.get();
+  const owner = { text, take: lines.set, needsWholeLine: onRefusedScan && mayBeScan };
   return { binding: useKeyField(owner, focus), text: useWatchable(text) };
 }

@@ -2,7 +2,10 @@ import { Navigator, router } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
 import { Fragment, useEffect, useRef, useState, type ReactNode } from 'react';
 
+import type { Layer } from '@/core/counting/layers';
 import { useStocktake } from '@/providers/StocktakeProvider';
+
+import { useLeave } from './useLeave';
 
 /** These routes draw their own layer, so they open at once. */
 const DRAWN_BY_ROUTE = ['location', 'recent', 'move'];
@@ -14,14 +17,31 @@ const DRAWN_BY_ROUTE = ['location', 'recent', 'move'];
 const ROUTE_LAG_MS = 60;
 
 /**
- * Runs the count loop for as long as its screen is open, and keeps one route for each of its layers.
- * The system's Back takes a route off, which is only a request to the loop.
+ * Always two: the layer in front, and one for Back to fall onto. So an item adds nothing to a
+ * browser's history, where going back takes time and can cross with the next scan.
+ */
+function routesFor(layers: Layer[]): string[] {
+  const names = layers.map((layer) => layer.name);
+  const front = names.pop();
+  return front ? [names.includes('recent') ? 'recent' : 'scan', front] : [];
+}
+
+let routesMade = 0;
+const newRoute = (name: string): { name: string; key: string } => ({
+  name,
+  key: `${name}-${++routesMade}`,
+});
+
+/**
+ * Runs the count loop for as long as its screen is open, and keeps the routes in step with it. The
+ * system's Back takes a route off, which is only a request to the loop.
  */
 export function useLayerRoutes(): ReactNode {
   const { session } = useStocktake();
+  const leave = useLeave();
   const { state, navigation, descriptors, NavigationContent } = Navigator.useContext();
   const [first] = useState(state.routes.at(-1)?.name);
-  const routesWanted = useRef(0);
+  const routesBefore = useRef(0);
 
   useEffect(() => {
     if (first !== 'scan' && first !== 'location') return router.dismissTo('/');
@@ -30,25 +50,36 @@ export function useLayerRoutes(): ReactNode {
   }, [first, session]);
 
   useEffect(() => {
-    if (state.routes.length < routesWanted.current) session.back();
-    routesWanted.current = state.routes.length;
+    const wentBack = state.routes.length < routesBefore.current;
+    routesBefore.current = state.routes.length;
+    if (wentBack && session.layers.get().length === 1) return leave();
+
     const open = state.routes.map((route) => route.name);
-    const wanted = (): string[] => session.layers.get().map((layer) => layer.name);
+    const wanted = (): string[] => routesFor(session.layers.get());
+    const isInStep = (): boolean => wanted().every((name, i) => name === open[i]);
     let timer: ReturnType<typeof setTimeout> | undefined;
 
     function follow(): void {
       timer = undefined;
-      if (wanted().length === 0 || String(wanted()) === String(open)) return;
-      const routes = wanted().map((name) => state.routes[open.indexOf(name)] ?? { name });
-      routesWanted.current = routes.length;
+      if (isInStep()) return;
+      // A route that stays keeps what it drew: Recent counts its place in the list, a prompt its field.
+      const unused = new Map(state.routes.map((route) => [route.name, route]));
+      const routes = wanted().map((name) => {
+        const route = unused.get(name) ?? newRoute(name);
+        unused.delete(name);
+        return route;
+      });
       // The new state runs this effect again.
       stop();
-      navigation.dispatch(CommonActions.reset({ index: routes.length - 1, routes } as never));
+      navigation.dispatch(CommonActions.reset({ ...state, index: 1, routes } as never));
     }
 
     function onChange(): void {
-      if (wanted().some((name) => DRAWN_BY_ROUTE.includes(name) && !open.includes(name))) follow();
-      else if (String(wanted()) !== String(open)) timer = timer ?? setTimeout(follow, ROUTE_LAG_MS);
+      const opensDrawn = wanted().some(
+        (name) => DRAWN_BY_ROUTE.includes(name) && !open.includes(name),
+      );
+      if (opensDrawn) follow();
+      else if (!isInStep()) timer = timer ?? setTimeout(follow, ROUTE_LAG_MS);
     }
 
     function stop(): void {
@@ -57,7 +88,9 @@ export function useLayerRoutes(): ReactNode {
     }
 
     const unsubscribe = session.layers.subscribe(onChange);
-    onChange();
+    // The router must first have seen the route go, or it adds no history entry for the next.
+    if (wentBack) timer = setTimeout(() => [session.back, follow].forEach((step) => step()));
+    else onChange();
     return stop;
   }, [state, navigation, session]);
 

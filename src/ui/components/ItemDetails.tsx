@@ -130,6 +130,7 @@ export function ItemDetails({ entry, actions, busy }: PartProps & { busy: boolea
             title={strings.action.cancel}
             look="link"
             disabled={busy}
+            surface={entry?.serial}
             onPress={() => entry && actions.cancel(entry)}
           />
         </View>

@@ -59,7 +59,7 @@ function Key({
   const disabled = status === 'blocked';
 
   function press(event: GestureResponderEvent): void {
-    if (!disabled) gate(onPress, tapOf(event, fingers));
+    if (!disabled) gate(onPress, tapOf(event, fingers.surface.get()));
   }
   useEffect(() => fingers.add(view, press));
 
@@ -110,15 +110,18 @@ function Digits({ fingers, digits, onKey }: DigitsProps): ReactNode {
 interface KeypadProps extends Pick<KeyProps, 'status'> {
   /** A quantity has × and + and Done. A barcode has ABC, a hyphen and Continue. */
   types: 'quantity' | 'barcode';
+  /** Changes when the keypad starts on something else, which a double tap must not reach. */
+  task: string;
   onKey(key: PadKey): void;
   onLetters(): void;
 }
 
 const words = strings.keypad;
 
-export function Keypad({ types, status, onKey, onLetters }: KeypadProps): ReactNode {
+export function Keypad({ types, task, status, onKey, onLetters }: KeypadProps): ReactNode {
   const { height } = useKeySize();
   const [fingers] = useState(createFingers);
+  useEffect(() => fingers.surface.set(task), [fingers, task]);
   const { upper, lower, confirm } = words[types];
   return (
     <View testID="keypad" style={[styles.pad, { height: 4 * height + 3 * space.sm }]}>

@@ -38,8 +38,8 @@ export function LastSaveLine({ progress, location, actions }: LastSaveLineProps)
   const namesPlace = strings.place(place).length <= SHORT_NAME || !sameLocation(place, location);
   return (
     <Card testID="last-save" style={styles.card}>
-      <View style={layout.row}>
-        <AppText size="strong" style={layout.fill}>
+      <View style={layout.wrap}>
+        <AppText size="strong" style={styles.barcode}>
           {count.barcode}
         </AppText>
         {!undone && <WasPill quantity={count.was} />}
@@ -70,5 +70,6 @@ function Action({
 
 const styles = StyleSheet.create({
   card: { paddingVertical: space.sm - 2, paddingHorizontal: space.md, gap: 2 },
+  barcode: { flexGrow: 1 },
   words: { flexGrow: 1, flexShrink: 1, flexBasis: 100, alignItems: 'flex-start' },
 });

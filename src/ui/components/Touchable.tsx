@@ -24,18 +24,20 @@ export interface TouchableProps extends Omit<
   'style' | 'onPress'
 > {
   style?: StyleProp<ViewStyle>;
+  /** For a control that stays in place while what it acts on changes. */
+  surface?: unknown;
   onPress(): void;
 }
 
 /** Anything that can be tapped: big enough for a thumb, visibly pressed, and safe from double taps. */
-export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactNode {
+export function Touchable({ style, surface, onPress, ...rest }: TouchableProps): ReactNode {
   const gate = use(TapGateContext);
-  const [surface] = useState(Symbol);
+  const [own] = useState(Symbol);
   return (
     <Pressable
       role="button"
       {...rest}
-      onPress={(event) => gate(onPress, tapOf(event, surface))}
+      onPress={(event) => gate(onPress, tapOf(event, surface ?? own))}
       style={({ pressed }) => [styles.base, pressed && styles.pressed, style]}
     />
   );

@@ -1,10 +1,14 @@
 import type { RefObject } from 'react';
 import type { GestureResponderEvent, View } from 'react-native';
 
+import { createStore, type Store } from '@/core/store';
+
 type Key = RefObject<View | null>;
 type Press = (event: GestureResponderEvent) => void;
 
 export interface Fingers {
+  /** What the keys have in common, for the guard against double taps. */
+  surface: Store<string>;
   /** Returns the way to take the key out again. */
   add(key: Key, press: Press): () => void;
   down(key: Key, event: GestureResponderEvent): void;
@@ -29,6 +33,7 @@ export function createFingers(): Fingers {
   }
 
   return {
+    surface: createStore(''),
     add(key, press) {
       keys.set(key, press);
       return () => void keys.delete(key);

@@ -87,6 +87,7 @@ export function EntrySheet({
       <Veil depth={asks ? 'front' : 'hidden'}>
         <Keypad
           types={isTyping ? 'barcode' : 'quantity'}
+          task={`${items?.open.serial} ${waiting.length}`}
           status={busy ? 'busy' : items?.open.lookup.status === 'failed' ? 'blocked' : 'ready'}
           onKey={onKey}
           onLetters={() => actions.typesLetters.set(true)}
