@@ -1,7 +1,13 @@
 import { readFileSync } from 'node:fs';
 import { setTimeout } from 'node:timers/promises';
 
-import { expect, type BrowserContext, type Locator, type Page } from '@playwright/test';
+import {
+  expect,
+  type BrowserContext,
+  type CDPSession,
+  type Locator,
+  type Page,
+} from '@playwright/test';
 
 import { DOUBLE_TAP_MS } from '@/core/input/taps';
 import { readStep, STEP_GAP_MS, type ScriptKey } from '@/testing/keyScript';
@@ -32,6 +38,8 @@ export async function equip(context: BrowserContext): Promise<void> {
 
 /** Works the app as a person does, through the names on its controls. */
 export class Counter {
+  private throttle?: CDPSession;
+
   constructor(readonly page: Page) {}
 
   button(name: string): Locator {
@@ -74,8 +82,8 @@ export class Counter {
   }
 
   async slowDown(rate: number): Promise<void> {
-    const devtools = await this.page.context().newCDPSession(this.page);
-    await devtools.send('Emulation.setCPUThrottlingRate', { rate });
+    this.throttle ??= await this.page.context().newCDPSession(this.page);
+    await this.throttle.send('Emulation.setCPUThrottlingRate', { rate });
   }
 
   /** Like real hardware, it keeps its pace and stamps each key, however busy the page is. */

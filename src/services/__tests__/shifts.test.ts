@@ -134,14 +134,6 @@ test(`over ${ITEMS} items, none is wrong without a warning, and product numbers 
       share,
       notRight: items.length - items.filter(isRight).length,
     });
-  if (process.env.DBG)
-    require('fs').writeFileSync(
-      '/tmp/sim.json',
-      JSON.stringify([
-        ...items.filter((i) => !isRight(i) || (i.isProduct && !i.atFirstTry)),
-        ...strays,
-      ]),
-    );
 
   expect(
     [...items.filter((item) => !isRight(item)), ...strays].filter((item) => !item.wasWarned),
