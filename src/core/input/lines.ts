@@ -82,9 +82,10 @@ export function createLineReader(clock: Clock): LineReader {
   /** How long a pause ends the line. */
   function patience(line: Gathering): number {
     const pace = paceOf(line) ?? lastLine?.pace ?? 0;
-    if (line.taps.length > 0) {
-      if (pace > SLOWEST_SCANNER_MS || line.pasted) return 0;
-      if (!line.owner.needsWholeLine?.(line.typed)) return Math.max(TAP_PAUSE_MS, 1.5 * pace);
+    const isTapped = line.taps.length > 0;
+    if (isTapped && line.pasted) return 0;
+    if (isTapped && !line.owner.needsWholeLine?.(line.typed)) {
+      return pace > SLOWEST_SCANNER_MS ? 0 : Math.max(TAP_PAUSE_MS, 1.5 * pace);
     }
     const cameAtOnce = line.pasted && line.gaps.length === 0;
     const isWhole = cameAtOnce || (line.typed.length === 13 && isValidGtin(line.typed));

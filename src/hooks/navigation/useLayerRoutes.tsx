@@ -1,6 +1,6 @@
 import { Navigator, router } from 'expo-router';
 import { CommonActions } from 'expo-router/react-navigation';
-import { Fragment, useEffect, useRef, useState, type ReactNode } from 'react';
+import { Fragment, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 
 import type { Layer } from '@/core/counting/layers';
 import { useStocktake } from '@/providers/StocktakeProvider';
@@ -38,7 +38,7 @@ const newRoute = (name: string): { name: string; key: string } => ({
  */
 export function useLayerRoutes(): ReactNode {
   const { session } = useStocktake();
-  const leave = useLeave();
+  const leave = useEffectEvent(useLeave());
   const { state, navigation, descriptors, NavigationContent } = Navigator.useContext();
   const [first] = useState(state.routes.at(-1)?.name);
   const routesBefore = useRef(0);

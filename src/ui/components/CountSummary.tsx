@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Count } from '@/core/records/record';
-import { strings } from '@/i18n/strings';
 import { layout, space } from '@/ui/theme';
 
 import { AppText } from './AppText';
