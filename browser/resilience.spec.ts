@@ -21,7 +21,7 @@ test('a second tab says why it cannot open, and opens once the first has closed'
   await expect(second.text('3 records')).toBeVisible();
 });
 
-for (const release of ['1.0.0', '1.0.0-spellings', '1.1.0']) {
+for (const release of ['1.0.0', '1.0.0-spellings', '1.1.0', '1.2.0']) {
   test(`a database from release ${release} opens whole`, async ({ counter }) => {
     const { records } = JSON.parse(readFileSync(`src/testing/released/${release}.json`, 'utf8'));
     await counter.open(releasedDatabase(release));

@@ -110,6 +110,16 @@ test('the saves of 1.1.0 become counts that can be undone, among 50,000 records'
   expect(await exported(repository)).toHaveLength(50_002);
 });
 
+test('the counts of 1.2.0 keep their corrections, and an undone one can be redone', async () => {
+  const released = JSON.parse(readFileSync(`${RELEASED}/1.2.0.json`));
+  copyFileSync(`${RELEASED}/1.2.0.db`, file);
+  const { repository } = await openFile(file);
+  const counts = await repository.recentCounts();
+  expect(counts).toMatchObject(released.recentCounts);
+  await repository.redo(counts.find((count) => count.barcode === 'UNDONE'));
+  expect(await repository.find('UNDONE', 'A-01-01')).toMatchObject([{ quantity: 8 }]);
+});
+
 test('only the missing steps run', async () => {
   await writeFirstReleaseFile(file, []);
   await (await openFile(file)).database.close();

@@ -1,7 +1,8 @@
 import { loadSettings } from '@/services/settingsStore';
 import { createKeyValueStorage } from '@/testing/countingRig';
 import first from '@/testing/released/1.0.0.json';
-import latest from '@/testing/released/1.1.0.json';
+import second from '@/testing/released/1.1.0.json';
+import third from '@/testing/released/1.2.0.json';
 
 const DEFAULTS = {
   lastLocation: null,
@@ -17,7 +18,8 @@ const DEFAULTS = {
 
 test.each([
   ['1.0.0', first],
-  ['1.1.0', latest],
+  ['1.1.0', second],
+  ['1.2.0', third],
 ])('settings stored by %s are read', async (_, released) => {
   const settings = await loadSettings(createKeyValueStorage(released.storedSettings));
   const { zoomedIn = false, zoomedFar = false, ...others } = released.settings;
@@ -31,7 +33,7 @@ test('a location that spells null is still a location after a restart', async ()
 });
 
 test('nonsense falls back to the defaults', async () => {
-  const nonsense = Object.keys(latest.storedSettings).map((key) => [key, '{'.repeat(99)]);
+  const nonsense = Object.keys(third.storedSettings).map((key) => [key, '{'.repeat(99)]);
   expect((await loadSettings(createKeyValueStorage(Object.fromEntries(nonsense)))).get()).toEqual(
     DEFAULTS,
   );
