@@ -59,9 +59,10 @@ export async function readValue<T>(sql: Sql, source: string): Promise<T> {
   return (await readColumn<T>(sql, source))[0] as T;
 }
 
-export async function inTransaction<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
-  await sql.script('BEGIN IMMEDIATE');
+/** `opening` is a statement that goes along with BEGIN, which saves it a trip. */
+export async function inTransaction<T>(sql: Sql, work: () => Promise<T>, opening = ''): Promise<T> {
   try {
+    await sql.script(`BEGIN IMMEDIATE; ${opening}`);
     const result = await work();
     await sql.script('COMMIT');
     return result;

@@ -1,16 +1,19 @@
+import type { Count } from '@/core/records/record';
 import { createStore } from '@/core/store';
 
 import type { CountRepository } from './countRepository';
 import { listRecentCounts, trimJournal } from './recentCounts';
-import type { IdsAndTime, TableStore, Write } from './tables';
+import type { IdsAndTime, Tables, TableStore, Write } from './tables';
 import {
   deleteRecord,
   editRecord,
   inOverwriteOrder,
   moveCount,
+  readItem,
   redoChange,
   saveCount,
   undoChange,
+  type ItemState,
 } from './writes';
 
 const WRITES_BETWEEN_TRIMS = 50;
@@ -20,16 +23,31 @@ export function createRepository(store: TableStore, { uuid, now }: IdsAndTime): 
   const revision = createStore(0);
   const { read } = store;
 
+  let trimmedAt = 0;
+  /** What the last lookup read. It holds until the next write, so Done need not read it again. */
+  let lookedUp: ItemState | undefined;
+
+  function change<T>(work: (write: Write) => Promise<T>): Promise<T> {
+    return store.write((tables, seq) =>
+      work({ tables, seq, uuid, at: now() }).finally(() => (lookedUp = undefined)),
+    );
+  }
+
+  /** A change to the counts, which readers are told of. */
   async function write<T>(work: (write: Write) => Promise<T>): Promise<T> {
-    let seq = 0;
-    const result = await store.write(async (tables) => {
-      seq = await tables.nextSeq();
-      return work({ tables, seq, uuid, at: now() });
-    });
+    const [result, seq] = await change(async (turn) => [await work(turn), turn.seq] as const);
     revision.set(seq);
-    // No save waits for this. If it fails, the next one does its work.
-    if (seq % WRITES_BETWEEN_TRIMS === 0) store.write(trimJournal).catch(() => {});
+    if (seq - trimmedAt >= WRITES_BETWEEN_TRIMS) {
+      trimmedAt = seq;
+      // No save waits for this. If it fails, the next one does its work.
+      change(({ tables }) => trimJournal(tables)).catch(() => {});
+    }
     return result;
+  }
+
+  async function itemFor(tables: Tables, { barcode, location }: Count): Promise<ItemState> {
+    const isLookedUp = lookedUp?.barcode === barcode && lookedUp.location === location;
+    return isLookedUp ? lookedUp! : readItem(tables, barcode, location);
   }
 
   return {
@@ -46,9 +64,13 @@ export function createRepository(store: TableStore, { uuid, now }: IdsAndTime): 
     ledger: () => read((tables) => tables.ledger()),
     isClearUnfinished: () => read((tables) => tables.isClearUnfinished()),
     find: (barcode, location) =>
-      read(async (tables) => inOverwriteOrder(await tables.slot(barcode, location), barcode)),
+      read(async (tables) => {
+        lookedUp = await readItem(tables, barcode, location);
+        return inOverwriteOrder(lookedUp.slot, barcode);
+      }),
 
-    upsert: (count, corrects) => write((turn) => saveCount(turn, count, corrects)),
+    upsert: (count, corrects) =>
+      write(async (turn) => saveCount(turn, count, await itemFor(turn.tables, count), corrects)),
     undo: (count) => write((turn) => undoChange(turn, count)),
     redo: (count) => write((turn) => redoChange(turn, count)),
     move: (counts, to) =>
@@ -59,10 +81,10 @@ export function createRepository(store: TableStore, { uuid, now }: IdsAndTime): 
       }),
     edit: (id, edit, replacing) => write((turn) => editRecord(turn, id, edit, replacing)),
     delete: (id) => write((turn) => deleteRecord(turn, id)),
-    rememberLocation: (name) => store.write((tables) => tables.putRecentLocation(name, now())),
+    rememberLocation: (name) => change(({ tables, at }) => tables.putRecentLocation(name, at)),
 
     clearAll: () => write(({ tables }) => tables.removeEverything()),
     wipeDeleted: store.wipeDeleted,
-    markClearFinished: () => store.write((tables) => tables.markClearFinished()),
+    markClearFinished: () => change(({ tables }) => tables.markClearFinished()),
   };
 }

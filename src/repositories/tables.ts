@@ -14,9 +14,6 @@ export interface Slot {
 
 /** Plain reads and writes, with no rules in them. SQLite and the tests' stand-in each supply them. */
 export interface Tables extends CountQueries {
-  /** Numbers a write. No number is given twice. */
-  nextSeq(): Promise<number>;
-
   slot(barcode: string, location: Location): Promise<Slot>;
   /** Writes a record, in place of `over` if that is given. */
   putRecord(record: StoredRecord, over?: StoredRecord): Promise<void>;
@@ -38,8 +35,8 @@ export interface Tables extends CountQueries {
 /** Runs work on the tables, one piece at a time. */
 export interface TableStore {
   read<T>(work: (tables: Tables) => Promise<T>): Promise<T>;
-  /** All or nothing. */
-  write<T>(work: (tables: Tables) => Promise<T>): Promise<T>;
+  /** All or nothing. `seq` numbers the write, and no number is given twice. */
+  write<T>(work: (tables: Tables, seq: number) => Promise<T>): Promise<T>;
   wipeDeleted(): Promise<void>;
 }
 

@@ -34,13 +34,34 @@ async function endRedo(tables: Tables, counts: JournalCount[]): Promise<void> {
   }
 }
 
-export async function saveCount(write: Write, entered: Count, corrects?: number): Promise<Receipt> {
-  const { tables, seq, at } = write;
-  const { barcode, format, quantity } = entered;
-  const [known, counts] = await Promise.all([
-    tables.slot(barcode, entered.location),
+/** All that a save needs to know of its item and place. */
+export interface ItemState {
+  barcode: string;
+  location: Location;
+  slot: Slot;
+  counts: JournalCount[];
+}
+
+export async function readItem(
+  tables: Tables,
+  barcode: string,
+  location: Location,
+): Promise<ItemState> {
+  const [slot, counts] = await Promise.all([
+    tables.slot(barcode, location),
     tables.counts(barcode),
   ]);
+  return { barcode, location, slot, counts };
+}
+
+export async function saveCount(
+  write: Write,
+  entered: Count,
+  { slot: known, counts }: ItemState,
+  corrects?: number,
+): Promise<Receipt> {
+  const { tables, seq, at } = write;
+  const { barcode, format, quantity } = entered;
   const fresh = { id: seq, barcode, format, versions: [], undone: [], changed: seq };
   const from = counts.find((count) => count.id === corrects) ?? fresh;
   const now = standing(from);

@@ -57,7 +57,6 @@ function memoryTables(held: Contents): Tables {
     held.counts.filter(({ id }) => !counts.some((count) => count.id === id));
 
   return {
-    nextSeq: async () => ++held.writes,
     ledger: async () => ({
       writes: held.writes,
       records: held.records.length,
@@ -130,13 +129,13 @@ export function createMemoryRepository(source: IdsAndTime): MemoryRepository {
   let lastTurn: Promise<unknown> = Promise.resolve();
 
   const runner =
-    (kind: 'read' | 'write'): TableStore['read'] =>
+    (kind: 'read' | 'write'): TableStore['write'] =>
     (work) => {
       const turn = lastTurn.then(async () => {
         await repository.beforeWork(kind);
         if (kind === 'write' && repository.throwOnWrite) throw new StorageError('full');
-        const draft = { ...contents };
-        const result = await work(memoryTables(draft));
+        const draft = { ...contents, writes: contents.writes + (kind === 'write' ? 1 : 0) };
+        const result = await work(memoryTables(draft), draft.writes);
         contents = draft;
         return result;
       });

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useDeferredValue, useState } from 'react';
 
 import type { Entry } from '@/core/counting/entry';
 import { layerNamed, type Layer } from '@/core/counting/layers';
@@ -30,7 +30,10 @@ function itemsInFront(layers: Watchable<Layer[]>): Watchable<Items> {
 
 export function useEntrySheet(): EntrySheetProps {
   const { session } = useStocktake();
-  const [items] = useState(() => itemsInFront(session.layers));
+  const [watched] = useState(() => itemsInFront(session.layers));
+  const items = useWatchable(watched);
+  // A sheet that has closed is emptied later, so that the Scanner shows first.
+  const lingering = useDeferredValue(items);
   const front = useWatchable(session.layers, (layers) => layers.at(-1)?.name);
   const letters = useWatchable(session.typesLetters);
   const hasOwnField = front === 'location' || (front === 'type-barcode' && letters);
@@ -38,7 +41,7 @@ export function useEntrySheet(): EntrySheetProps {
   return {
     asks,
     field: useKeyField(session.keys, front && !hasOwnField ? 'held' : 'free'),
-    items: useWatchable(items),
+    items: asks ? items : lingering,
     barcodeProblem: useWatchable(
       session.layers,
       (layers) => layerNamed(layers, 'type-barcode')?.problem ?? null,

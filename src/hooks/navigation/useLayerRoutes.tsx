@@ -14,7 +14,7 @@ const DRAWN_BY_ROUTE = ['location', 'recent', 'move'];
  * Any other change of route waits this long. The router's work then comes after the paint, and the
  * field of a prompt that has closed lives until its last keys have been heard.
  */
-const ROUTE_LAG_MS = 60;
+const ROUTE_LAG_MS = 150;
 
 /**
  * Always two: the layer in front, and one for Back to fall onto. So an item adds nothing to a

@@ -10,22 +10,21 @@ import { selectForExport, selectPage, selectSummary } from './listings';
 import { putPlace, putRecentLocation, selectPlace } from './places';
 import { putRecord, selectById, selectSlot } from './records';
 
-const NEXT_SEQ = `UPDATE ledger SET writes = 1 + max(writes, (SELECT coalesce(max(seq), 0) FROM records))
-  RETURNING writes`;
+const LAST_WRITE =
+  'SELECT max(writes, (SELECT coalesce(max(seq), 0) FROM records)) AS seq FROM ledger';
 
 const LEDGER = `SELECT writes, (SELECT total(items) FROM places) AS records,
   (SELECT location FROM records ORDER BY seq DESC LIMIT 1) AS lastPlace FROM ledger`;
 
-function sqliteTables(sql: Sql): Tables {
-  async function fromLedger<Row>(source: string): Promise<Row> {
-    const [row] = await sql.query<Row>(source);
-    assertSound(row, 'The ledger is empty');
-    return row;
-  }
+async function fromLedger<Row>(sql: Sql, source: string): Promise<Row> {
+  const [row] = await sql.query<Row>(source);
+  assertSound(row, 'The ledger is empty');
+  return row;
+}
 
+function sqliteTables(sql: Sql): Tables {
   return {
-    nextSeq: async () => (await fromLedger<{ writes: number }>(NEXT_SEQ)).writes,
-    ledger: () => fromLedger<Ledger>(LEDGER),
+    ledger: () => fromLedger<Ledger>(sql, LEDGER),
 
     get: (id) => selectById(sql, id),
     slot: (barcode, location) => selectSlot(sql, barcode, location),
@@ -63,9 +62,19 @@ function sqliteTables(sql: Sql): Tables {
 }
 
 export function createSqliteStore({ run }: Database): TableStore {
+  let lastWrite: { seq: number } | undefined;
   return {
     read: (work) => run((sql) => work(sqliteTables(sql))),
-    write: (work) => run((sql) => inTransaction(sql, () => work(sqliteTables(sql)))),
+    write: (work) =>
+      run(async (sql) => {
+        lastWrite ??= await fromLedger<{ seq: number }>(sql, LAST_WRITE);
+        const seq = ++lastWrite.seq;
+        return inTransaction(
+          sql,
+          () => work(sqliteTables(sql), seq),
+          `UPDATE ledger SET writes = ${seq}`,
+        );
+      }),
     wipeDeleted: () =>
       run(async (sql) => {
         await emptyLog(sql);

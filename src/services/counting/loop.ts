@@ -11,7 +11,7 @@ import type { SettingsStore } from '@/services/settingsStore';
 /** Long enough to read. A failure of storage, or a new location, stays until something else happens. */
 const NOTICE_MS = 5000;
 /** Most writes are over sooner than this, and showing the wait would only slow them. */
-const NOTICEABLE_MS = 150;
+const NOTICEABLE_MS = 400;
 
 /** What the count loop is built on. */
 export interface LoopParts {

@@ -1,5 +1,5 @@
 import { useEffect, useState, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
 import type { Progress } from '@/core/counting/notice';
@@ -13,8 +13,8 @@ import { useAnnouncement } from './Message';
 
 const SHOWN_MS = 1000;
 
-/** A CSS animation, which runs with no JavaScript in each frame. */
-const POP = { animationName: { from: { transform: [{ scale: 0.85 }] } }, animationDuration: 120 };
+/** A CSS transition, which runs with no JavaScript in each frame. */
+const POP = { transitionProperty: 'transform', transitionDuration: 120 } as const;
 
 /** Shows for a second after each save. It takes its own room, so it covers nothing. */
 export function SavedToast({ progress }: { progress: Watchable<Progress> }): ReactNode {
@@ -32,24 +32,23 @@ export function SavedToast({ progress }: { progress: Watchable<Progress> }): Rea
   }, [current]);
 
   return (
-    <View role="status" style={styles.place}>
+    <Animated.View
+      role="status"
+      style={[current ? styles.toast : styles.gone, ground.success, !isStill && POP]}
+    >
       {current && (
-        <Animated.View
-          key={current.changed}
-          style={[styles.toast, ground.success, !isStill && POP]}
-        >
-          <AppText size="title" tone="onSuccess">
-            {strings.scanner.saved}
-          </AppText>
-        </Animated.View>
+        <AppText size="title" tone="onSuccess">
+          {strings.scanner.saved}
+        </AppText>
       )}
-    </View>
+    </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  place: { alignSelf: 'center' },
+  gone: { transform: [{ scale: 0.85 }] },
   toast: {
+    alignSelf: 'center',
     paddingHorizontal: space.xl,
     paddingVertical: space.sm,
     borderRadius: corner.round,

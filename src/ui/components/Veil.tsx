@@ -15,12 +15,11 @@ interface VeilProps extends Pick<ViewProps, 'style' | 'children'> {
  * native views on iOS, and a view that can be flattened would move them at every change.
  */
 export function Veil({ depth, fills, style, children }: VeilProps): ReactNode {
-  const isAway = depth !== 'front';
-  const inBrowsers: object = { inert: isAway };
+  const inBrowsers: object = { inert: depth === 'behind' };
   return (
     <View
       collapsable={false}
-      aria-hidden={isAway}
+      aria-hidden={depth !== 'front'}
       {...inBrowsers}
       style={[fills && StyleSheet.absoluteFill, styles[depth], style]}
     >
