@@ -25,7 +25,6 @@ interface SheetFieldProps {
 /** The largest thing on the sheet is what Done will save: the digits, or the result of their sum. */
 export function SheetField({ asks, field, invalid }: SheetFieldProps): ReactNode {
   const sum = useWatchable(field.text, (text) => (asks === 'quantity' && isSum(text) ? text : ''));
-  const isBlank = useWatchable(field.text, (text) => !asks || text === '');
   const result = sum ? checkQuantity(sum) : null;
   useEffect(() => void (sum && field.showEnd()), [sum, field]);
   return (
@@ -35,17 +34,22 @@ export function SheetField({ asks, field, invalid }: SheetFieldProps): ReactNode
           {...field.noKeyboard}
           {...(!asks && field.unseen)}
           name={asks ? NAMES[asks] : strings.scanner.hardware}
-          placeholder={asks ? NAMES[asks] : undefined}
+          placeholder={asks === 'type-barcode' ? NAMES[asks] : undefined}
           field={field}
           invalid={invalid}
           caretHidden={!asks}
           maxFontSizeMultiplier={LARGEST_FIGURE}
           style={
             asks
-              ? [styles.input, styles[sum ? 'sum' : asks], isBlank && styles.blank]
+              ? [styles.input, styles[sum ? 'sum' : asks]]
               : styles.unseen
           }
         />
+        <View aria-hidden style={styles.label}>
+          <AppText tone="muted" maxFontSizeMultiplier={LARGEST_FIGURE}>
+            {asks !== 'type-barcode' && !sum && NAMES.quantity}
+          </AppText>
+        </View>
       </View>
       {result && (
         <AppText
@@ -74,7 +78,7 @@ const styles = StyleSheet.create({
     borderWidth: 0,
   },
   'type-barcode': typeScale.key,
-  blank: { ...typeScale.title, fontWeight: '400' },
+  label: { ...StyleSheet.absoluteFill, left: space.md, justifyContent: 'center', pointerEvents: 'none' },
   sum: { ...typeScale.title, textAlign: 'right' },
   quantity: { ...typeScale.quantity, textAlign: 'right' },
 });
