@@ -20,6 +20,8 @@ export interface StagedCamera {
   /** Every set of constraints that the app applied. */
   constraints: Record<string, unknown>[];
   broken: boolean;
+  /** It sends no new pictures, so the page costs no time. */
+  frozen: boolean;
 }
 
 declare global {
@@ -34,6 +36,7 @@ export function stageCamera(): void {
     streams: [],
     constraints: [],
     broken: false,
+    frozen: false,
   };
   globalThis.stagedCamera = camera;
   const canvas = Object.assign(document.createElement('canvas'), { width: 480, height: 900 });
@@ -41,7 +44,7 @@ export function stageCamera(): void {
 
   let drawn = camera.pictures;
   setInterval(() => {
-    if (!camera.streams.some((stream) => stream.active)) return;
+    if (camera.frozen || !camera.streams.some((stream) => stream.active)) return;
     if (drawn !== camera.pictures) [drawn, camera.shownAt] = [camera.pictures, performance.now()];
     pen.fillStyle = '#b08c5f';
     pen.fillRect(0, 0, canvas.width, canvas.height);
