@@ -22,6 +22,19 @@ async function fromLedger<Row>(sql: Sql, source: string): Promise<Row> {
   return row;
 }
 
+/** `wipeDeleted` follows, and cuts these pages off the file, so they need not be zeroed first. */
+async function removeEverything(sql: Sql): Promise<void> {
+  try {
+    await sql.script(
+      `PRAGMA secure_delete = FAST;
+       DELETE FROM records; DELETE FROM places; DELETE FROM journal; DELETE FROM recent_locations;
+       REPLACE INTO unfinished_clear VALUES (1)`,
+    );
+  } finally {
+    await sql.script('PRAGMA secure_delete = ON');
+  }
+}
+
 function sqliteTables(sql: Sql): Tables {
   return {
     ledger: () => fromLedger<Ledger>(sql, LEDGER),
@@ -50,11 +63,7 @@ function sqliteTables(sql: Sql): Tables {
     recentLocations: () => readColumn(sql, 'SELECT name FROM recent_locations ORDER BY seq DESC'),
     putRecentLocation: (name, usedAt) => putRecentLocation(sql, name, usedAt),
 
-    removeEverything: () =>
-      sql.script(
-        `DELETE FROM records; DELETE FROM places; DELETE FROM journal; DELETE FROM recent_locations;
-         REPLACE INTO unfinished_clear VALUES (1)`,
-      ),
+    removeEverything: () => removeEverything(sql),
     isClearUnfinished: async () =>
       0 < (await readValue<number>(sql, 'SELECT count(*) FROM unfinished_clear')),
     markClearFinished: () => sql.script('DELETE FROM unfinished_clear'),
