@@ -2,35 +2,30 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { Clock } from '@/core/clock';
-import { createJudge, type Judge } from '@/core/input/judge';
-import { createLineReader, type LineReader } from '@/core/input/lines';
+import { createJudge } from '@/core/input/judge';
+import { createLineReader } from '@/core/input/lines';
 import { createTapGate, type TapGate } from '@/core/input/taps';
 import type { Count } from '@/core/records/record';
 import type { RescueReport } from '@/core/storage/outcomes';
 import { attempt } from '@/core/storage/storageError';
 import { createStore, type Store } from '@/core/store';
 import type { Database } from '@/db/database';
-import type { CountRepository } from '@/repositories/countRepository';
 import { createRepository } from '@/repositories/createRepository';
 import { createSqliteStore } from '@/repositories/sqlite/sqliteStore';
 
 import { createCountSession, type CountSession } from './counting/countSession';
+import type { LoopParts } from './counting/loop';
 import { claimStorage } from './device/storageClaim';
 import { vibrate } from './device/vibration';
-import { loadSettings, noteFailure, type SettingsStore } from './settingsStore';
+import { loadSettings, noteFailure } from './settingsStore';
 import { finishClear } from './storage/clearAllData';
 import { closeFiles, openCurrentDatabase, rescueDatabase } from './storage/databaseFile';
 import { watchForLoss } from './storage/watchForLoss';
 
 /** The running app, without its screens. */
-export interface Stocktake {
+export interface Stocktake extends Omit<LoopParts, 'vibrate'> {
   session: CountSession;
   database: Database;
-  repository: CountRepository;
-  settings: SettingsStore;
-  clock: Clock;
-  reader: LineReader;
-  judge: Judge;
   tapGate: TapGate;
   /** Rises with each Clear, so that screens drop what they held about the last stocktake. */
   clearings: Store<number>;
@@ -65,16 +60,17 @@ async function assemble(): Promise<Stocktake> {
     uuid: randomUUID,
     now: () => new Date().toISOString(),
   });
-  const parts = {
+  const parts: LoopParts = {
     repository,
     settings,
     clock,
     reader: createLineReader(clock),
     judge: createJudge(),
+    vibrate,
   };
   const stocktake: Stocktake = {
     ...parts,
-    session: createCountSession({ ...parts, vibrate }),
+    session: createCountSession(parts),
     tapGate: createTapGate(parts.reader),
     database,
     clearings: createStore(0),
