@@ -34,6 +34,14 @@ describe.each([
     (await repository.page(query, location, 0)).map((r) => r.barcode);
   const everything = () => repository.page('', 'all', 0);
 
+  test('a save takes account of any write since its lookup', async () => {
+    const count = { barcode: 'A', location: 'Aisle 3', quantity: 5, format: 'manual' };
+    await repository.find('A', 'Aisle 3');
+    await repository.upsert({ ...count, barcode: 'B' });
+    await repository.upsert(count);
+    expect(await repository.place('Aisle 3')).toEqual({ name: 'Aisle 3', items: 2, units: 10 });
+  });
+
   test('a recount overwrites, and says what it replaced', async () => {
     const first = await save('A', 'Aisle 3', 12);
     expect(first.record.id).toMatch(/^[\da-f]{8}-[\da-f]{4}-4/);
