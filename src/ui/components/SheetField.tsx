@@ -39,11 +39,7 @@ export function SheetField({ asks, field, invalid }: SheetFieldProps): ReactNode
           invalid={invalid}
           caretHidden={!asks}
           maxFontSizeMultiplier={LARGEST_FIGURE}
-          style={
-            asks
-              ? [styles.input, styles[sum ? 'sum' : asks]]
-              : styles.unseen
-          }
+          style={asks ? [styles.input, styles[sum ? 'sum' : asks]] : styles.unseen}
         />
         <View aria-hidden style={styles.label}>
           <AppText tone="muted" maxFontSizeMultiplier={LARGEST_FIGURE}>
@@ -78,7 +74,12 @@ const styles = StyleSheet.create({
     borderWidth: 0,
   },
   'type-barcode': typeScale.key,
-  label: { ...StyleSheet.absoluteFill, left: space.md, justifyContent: 'center', pointerEvents: 'none' },
+  label: {
+    ...StyleSheet.absoluteFill,
+    left: space.md,
+    justifyContent: 'center',
+    pointerEvents: 'none',
+  },
   sum: { ...typeScale.title, textAlign: 'right' },
   quantity: { ...typeScale.quantity, textAlign: 'right' },
 });
