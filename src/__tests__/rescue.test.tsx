@@ -111,7 +111,7 @@ test('a recount that meets damage is named', async () => {
   await app.play(['scan ABCD⏎', 'tap 1 Done', 'scan ABCD⏎']);
   await (
     await openStocktake()
-  ).database.run((sql) => sql.script("UPDATE records SET barcode = 'ABCE'"));
+  ).database.run((sql) => sql.script('ALTER TABLE journal RENAME undone TO undona'));
   await app.play(['tap 7 Done Rescue_counts']);
   expect([app.shows('ABCD × 7 in Bay'), app.shows(/None is missing/)]).toEqual([true, false]);
 });

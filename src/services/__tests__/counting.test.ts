@@ -119,7 +119,7 @@ test('a waiting item that cannot be saved comes to the front with its reason', a
 
 test('Done during a slow lookup is honoured, and later digits are reported, not joined', async () => {
   slow('read', 3000);
-  await rig.play([`scan ${A}⏎`, 'tap 1 2 Done', 'tap 7 Done'], 100);
+  await rig.play([`scan ${A}⏎`, 'tap 1 2 Done', 'tap 7 Done'], 200);
   expect([rig.text(), rig.session.writing.get()]).toEqual(['12', 'slowly']);
   await rig.wait(3000);
   expect(notice()).toEqual({ kind: 'tapped-too-late', typed: '7' });

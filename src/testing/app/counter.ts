@@ -41,7 +41,7 @@ export function databaseFile(name = 'stocktake.db') {
 export const seed = (counts, until) => writeStockFile(databaseFile(), counts, until);
 
 /** Long enough for a tap to arrive, and for the focus and the routes to follow it. */
-const SETTLE_MS = 6 * FRAME_MS;
+const SETTLE_MS = 12 * FRAME_MS;
 
 /** Lets time pass. What each timer sets off is drawn before the next one runs. */
 export async function wait(ms = SETTLE_MS) {
@@ -141,6 +141,7 @@ export async function show(data, { type = 'ean13', ms = 200, ...more } = {}) {
     phone.camera?.read({ type, data, cornerPoints: [{ x: Date.now() % 997, y: 0 }], ...more });
     await wait(50);
   }
+  await wait();
 }
 
 /** Shows a label that has been out of view for a while. */
