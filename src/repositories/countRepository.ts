@@ -1,5 +1,6 @@
 import type { JournalCount, RecentCount } from '@/core/records/journal';
 import type { Location, LocationFilter } from '@/core/records/location';
+import type { PlannedMove } from '@/core/records/moves';
 import type { Count, ExportRow, RecordEdit, StoredRecord } from '@/core/records/record';
 import type { Place, Summary } from '@/core/records/totals';
 import type { Ledger } from '@/core/storage/loss';
@@ -25,8 +26,10 @@ export interface CountQueries {
   summary(location: LocationFilter): Promise<Summary>;
   /** A location with no records has no items, and is spelled as it is given. */
   place(location: Location): Promise<Place>;
-  /** The barcodes on any record that differ from this one in case at most. */
-  spellings(barcode: string): Promise<string[]>;
+  /** The barcodes on any record that differ from one of these in case at most. */
+  spellings(...barcodes: string[]): Promise<string[]>;
+  /** Whether any record's barcode has the shape of this code. */
+  hasCountedShape(code: string): Promise<boolean>;
   /** One page of matches, last written first. */
   page(query: string, location: LocationFilter, offset: number): Promise<StoredRecord[]>;
   /** Each location that has records, once, in its own spelling. */
@@ -35,6 +38,8 @@ export interface CountQueries {
   exportRows(location: LocationFilter, take: (batch: ExportRow[]) => void): Promise<void>;
   /** Most recent first. */
   recentLocations(): Promise<string[]>;
+  /** The recent locations with their tallies, spelled as on their records. */
+  recentPlaces(): Promise<Place[]>;
   ledger(): Promise<Ledger>;
   /** Whether a Clear has deleted the records, but has not been marked as finished. */
   isClearUnfinished(): Promise<boolean>;
@@ -52,6 +57,10 @@ export interface CountRepository extends CountQueries {
   find(barcode: string, location: Location): Promise<StoredRecord[]>;
   /** By when they were first saved, newest first. */
   recentCounts(): Promise<RecentCount[]>;
+  /** The count that changed last. With no recent counts, it is that of the newest record. */
+  lastCount(): Promise<RecentCount | null>;
+  /** What moving these counts would do, in their order. It holds for a correction that moves one, too. */
+  planMove(counts: RecentCount[], to: Location): Promise<PlannedMove[]>;
 
   /** Saves a new count, or corrects the one with the id `corrects`, which moves if it lay elsewhere. */
   upsert(count: Count, corrects?: number): Promise<Receipt>;

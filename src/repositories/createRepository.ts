@@ -2,7 +2,7 @@ import type { Count } from '@/core/records/record';
 import { createStore } from '@/core/store';
 
 import type { CountRepository } from './countRepository';
-import { listRecentCounts, trimJournal } from './recentCounts';
+import { lastCount, listRecentCounts, planMove, trimJournal } from './recentCounts';
 import type { IdsAndTime, Tables, TableStore, Write } from './tables';
 import {
   deleteRecord,
@@ -55,7 +55,11 @@ export function createRepository(store: TableStore, { uuid, now }: IdsAndTime): 
     get: (id) => read((tables) => tables.get(id)),
     summary: (location) => read((tables) => tables.summary(location)),
     place: (location) => read((tables) => tables.place(location)),
-    spellings: (barcode) => read((tables) => tables.spellings(barcode)),
+    spellings: (...barcodes) => read((tables) => tables.spellings(...barcodes)),
+    hasCountedShape: (code) => read((tables) => tables.hasCountedShape(code)),
+    recentPlaces: () => read((tables) => tables.recentPlaces()),
+    lastCount: () => read(lastCount),
+    planMove: (counts, to) => read((tables) => planMove(tables, counts, to)),
     page: (query, location, offset) => read((tables) => tables.page(query, location, offset)),
     locations: () => read((tables) => tables.locations()),
     exportRows: (location, take) => read((tables) => tables.exportRows(location, take)),
@@ -76,7 +80,8 @@ export function createRepository(store: TableStore, { uuid, now }: IdsAndTime): 
     move: (counts, to) =>
       write(async (turn) => {
         const receipts = [];
-        for (const count of counts) receipts.push(await moveCount(turn, count, to));
+        for (const count of counts)
+          receipts.push(await moveCount(turn, count, to, counts.length > 1));
         return receipts.filter((receipt) => receipt !== null);
       }),
     edit: (id, edit, replacing) => write((turn) => editRecord(turn, id, edit, replacing)),

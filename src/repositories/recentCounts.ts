@@ -1,14 +1,19 @@
-import { barcodeKey } from '@/core/barcode/label';
+import { barcodeKey, sameItem } from '@/core/barcode/label';
 import {
   asRecent,
+  countBehind,
   isListed,
   MAX_RECENT_COUNTS,
   stillNeeded,
+  withCountsBehind,
   type JournalCount,
   type RecentCount,
 } from '@/core/records/journal';
+import { sameLocation, type Location } from '@/core/records/location';
+import { givenBack, type PlannedMove } from '@/core/records/moves';
 
 import type { Tables } from './tables';
+import { inOverwriteOrder } from './writes';
 
 function byItem(counts: JournalCount[]): JournalCount[][] {
   const items = new Map<string, JournalCount[]>();
@@ -24,6 +29,35 @@ export async function listRecentCounts(tables: Tables): Promise<RecentCount[]> {
     .flatMap((counts) => counts.filter(isListed).map((count) => asRecent(count, counts)))
     .sort((a, b) => b.id - a.id)
     .slice(0, MAX_RECENT_COUNTS);
+}
+
+export async function lastCount(tables: Tables): Promise<RecentCount | null> {
+  const [last] = (await listRecentCounts(tables)).sort((a, b) => b.changed - a.changed);
+  if (last) return last;
+  const [record] = await tables.page('', 'all', 0);
+  const behind = record && countBehind(record, []);
+  return behind ? asRecent(behind, [behind]) : null;
+}
+
+export async function planMove(
+  tables: Tables,
+  counts: RecentCount[],
+  to: Location,
+): Promise<PlannedMove[]> {
+  const moves = [];
+  for (const count of counts) {
+    const { barcode, shown } = count;
+    if (sameLocation(shown.location, to)) {
+      moves.push({ count, meets: undefined, givesBack: null });
+      continue;
+    }
+    const { records } = await tables.slot(barcode, shown.location);
+    const all = withCountsBehind(records, await tables.counts(barcode));
+    const moving = counts.filter((other) => sameItem(other, count));
+    const [meets] = inOverwriteOrder(await tables.slot(barcode, to), barcode);
+    moves.push({ count, meets, givesBack: givenBack(count, moving, all) });
+  }
+  return moves;
 }
 
 export async function trimJournal(tables: Tables): Promise<void> {

@@ -1,4 +1,5 @@
 import {
+  canUndo,
   countBehind,
   standing,
   standingIn,
@@ -89,7 +90,7 @@ async function ifUnchanged(tables: Tables, shown: JournalCount): Promise<Journal
 export async function undoChange(write: Write, from: JournalCount): Promise<Receipt | null> {
   const counts = await ifUnchanged(write.tables, from);
   const last = standing(from);
-  if (!counts || !last) return null;
+  if (!counts || !last || !canUndo(from)) return null;
   const to = { versions: from.versions.slice(0, -1), undone: [...from.undone, last] };
   return changeCount(write, { counts, from, to });
 }
@@ -107,13 +108,14 @@ export async function moveCount(
   write: Write,
   from: JournalCount,
   location: Location,
+  movedWithOthers: boolean,
 ): Promise<Receipt | null> {
   const counts = await ifUnchanged(write.tables, from);
   const now = standing(from);
   if (!counts || !now || sameLocation(now.location, location)) return null;
   const known = await write.tables.slot(from.barcode, location);
   const to = {
-    versions: [...from.versions, { ...now, ...spotIn(known, from.barcode) }],
+    versions: [...from.versions, { ...now, ...spotIn(known, from.barcode), movedWithOthers }],
     undone: [],
   };
   return changeCount(write, { counts, from, to, known });
@@ -140,7 +142,7 @@ export async function editRecord(
   const from = countBehind(record, counts);
   const now = standing(from)!;
   const spot = respells ? { location } : spotIn(known, record.barcode, now);
-  const version = { ...now, ...spot, quantity, seq, at };
+  const version = { ...now, ...spot, quantity, seq, at, movedWithOthers: false };
   await endRedo(tables, counts);
   const to = { versions: [...from.versions, version], undone: [] };
   await changeCount(write, { counts, from, to, known });

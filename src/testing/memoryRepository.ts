@@ -9,6 +9,7 @@ import {
 } from '@/core/records/location';
 import type { StoredRecord } from '@/core/records/record';
 import { PAGE_SIZE, searchTerms } from '@/core/records/search';
+import { sameShape } from '@/core/records/shape';
 import type { Place } from '@/core/records/totals';
 import { StorageError } from '@/core/storage/storageError';
 import { fold } from '@/core/text';
@@ -70,8 +71,12 @@ function memoryTables(held: Contents): Tables {
       records: within({ only }).filter((r) => isOfItem(r, barcodeKey(barcode))),
       place: place(only),
     }),
-    spellings: async (barcode) =>
-      [...new Set(held.records.map((r) => r.barcode))].filter((b) => fold(b) === fold(barcode)),
+    spellings: async (...barcodes) =>
+      [...new Set(held.records.map((r) => r.barcode))].filter((b) =>
+        barcodes.map(fold).includes(fold(b)),
+      ),
+    hasCountedShape: async (code) => held.records.some((r) => sameShape(r.barcode, code)),
+    recentPlaces: async () => held.recent.map(place),
     putRecord(record, over) {
       const others = held.records.filter((r) => r.seq !== over?.seq);
       return change({ records: [record, ...others].sort((a, b) => b.seq - a.seq) });

@@ -18,6 +18,8 @@ export interface Version extends Spot {
   at: string;
   /** What the count adds to its record's `timesCounted`. */
   times: number;
+  /** Undo takes back one count's change, so it would leave such a move half made. */
+  movedWithOthers?: boolean;
 }
 
 /** A save together with its later corrections. */
@@ -42,6 +44,11 @@ export interface RecentCount extends JournalCount {
   was: number | null;
   /** The quantity of a later count that has replaced it. */
   replacedBy: number | null;
+  /** What its item's record holds now, where it is shown. Null if there is no record. */
+  stored: number | null;
+  canUndo: boolean;
+  /** False for a record that is older than the journal. It can be shown, but not mended. */
+  isListed: boolean;
 }
 
 export const isListed = (count: JournalCount): boolean => count.id > 0;
@@ -74,23 +81,30 @@ export function countBehind(record: StoredRecord, counts: JournalCount[]): Journ
   return { id: -seq, barcode, format, versions, undone: [], changed: seq };
 }
 
+export function canUndo(count: JournalCount): boolean {
+  const now = standing(count);
+  return isListed(count) && now !== undefined && !now.movedWithOthers;
+}
+
+/** The counts of one item, with one made up for each of its records that is older than them. */
+export function withCountsBehind(records: StoredRecord[], counts: JournalCount[]): JournalCount[] {
+  return [...new Set([...counts, ...records.map((record) => countBehind(record, counts))])];
+}
+
+export const shownOf = (count: JournalCount): Version => standing(count) ?? count.undone.at(-1)!;
+
 /** `counts` are all those of its item. */
 export function asRecent(count: JournalCount, counts: JournalCount[]): RecentCount {
-  const now = standing(count);
-  if (!now) {
-    const shown = count.undone.at(-1)!;
-    return {
-      ...count,
-      shown,
-      was: standingIn(shown, counts)[0]?.quantity ?? null,
-      replacedBy: null,
-    };
-  }
-  const here = standingIn(now, counts);
-  const corrected = count.versions.findLast((v) => v.seq < now.seq && sameSpot(v, now));
-  const was = corrected ?? here.find((other) => other.seq < now.seq);
-  const later = here.find((other) => other.seq > now.seq);
-  return { ...count, shown: now, was: was?.quantity ?? null, replacedBy: later?.quantity ?? null };
+  const shown = shownOf(count);
+  const here = standingIn(shown, counts);
+  const stored = here[0]?.quantity ?? null;
+  const recent = { ...count, shown, stored, canUndo: canUndo(count), isListed: isListed(count) };
+  if (!standing(count)) return { ...recent, was: stored, replacedBy: null };
+
+  const corrected = count.versions.findLast((v) => v.seq < shown.seq && sameSpot(v, shown));
+  const was = corrected ?? here.find((other) => other.seq < shown.seq);
+  const isReplaced = here.some((other) => other.seq > shown.seq);
+  return { ...recent, was: was?.quantity ?? null, replacedBy: isReplaced ? stored : null };
 }
 
 /** A count, and those made after it that stand in the same location. */

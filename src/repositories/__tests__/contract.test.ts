@@ -218,6 +218,69 @@ describe.each([
     await save('ABC-001', 'Bay');
     await save('ABC-002', 'Bay');
     expect(await repository.spellings('abc-001')).toEqual(['ABC-001']);
+    const both = await repository.spellings('x', 'abc-001', 'ABC-002');
+    expect(both.sort()).toEqual(['ABC-001', 'ABC-002']);
+  });
+
+  test.each([
+    ['B-9-10', true],
+    ['B-9-100', false],
+    ['BC-9-10', false],
+    ['Mug-07', true],
+    ['Cup-07', false],
+    ['999', true],
+    ['99', false],
+    ['[*]7', true],
+    ['[?]7', false],
+    ['red', true],
+    ['tan', false],
+    ['Y-1/1', true],
+    ['Y-1.1', false],
+  ])('whether a code shaped like %s has been counted', async (code, expected) => {
+    for (const barcode of ['A-01-03', 'MUG-1', '101', '[*]12', 'RED', 'Z-1/2'])
+      await save(barcode, null);
+    for (let n = 100; n < 220; n++) await save(`A-${n}/1`, null);
+    await save('A-123.1', null);
+    expect(await repository.hasCountedShape(code)).toBe(expected);
+  });
+
+  test('recent places have their tallies, and the spelling of their records', async () => {
+    await save('A', 'Bay', 5);
+    await save('B', 'Bay', 2);
+    await repository.rememberLocation('BAY');
+    await repository.rememberLocation('Dock');
+    expect(await repository.recentPlaces()).toEqual([
+      { name: 'Dock', items: 0, units: 0 },
+      { name: 'Bay', items: 2, units: 7 },
+    ]);
+  });
+
+  test('the last count is the one that changed last, and says what is stored', async () => {
+    expect(await repository.lastCount()).toBeNull();
+    const first = await save('A', 'Bay', 5);
+    await save('A', 'Bay', 9);
+    const undone = { id: first.id, stored: 9, canUndo: false, isListed: true };
+    expect((await repository.undo(first)).count).toMatchObject(undone);
+    expect(await repository.lastCount()).toMatchObject(undone);
+  });
+
+  test('a move of several counts cannot be undone, and a move of one can', async () => {
+    const counts = [await save('A', 'Bay'), await save('B', 'Bay')];
+    const [{ count }] = await repository.move(counts, 'Dock');
+    expect(count.canUndo).toBe(false);
+    expect(await repository.undo(count)).toBeNull();
+    const [alone] = await repository.move([count], 'Yard');
+    expect((await repository.undo(alone.count)).count.shown.location).toBe('Dock');
+  });
+
+  test('a plan says once what the old place goes back to, and what is in the way', async () => {
+    await save('A', 'Bay', 10);
+    const { record } = await save('A', 'Dock', 3);
+    const counts = [await save('A', 'Bay', 15), await save('A', 'Bay', 16)].reverse();
+    expect(await repository.planMove(counts, 'Dock')).toMatchObject([
+      { meets: record, givesBack: 10 },
+      { meets: record, givesBack: null },
+    ]);
   });
 
   test('ten recent locations are kept, each once, latest first', async () => {

@@ -39,9 +39,14 @@ const steps = {
     dealtWith(notebook, barcode);
   },
   async countAgain({ repository, notebook, row, line, location, quantity, when }) {
+    const [{ givesBack }] = await repository.planMove([row], location);
+    const left = readingOf(line) && shelfOf(line.barcode, readingOf(line).location);
+    const wasStock = stockOf(notebook).get(left) === line;
     await repository.upsert({ barcode: row.barcode, format: 'qr', location, quantity }, row.id);
     line.written.push({ location, quantity, when });
     dealtWith(notebook, line.barcode);
+    const back = wasStock && !isAbout(line, left) && stockOf(notebook).get(left);
+    expect(givesBack).toBe(back ? readingOf(back).quantity : null);
   },
   async move({ repository, row, line, location }) {
     await repository.move([row], location);
@@ -110,7 +115,7 @@ test('any run of counting, mending, failing and restarting leaves what the noteb
           record,
           when,
         });
-        await (fails ? done.catch(() => {}) : done);
+        await (fails ? done.catch((error) => expect(error.fault).toBe('read-only')) : done);
         if (restarts) app = await app.database.close().then(() => openFile(file));
 
         records = await app.repository.page('', 'all', 0);

@@ -26,3 +26,11 @@ export async function putRecentLocation(sql: Sql, name: string, usedAt: string):
      (SELECT seq FROM recent_locations ORDER BY seq DESC LIMIT ${MAX_RECENT_LOCATIONS})`,
   );
 }
+
+export function selectRecentPlaces(sql: Sql): Promise<Place[]> {
+  return sql.query(
+    `SELECT coalesce(places.name, recent.name) AS name,
+       coalesce(items, 0) AS items, coalesce(units, 0) AS units
+     FROM recent_locations AS recent LEFT JOIN places USING (location_key) ORDER BY seq DESC`,
+  );
+}

@@ -1,13 +1,13 @@
 import type { Ledger } from '@/core/storage/loss';
-import { fold } from '@/core/text';
 import type { Database } from '@/db/database';
 import { assertSound } from '@/db/integrity';
 import { emptyLog, inTransaction, readColumn, readValue, type Sql } from '@/db/sql';
 import type { Tables, TableStore } from '@/repositories/tables';
 
+import { hasCountedShape, selectSpellings } from './barcodes';
 import { deleteCounts, putCounts, selectCounts } from './journal';
 import { selectForExport, selectPage, selectSummary } from './listings';
-import { putPlace, putRecentLocation, selectPlace } from './places';
+import { putPlace, putRecentLocation, selectPlace, selectRecentPlaces } from './places';
 import { putRecord, selectById, selectSlot } from './records';
 
 const LAST_WRITE =
@@ -41,10 +41,9 @@ function sqliteTables(sql: Sql): Tables {
 
     get: (id) => selectById(sql, id),
     slot: (barcode, location) => selectSlot(sql, barcode, location),
-    spellings: (barcode) =>
-      readColumn(sql, 'SELECT DISTINCT barcode FROM records WHERE barcode_folded = ?', [
-        fold(barcode),
-      ]),
+    spellings: (...barcodes) => selectSpellings(sql, barcodes),
+    hasCountedShape: (code) => hasCountedShape(sql, code),
+    recentPlaces: () => selectRecentPlaces(sql),
     putRecord: (record, over) => putRecord(sql, record, over),
     removeRecord: async ({ seq }) =>
       void (await sql.query('DELETE FROM records WHERE seq = ?', [seq])),
