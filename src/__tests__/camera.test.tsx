@@ -1,5 +1,6 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { fireEvent, render, screen } from 'expo-router/testing-library';
 
+import { CameraFeed } from '@/services/device/camera/CameraFeed';
 import * as app from '@/testing/app/counter';
 import { phone } from '@/testing/app/phone';
 
@@ -27,6 +28,35 @@ test.each(['Type Barcode', 'Aisle 3, change', 'Recent counts'])(
     expect(app.path()).toBe('/quantity');
   },
 );
+
+test.each([
+  ['ean13', EAN],
+  ['upc_a', '036000291452'],
+])('one frame of a %s is one read', async (type, data) => {
+  jest.useFakeTimers();
+  const onRead = jest.fn();
+  render(<CameraFeed torch={false} zoom={0} onRead={onRead} onReady={() => {}} />);
+  await app.wait();
+  await app.show(data, { type, ms: 50 });
+  expect(onRead).toHaveBeenCalledTimes(1);
+});
+
+test('one misread frame opens nothing', async () => {
+  await start();
+  await app.show('5012345678955', { ms: 50 });
+  await app.show(EAN);
+  await app.finish(1);
+  expect(await app.stored()).toMatchObject([{ barcode: EAN }]);
+});
+
+test('the torch is as it was left after a visit to another app', async () => {
+  await start();
+  for (const isLit of [true, false]) {
+    await app.toggle('Torch');
+    await app.leaveAndReturn();
+    expect(phone.camera.isLit).toBe(isLit);
+  }
+});
 
 app.on('ios', () => {
   test('a label beyond the edge of the screen never counts', async () => {

@@ -112,9 +112,13 @@ export function createLabelPicker(
       drop((track) => now - track.lastSeen >= MEMORY_MS);
 
       const key = reading.ok ? barcodeKey(reading.value.barcode) : scanPayload(event);
+      const known = tracks.get(key);
+      // A picture that gives a code twice would agree with itself.
+      if (known && now - known.lastSeen < SAME_PICTURE_MS) return;
+
       const read = { reading, format: formatName(event.type), placement, offCentre, lastSeen: now };
       const arrival = { firstSeen: now, reads: 0, cameUnderSheet: onSheet !== undefined };
-      const track: Track = tracks.get(key) ?? { ...read, ...arrival };
+      const track: Track = known ?? { ...read, ...arrival };
       if (now - track.lastSeen >= IN_VIEW_MS) track.firstSeen = now;
       if (now - track.lastSeen >= REPEAT_MS && isHeld(track)) {
         Object.assign(track, { chosenAt: undefined, onChosenPack: false, reads: 0 });

@@ -1,21 +1,28 @@
-import { CameraView, type BarcodeScanningResult, type BarcodeSettings } from 'expo-camera';
-import { useState, type ReactNode } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import {
+  CameraView,
+  type BarcodeScanningResult,
+  type BarcodeSettings,
+  type BarcodeType,
+} from 'expo-camera';
+import { useEffect, useState, type ReactNode } from 'react';
+import { AppState, Platform, StyleSheet } from 'react-native';
 
 import type { CameraFeedProps } from './feedProps';
 
+const TYPES: BarcodeType[] = [
+  'ean13',
+  'ean8',
+  'upc_e',
+  'code128',
+  'code39',
+  'itf14',
+  'qr',
+  'datamatrix',
+];
+
+/** To iOS a UPC-A is an EAN-13, and it sends each frame twice if it is asked for both. */
 const FORMATS: BarcodeSettings = {
-  barcodeTypes: [
-    'ean13',
-    'ean8',
-    'upc_a',
-    'upc_e',
-    'code128',
-    'code39',
-    'itf14',
-    'qr',
-    'datamatrix',
-  ],
+  barcodeTypes: Platform.OS === 'ios' ? TYPES : [...TYPES, 'upc_a'],
 };
 
 /**
@@ -39,10 +46,23 @@ export const isPictureCropped = (): boolean => lens().cropped;
 /** The decoder is part of the phone app, so there is nothing to load. */
 export function loadDecoder(): void {}
 
+function useIsAppInFront(): boolean {
+  const [isInFront, setInFront] = useState(true);
+  useEffect(() => {
+    const subscription = AppState.addEventListener('change', (status) =>
+      setInFront(status === 'active'),
+    );
+    return () => subscription.remove();
+  }, []);
+  return isInFront;
+}
+
 /** Mounted once and never paused: unsetting the callback would rebind the camera. */
 export function CameraFeed(props: CameraFeedProps): ReactNode {
   // Android loses the zoom whenever it opens the camera again, and sets it only if its value changes.
   const [nudge, setNudge] = useState(0);
+  // iOS puts the torch out behind another app, and lights it only when the prop changes.
+  const isInFront = useIsAppInFront();
 
   function passOnRead(result: BarcodeScanningResult): void {
     // Despite the types, there may be no bounds.
@@ -54,7 +74,7 @@ export function CameraFeed(props: CameraFeedProps): ReactNode {
     <CameraView
       {...lens().picture}
       facing="back"
-      enableTorch={props.torch}
+      enableTorch={props.torch && isInFront}
       zoom={lens().zoom[props.zoom] * (1 + nudge)}
       barcodeScannerSettings={FORMATS}
       onBarcodeScanned={passOnRead}

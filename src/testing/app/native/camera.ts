@@ -1,7 +1,8 @@
 /**
  * The native half of expo-camera, under its own CameraView and permission hook.
  *
- * Android: ExpoCameraView.kt and CameraViewModule.kt. iOS: CameraView.swift.
+ * Android: ExpoCameraView.kt and CameraViewModule.kt. iOS: CameraView.swift, CameraViewModule.swift
+ * and MetaDataDelegate.swift.
  */
 import { Component } from 'react';
 import { Platform } from 'react-native';
@@ -11,10 +12,15 @@ import { emit, nextFrame } from './bridge';
 
 const isAndroid = Platform.OS === 'android';
 
+/** BarcodeRecord.swift: to iOS, a UPC-A is an EAN-13. */
+const systemType = (type) => (!isAndroid && type === 'upc_a' ? 'ean13' : type);
+
 export class NativeCamera extends Component {
   isOpen = false;
   /** The zoom that the lens has, whatever the prop says. */
   lensZoom = 0;
+  /** Whether the torch shines, whatever the prop says. */
+  isLit = false;
 
   componentDidMount() {
     this.isAttached = true;
@@ -26,6 +32,7 @@ export class NativeCamera extends Component {
 
   componentDidUpdate(earlier) {
     if (this.props.zoom !== earlier.zoom) this.lensZoom = this.props.zoom;
+    if (this.props.enableTorch !== earlier.enableTorch) this.setTorch();
   }
 
   componentWillUnmount() {
@@ -36,16 +43,33 @@ export class NativeCamera extends Component {
   open() {
     if (this.isOpen) return;
     this.isOpen = true;
+    this.setTorch();
     emit(this, 'onCameraReady');
   }
 
-  /** Android closes the camera with the activity. On opening it again, it sets the torch but not the zoom. */
+  setTorch() {
+    this.isLit = this.isOpen && phone.isActive && Boolean(this.props.enableTorch);
+  }
+
+  /**
+   * Android closes the camera with the activity. On opening it again, it sets the torch but not the
+   * zoom. iOS puts the torch out, and sets it again only if its prop changes.
+   */
   pause() {
+    this.isLit = false;
     if (isAndroid) Object.assign(this, { isOpen: false, lensZoom: 0 });
   }
 
+  /**
+   * One frame with a code in it, which is sent once for each type asked for that it is of. The keys
+   * of an iOS event come in any order, so expo-camera does not see that two are the same.
+   */
   read(result) {
-    if (this.isOpen) emit(this, 'onBarcodeScanned', result);
+    if (!this.isOpen) return;
+    const reordered = Object.fromEntries(Object.entries(result).reverse());
+    this.props.barcodeScannerSettings.barcodeTypes
+      .filter((type) => systemType(type) === systemType(result.type))
+      .forEach((_, n) => emit(this, 'onBarcodeScanned', n === 0 ? result : reordered));
   }
 
   failToBind() {
