@@ -8,13 +8,13 @@ import { Platform, Vibration } from 'react-native';
 
 import type { VibrationKind } from '@/core/counting/notice';
 
-/** One and two pulses. Android's haptic for an error is its faintest, so a warning has none. */
-const HAPTICS: Partial<Record<VibrationKind, () => Promise<void>>> = {
+/** One and two pulses. Android's haptic for an error is faint, so a warning has none. */
+const ANDROID_HAPTICS: Partial<Record<VibrationKind, () => Promise<void>>> = {
   'new-item': () => impactAsync(ImpactFeedbackStyle.Heavy),
   'known-item': () => notificationAsync(NotificationFeedbackType.Warning),
 };
 
-/** Android alternates waits and pulses, at the motor's full strength. */
+/** Waits and pulses in turn, in milliseconds. */
 const ANDROID_PATTERNS: Record<VibrationKind, number[]> = {
   'new-item': [0, 40],
   'known-item': [0, 40, 90, 40],
@@ -22,23 +22,54 @@ const ANDROID_PATTERNS: Record<VibrationKind, number[]> = {
   warning: [0, 200, 80, 200, 80, 200],
 };
 
-/** An iOS pulse has a fixed length of 400 ms, and each number is the wait before one. */
-const IOS_PATTERNS: Record<VibrationKind, number[]> = {
-  'new-item': [0],
-  'known-item': [0, 500],
-  changed: [0, 1000],
-  warning: [0, 500, 500],
+/** When each pulse after the first starts. iOS has one kind of pulse, of about 400 ms. */
+const IOS_LATER_PULSES: Record<VibrationKind, number[]> = {
+  'new-item': [],
+  'known-item': [500],
+  changed: [1000],
+  warning: [500, 1000],
 };
 
-export function vibrate(kind: VibrationKind): void {
-  if (Platform.OS === 'ios') {
-    // Haptics are silent there while the camera runs, and a pattern under way blocks the next.
-    Vibration.cancel();
-    Vibration.vibrate(IOS_PATTERNS[kind]);
-    return;
-  }
-  const plainly = (): void => Vibration.vibrate(ANDROID_PATTERNS[kind]);
-  const haptic = HAPTICS[kind];
-  if (haptic) haptic().catch(plainly);
-  else plainly();
+/** From a warning's first pulse to the end of its last. */
+const WARNING_MS = Platform.OS === 'ios' ? 1400 : 760;
+
+/** Resolves once the vibration has begun. A browser does as Android does. */
+async function playOnAndroid(kind: VibrationKind): Promise<void> {
+  const playPattern = (): void => Vibration.vibrate(ANDROID_PATTERNS[kind]);
+  const haptic = ANDROID_HAPTICS[kind];
+  if (haptic) await haptic().catch(playPattern);
+  else playPattern();
 }
+
+/** Each vibration replaces the one under way, except that a warning gives way only to a new warning. */
+export function createVibrator(): (kind: VibrationKind) => void {
+  let iosTimers: ReturnType<typeof setTimeout>[] = [];
+  let warningEndsAt = 0;
+  let lastBegun = Promise.resolve();
+
+  /**
+   * Haptics are silent while the camera runs. React Native's patterns cannot be replaced, since
+   * `cancel()` leaves a timer that ends the next one, so the pulses are timed here.
+   */
+  function playOnIos(kind: VibrationKind): void {
+    const pulse = (): void => Vibration.vibrate();
+    iosTimers.forEach(clearTimeout);
+    iosTimers = IOS_LATER_PULSES[kind].map((ms) => setTimeout(pulse, ms));
+    pulse();
+  }
+
+  async function play(kind: VibrationKind): Promise<void> {
+    if (kind === 'warning') warningEndsAt = performance.now() + WARNING_MS;
+    else if (performance.now() < warningEndsAt) return;
+
+    if (Platform.OS === 'ios') playOnIos(kind);
+    else await playOnAndroid(kind);
+  }
+
+  // Each waits for the last to begin: a haptic has a thread of its own, and could land on a warning.
+  return (kind) => {
+    lastBegun = lastBegun.then(() => play(kind)).catch(() => {});
+  };
+}
+
+export const vibrate = createVibrator();

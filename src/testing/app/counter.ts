@@ -2,8 +2,9 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { act, renderRouter, screen } from 'expo-router/testing-library';
-import { AccessibilityInfo, AppState, BackHandler, Platform, Vibration } from 'react-native';
+import { AccessibilityInfo, AppState, BackHandler, Platform } from 'react-native';
 
+import { vibrate } from '@/services/device/vibration';
 import { closeStocktake, openStocktake } from '@/services/stocktake';
 import { readStep, STEP_GAP_MS } from '@/testing/keyScript';
 import { writeStockFile } from '@/testing/stockFile';
@@ -72,11 +73,8 @@ export const field = (name, includeHiddenElements = false) =>
 export const shows = (text) => screen.queryAllByText(text).length > 0;
 export const spoken = () =>
   AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls.map(([text]) => text);
-/** A warning is the only vibration of three pulses. */
-export const warnings = () =>
-  Vibration.vibrate.mock.calls.filter(
-    ([pattern]) => pattern.length === Platform.select({ android: 6, ios: 3 }),
-  ).length;
+/** How many warnings have begun. `phone.pulses` has what the motor did. */
+export const warnings = () => vibrate.mock.calls.filter(([kind]) => kind === 'warning').length;
 export const rows = () => screen.queryAllByTestId('record-row');
 export const stored = async () => (await openStocktake()).repository.page('', 'all', 0);
 

@@ -17,6 +17,9 @@ export function resetPhone() {
     cameraSilent: false,
     camera: null,
     cameraStarts: 0,
+    /** Each run of the motor, as `{ at, ms }`. */
+    pulses: [],
+    hapticsFail: false,
     awake: false,
     diskFull: false,
     /** Android writes what fits, and says nothing. */

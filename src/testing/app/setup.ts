@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup } from '@testing-library/react-native';
 
+import { createVibrator, vibrate } from '@/services/device/vibration';
 import { closeStocktake } from '@/services/stocktake';
 
 import { liftAllFingers } from './native/touches';
@@ -37,10 +38,18 @@ jest.mock('../../../node_modules/expo-keep-awake/src/ExpoKeepAwake', () => {
 jest.mock('expo-file-system', () => jest.requireActual('./native/files').fileSystem);
 jest.mock('expo-sharing', () => jest.requireActual('./native/files').sharing);
 jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
-jest.mock('expo-haptics', () => ({
-  ...jest.requireActual('expo-haptics'),
-  impactAsync: jest.fn(async () => {}),
-  notificationAsync: jest.fn(async () => {}),
+jest.unmock('react-native/Libraries/Vibration/Vibration');
+jest.mock(
+  'react-native/Libraries/Vibration/NativeVibration',
+  () => jest.requireActual('./native/vibration').vibrationModule,
+);
+jest.mock(
+  '../../../node_modules/expo-haptics/src/ExpoHaptics',
+  () => jest.requireActual('./native/vibration').hapticsModule,
+);
+jest.mock('@/services/device/vibration', () => ({
+  ...jest.requireActual('@/services/device/vibration'),
+  vibrate: jest.fn(),
 }));
 jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -49,6 +58,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 
 beforeEach(async () => {
   resetPhone();
+  vibrate.mockImplementation(createVibrator());
   liftAllFingers();
   await AsyncStorage.clear();
   jest.clearAllMocks();
