@@ -33,7 +33,7 @@ test.each([',', ';'])(
         async (counts) => {
           const { repository, database } = await openFile(':memory:');
           const receipts = await Promise.all(counts.map((c) => repository.upsert(c)));
-          const bytes = await buildCsv(repository, 'all', { delimiter, protect: false });
+          const { bytes } = await buildCsv(repository, 'all', { delimiter, protect: false });
           await database.close();
 
           const rows = parse(Buffer.from(bytes), {

@@ -4,16 +4,24 @@ import type { CountRepository } from '@/repositories/countRepository';
 
 export type FileBytes = Uint8Array<ArrayBuffer>;
 
-/** The file's bytes, encoded a batch at a time so that the screen stays responsive. */
+export interface CsvFile {
+  bytes: FileBytes;
+  /** Without the header. */
+  rows: number;
+}
+
+/** Encoded a batch at a time so that the screen stays responsive. */
 export async function buildCsv(
   repository: CountRepository,
   location: LocationFilter,
   options: CsvOptions,
-): Promise<FileBytes> {
+): Promise<CsvFile> {
   const encoder = new TextEncoder();
   const parts = [encoder.encode(csvHeader(options))];
-  await repository.exportRows(location, (rows) => {
-    parts.push(encoder.encode(csvLines(rows, options)));
+  let rows = 0;
+  await repository.exportRows(location, (batch) => {
+    parts.push(encoder.encode(csvLines(batch, options)));
+    rows += batch.length;
   });
 
   const bytes = new Uint8Array(parts.reduce((size, part) => size + part.length, 0));
@@ -22,5 +30,5 @@ export async function buildCsv(
     bytes.set(part, offset);
     offset += part.length;
   }
-  return bytes;
+  return { bytes, rows };
 }
