@@ -1,5 +1,10 @@
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
+// Yoga ships only as ES modules, so Babel must not skip it.
+const transformIgnorePatterns = require('jest-expo/jest-preset').transformIgnorePatterns.map(
+  (pattern) => pattern.replace('(?!(', '(?!(yoga-layout|'),
+);
+
 module.exports = {
   // With a cold cache, the first screen test also compiles the whole app.
   testTimeout: 300_000,
@@ -22,6 +27,7 @@ module.exports = {
           { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
         ],
       },
+      transformIgnorePatterns,
       resolver: 'react-native-worklets/jest/resolver.js',
       setupFilesAfterEnv: ['<rootDir>/src/testing/app/setup.ts'],
       moduleNameMapper,

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 import { Linking } from 'react-native';
 
 import * as app from '@/testing/app/counter';
@@ -112,8 +112,7 @@ test('8. Paging and search', async () => {
   const list = () => screen.getByTestId('record-list');
   for (const loaded of [50, 100, 120, 120]) {
     expect(list().props.data).toHaveLength(loaded);
-    fireEvent(list(), 'endReached');
-    await app.wait();
+    await app.scrollToEnd(list());
   }
   await app.focusOn('Search');
   await app.play(['keys aisle'], FRAME_MS + 249);

@@ -81,11 +81,12 @@ describe('on the Scanner', () => {
   });
 
   test('the second tap of a double tap presses nothing that the first revealed', async () => {
-    const tapAt = (name, pageX, ms) => app.press(app.button(name), ms, { pageX, pageY: 500 });
     await app.play([`scan ${EAN}⏎`, 'tap 5 Done']);
-    await tapAt('Count again', 250, 150);
-    await tapAt('9', 253, 50);
-    for (const digit of '112') await tapAt(digit, 50, 80);
+    const { x, y, width, height } = app.boxOf(app.button('Type Barcode'));
+    for (const restMs of [150, 500]) await app.tapAt(x + width / 2, y + height / 2, restMs);
+    expect([app.path(), app.field('Barcode').props.value]).toEqual(['/type-barcode', '']);
+    await app.play(['tap Cancel Count_again']);
+    for (const digit of '112') await app.tap(digit, 80);
     await app.tap('Done');
     expect(await records()).toEqual([[EAN, 112]]);
   });

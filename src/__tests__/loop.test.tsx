@@ -1,8 +1,6 @@
-import { act, screen } from 'expo-router/testing-library';
-import { View } from 'react-native';
+import { screen } from 'expo-router/testing-library';
 
 import * as app from '@/testing/app/counter';
-import { touchDown } from '@/testing/app/native/touches';
 import { phone } from '@/testing/app/phone';
 
 const { EAN } = app;
@@ -85,20 +83,13 @@ test('a screen reader reaches only what is in front', async () => {
 
 test('two thumbs that overlap each press their key', async () => {
   await app.scan();
-  const leftOf = (digit) => 100 * digit;
-  const keys = [...'123'].map((digit) => [digit, app.button(digit).parent.instance]);
-  keys.forEach(([digit, view]) => {
-    expect(view).toBeInstanceOf(View);
-    view.measure = (tell) => tell(0, 0, 90, 60, leftOf(digit), 400);
-  });
-  const land = (digit) => touchDown(app.button(digit), { pageX: leftOf(digit) + 40, pageY: 430 });
-  act(() => {
-    const [liftOne, liftTwo] = [land('1'), land('2')];
-    liftOne();
-    const liftThree = land('3');
-    liftTwo();
-    liftThree();
-  });
+  const land = (digit) => app.touch(app.button(digit));
+  const one = await land('1');
+  const two = await land('2');
+  one.lift();
+  const three = await land('3');
+  two.lift();
+  three.lift();
   await app.finish(4);
   expect(await app.stored()).toMatchObject([{ quantity: 1234 }]);
 });

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from 'expo-router/testing-library';
+import { screen } from 'expo-router/testing-library';
 
 import { openStocktake } from '@/services/stocktake';
 import * as app from '@/testing/app/counter';
@@ -169,10 +169,7 @@ describe('with several pages', () => {
     await app.launch();
   });
 
-  async function reachEnd() {
-    fireEvent(list(), 'endReached');
-    await app.wait();
-  }
+  const reachEnd = () => app.scrollToEnd(list());
 
   test('loading is shown, and a page that fails leaves the rows already there', async () => {
     const answer = app.holdSql(/OFFSET/);

@@ -27,7 +27,7 @@ describe('Share', () => {
   test('a double tap exports once, and a second export leaves the first file alone', async () => {
     await app.tap('Export & Share');
     expect(app.button('Export & Share')).toBeBusy();
-    await app.tap('Export & Share');
+    await app.tap('Export & Share', 50);
     expect(phone.shared).toHaveLength(1);
     await app.wait(1000);
     await app.tap('Export & Share');
@@ -90,6 +90,7 @@ test('no search, filter or message outlives a Clear', async () => {
   await app.goTo('Review');
   await filterTo('Backroom');
   await app.fill('Search', '007');
+  await app.play(['keys ⏎']);
   await app.goTo('Share');
   await filterTo('Backroom');
   phone.writesShort = true;

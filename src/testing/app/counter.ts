@@ -9,10 +9,17 @@ import { closeStocktake, openStocktake } from '@/services/stocktake';
 import { readStep, STEP_GAP_MS } from '@/testing/keyScript';
 import { writeStockFile } from '@/testing/stockFile';
 
-import { FRAME_MS, nextFrame } from './native/bridge';
-import { inputNamed, pressKey } from './native/textInput';
-import { touchDown } from './native/touches';
+import { inputNamed, focusedView, pressKey } from './native/textInput';
+import { layOut, mount, viewOfRef } from './native/views';
+import { tellDimensions } from './native/window';
 import { phone } from './phone';
+import { nameOf } from './reach';
+import { press, pressView } from './thumb';
+import { wait } from './time';
+
+export { layoutFaults } from './layoutFaults';
+export { boxOf, press, scrollToEnd, tapAt, touch, touchAt } from './thumb';
+export { wait } from './time';
 
 // The router's mock of Reanimated lacks this hook.
 jest.requireMock('react-native-reanimated').useReducedMotion = () => false;
@@ -41,23 +48,20 @@ export function databaseFile(name = 'stocktake.db') {
 }
 export const seed = (counts, until) => writeStockFile(databaseFile(), counts, until);
 
-/** Long enough for a tap to arrive, and for the focus and the routes to follow it. */
-const SETTLE_MS = 12 * FRAME_MS;
-
-/** Lets time pass. What each timer sets off is drawn before the next one runs. */
-export async function wait(ms = SETTLE_MS) {
-  let isOver = false;
-  setTimeout(() => (isOver = true), ms);
-  await act(() => jest.advanceTimersByTimeAsync(0));
-  while (!isOver) await act(() => jest.advanceTimersToNextTimerAsync());
-}
-
 let app;
 export const path = () => app.getPathname();
 
 export async function launch(initialUrl = '/') {
   app = renderRouter('./app', { initialUrl });
+  mount(app);
   await wait();
+}
+
+/** Changes any of `width`, `height`, `fontScale` and `insets`, before the launch or after it. */
+export async function setScreen(changes) {
+  phone.screen = { ...phone.screen, ...changes };
+  act(tellDimensions);
+  if (layOut()) await wait();
 }
 
 export async function restart(meanwhile = () => {}) {
@@ -78,25 +82,20 @@ export const warnings = () => vibrate.mock.calls.filter(([kind]) => kind === 'wa
 export const rows = () => screen.queryAllByTestId('record-row');
 export const stored = async () => (await openStocktake()).repository.page('', 'all', 0);
 
-export async function press(element, restMs, place) {
-  nextFrame(() => touchDown(element, place)());
-  await wait(restMs);
-}
+/** The name of the control that has the keyboard's focus. */
+export const focused = () => focusedView() && nameOf(focusedView());
 
-export const tap = (name) => press(button(name));
+export const tap = (name, restMs) => press(button(name), restMs);
 export const goTo = (name) => tap(new RegExp(`^${name}$`));
 export const toggle = (name) => press(screen.getByRole('switch', { name }));
 
-/** A paste over the field's text. */
+export const focusOn = (name) => pressView(viewOfRef(inputNamed(name)));
+
+/** A tap on a field, and a paste over its text. */
 export async function fill(name, text) {
-  inputNamed(name).takeFocus({ selects: true });
+  await focusOn(name);
   inputNamed(name).pasteOver(text);
   await wait(200);
-}
-
-export async function focusOn(name) {
-  inputNamed(name).takeFocus({ selects: true });
-  await wait();
 }
 
 /** Plays lines of a key script, each followed by `restMs`. */

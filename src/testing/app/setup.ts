@@ -1,12 +1,23 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { cleanup } from '@testing-library/react-native';
+import { Text, View } from 'react-native';
 
 import { createVibrator, vibrate } from '@/services/device/vibration';
 import { closeStocktake } from '@/services/stocktake';
 
+import { measuring } from './native/boxes';
 import { liftAllFingers } from './native/touches';
+import { mount } from './native/views';
+import { resetWindow } from './native/window';
+import { startYoga } from './native/yoga';
 import { phone, resetPhone } from './phone';
 
+jest.unmock('react-native/Libraries/Modal/Modal');
+jest.unmock('react-native/Libraries/Components/ScrollView/ScrollView');
+jest.mock(
+  'react-native/Libraries/Components/ScrollView/ScrollViewCommands',
+  () => jest.requireActual('./native/scrollView').scrollCommandsModule,
+);
 jest.unmock('react-native/Libraries/Components/TextInput/TextInput');
 jest.mock(
   'react-native/Libraries/Components/TextInput/AndroidTextInputNativeComponent',
@@ -51,14 +62,25 @@ jest.mock('@/services/device/vibration', () => ({
   ...jest.requireActual('@/services/device/vibration'),
   vibrate: jest.fn(),
 }));
-jest.mock('expo-symbols', () => ({ SymbolView: () => null }));
+jest.mock('expo-symbols', () => ({
+  SymbolView: ({ size = 24, style }) =>
+    jest.requireActual('react').createElement('Symbol', {
+      style: [{ width: size, height: size }, style],
+    }),
+}));
 jest.mock('@react-native-async-storage/async-storage', () =>
   jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
 );
 
+Object.assign(View.prototype, measuring);
+Object.assign(Text.prototype, measuring);
+
+beforeAll(startYoga);
+
 beforeEach(async () => {
   resetPhone();
   vibrate.mockImplementation(createVibrator());
+  resetWindow();
   liftAllFingers();
   await AsyncStorage.clear();
   jest.clearAllMocks();
@@ -66,6 +88,7 @@ beforeEach(async () => {
 
 afterEach(async () => {
   cleanup();
+  mount(null);
   phone.beforeSql = async () => {};
   await closeStocktake();
   jest.clearAllTimers();

@@ -5,10 +5,13 @@
  * iOS: RCTTextInputComponentView.mm.
  */
 import { Component, createElement } from 'react';
-import { Platform, StyleSheet } from 'react-native';
+import { Platform } from 'react-native';
 
 import { phone } from '../phone';
+import { measuring } from './boxes';
 import { emit, nextFrame } from './bridge';
+import { click, nextStop } from './keyboardFocus';
+import { refOf, viewOfRef } from './views';
 
 const isAndroid = Platform.OS === 'android';
 const attached = [];
@@ -110,6 +113,8 @@ class NativeField extends Component {
   }
 }
 
+Object.assign(NativeField.prototype, measuring);
+
 function command(name, run) {
   phone.focusCommands.push(name);
   nextFrame(run);
@@ -126,29 +131,28 @@ export const textInputModule = { __esModule: true, default: NativeField, Command
 export const inputNamed = (name) =>
   attached.findLast((field) => field.props.accessibilityLabel === name);
 
-/** The nearest view that ViewShadowNode.cpp does not flatten away. */
-function nativeParent(field) {
-  for (let fiber = field._reactInternals.return; fiber; fiber = fiber.return) {
-    if (typeof fiber.type !== 'string') continue;
-    const { collapsable, style } = fiber.memoizedProps;
-    const { opacity = 1, transform } = StyleSheet.flatten(style) ?? {};
-    if (fiber.type !== 'View' || collapsable === false || opacity !== 1 || transform) {
-      return fiber.stateNode;
-    }
-  }
+/** The view that has the focus, be it a field or not. */
+export function focusedView() {
+  if (!phone.focus?.isAttached) return undefined;
+  return phone.focus instanceof NativeField ? viewOfRef(phone.focus) : phone.focus;
 }
 
-/** Where a Tab goes is the system's choice. Only a field in the same native view is sure to be next. */
-function nextStop(field) {
-  const next = attached[attached.indexOf(field) + 1];
-  return field.isAttached && next && nativeParent(next) === nativeParent(field) ? next : 'button';
+function pressTab() {
+  const next = nextStop(focusedView());
+  if (next) moveFocus(next.type === 'TextInput' ? refOf(next) : next);
 }
 
-/** A hardware key reaches only the field that has the native focus. */
+/** A key that no field takes is lost. On Android, Enter also presses a button that has the focus. */
+function pressStrayKey(key) {
+  phone.strayKeys.push(key);
+  if (isAndroid && /[\r\n]/.test(key) && focusedView()) click(focusedView());
+}
+
+/** A hardware key reaches only the view that has the native focus. */
 export function pressKey(key) {
   const field = phone.focus;
-  if (!field?.isAttached) phone.strayKeys.push(key);
-  else if (key === '\t') moveFocus(nextStop(field));
+  if (key === '\t' && field?.isAttached) pressTab();
+  else if (!(field instanceof NativeField && field.isAttached)) pressStrayKey(key);
   else if (key === '\b') field.insert('');
   else if (key !== '\r' && key !== '\n') field.insert(key);
   else {

@@ -1,67 +1,78 @@
 /**
- * Fingers on the screen, for React Native's own Pressable and Pressability.js.
- *
- * The test renderer has no event system, so this also does the job of ResponderEventPlugin in
- * ReactFabric-dev.js: one view is the responder until no finger is left on it.
+ * Fingers on the screen, for React Native's own Pressable and ScrollView.
  *
  * iOS (RCTSurfaceTouchHandler.mm) sends each finger to the view under it. Android
  * (JSTouchDispatcher.kt) sends every finger to the view under the first one, until all are lifted.
  */
 import { Platform } from 'react-native';
 
+import { boxOf } from './boxes';
+import { nextFrame } from './bridge';
+import { hitTest } from './hitTest';
+import { dispatchTouch, forgetResponder } from './responder';
+import { layOut, refOf } from './views';
+
 let fingers = [];
-let responder = null;
 
 export function liftAllFingers() {
   fingers = [];
-  responder = null;
+  forgetResponder();
 }
 
-function viewsAround(element) {
-  const views = [];
-  for (let view = element; view; view = view.parent) {
-    if (typeof view.type === 'string') views.push(view);
-  }
-  return views;
-}
-
-function touchEvent({ touch }) {
-  const view = { measure() {} };
+function touchOf({ identifier, point, origin }) {
   return {
-    nativeEvent: { ...touch, changedTouches: [touch], touches: fingers.map((f) => f.touch) },
-    timeStamp: performance.now(),
-    target: view,
-    currentTarget: view,
-    persist() {},
-    preventDefault() {},
-    stopPropagation() {},
+    identifier,
+    pageX: point.x,
+    pageY: point.y,
+    locationX: point.x - origin.x,
+    locationY: point.y - origin.y,
+    timestamp: performance.now(),
   };
 }
 
-/**
- * Puts a finger on an element, and returns the way to lift it. Nothing is laid out here, so a test
- * that cares gives the finger's `place`.
- */
-export function touchDown(element, place = {}) {
-  const views = Platform.OS === 'android' && fingers[0] ? fingers[0].views : viewsAround(element);
-  const identifier = Math.max(-1, ...fingers.map((f) => f.touch.identifier)) + 1;
-  const finger = { views, touch: { identifier, pageX: 0, pageY: 0, ...place } };
+function send(phase, changed) {
+  const changedTouches = changed.map(touchOf);
+  const touches = fingers.map(touchOf);
+  const targets = fingers.map((finger) => finger.target);
+  changed.forEach(({ target }, i) => {
+    nextFrame(() => {
+      layOut();
+      dispatchTouch(phase, target, { ...changedTouches[i], changedTouches, touches }, targets);
+    });
+  });
+}
+
+function freeIdentifier(identifier = 0) {
+  const isTaken = fingers.some((finger) => finger.identifier === identifier);
+  return isTaken ? freeIdentifier(identifier + 1) : identifier;
+}
+
+/** Puts a finger on the screen. JavaScript hears of each thing that it does a frame later. */
+export function touchDown(point) {
+  const target = Platform.OS === 'android' && fingers[0] ? fingers[0].target : hitTest(point);
+  const finger = { identifier: freeIdentifier(), point, target, origin: boxOf(target) };
+  const leave = () => void (fingers = fingers.filter((other) => other !== finger));
   fingers.push(finger);
+  send('Start', [finger]);
 
-  const start = touchEvent(finger);
-  if (!responder) {
-    responder = views.find((view) => view.props.onStartShouldSetResponder?.(start));
-    responder?.props.onResponderGrant?.(start);
-  }
-  views.forEach((view) => view.props.onTouchStart?.(start));
-
-  return function lift() {
-    fingers = fingers.filter((other) => other !== finger);
-    const end = touchEvent(finger);
-    if (responder && !fingers.some((other) => other.views.includes(responder))) {
-      responder.props.onResponderRelease?.(end);
-      responder = null;
-    }
-    views.forEach((view) => view.props.onTouchEnd?.(end));
+  return {
+    moveTo(x, y) {
+      finger.point = { x, y };
+      send('Move', [finger]);
+    },
+    lift() {
+      leave();
+      send('End', [finger]);
+      // A native field takes the focus from a tap, whatever JavaScript does.
+      if (target.type === 'TextInput' && target.props.editable !== false) {
+        refOf(target).takeFocus({ selects: true });
+      }
+    },
+    /** The system takes every finger for a gesture of its own, such as Android's Back swipe. */
+    cancel() {
+      send('Cancel', fingers.splice(0));
+    },
+    /** The finger leaves, and the app is never told. */
+    vanish: leave,
   };
 }
