@@ -47,9 +47,9 @@ export function Sheet({ name, tall, closed, onDismiss, children }: SheetProps): 
   );
 
   return (
-    <GestureHandlerRootView
+    <View
       collapsable={false}
-      style={[styles.backdrop, closed && styles.closed, { paddingTop: top }]}
+      style={closed ? styles.closed : [styles.backdrop, { paddingTop: top }]}
     >
       <Animated.View
         collapsable={false}
@@ -64,15 +64,18 @@ export function Sheet({ name, tall, closed, onDismiss, children }: SheetProps): 
         ]}
       >
         <View collapsable={false} style={closed && styles.untouchable}>
-          <GestureDetector gesture={drag}>
-            <View collapsable={false} style={styles.grip}>
-              <View style={[styles.handle, ground.line]} />
-            </View>
-          </GestureDetector>
+          {/* Android ignores `pointerEvents` on this, so it holds only the grip. */}
+          <GestureHandlerRootView style={styles.gestures}>
+            <GestureDetector gesture={drag}>
+              <View collapsable={false} style={styles.grip}>
+                <View style={[styles.handle, ground.line]} />
+              </View>
+            </GestureDetector>
+          </GestureHandlerRootView>
         </View>
         {children}
       </Animated.View>
-    </GestureHandlerRootView>
+    </View>
   );
 }
 
@@ -94,7 +97,18 @@ export function SheetTitle({ title, action, onAction }: SheetTitleProps): ReactN
 }
 
 const styles = StyleSheet.create({
-  closed: { opacity: 0, pointerEvents: 'box-none' },
+  // One point high, since a field with no room around it can lose the focus.
+  closed: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    height: 1,
+    overflow: 'hidden',
+    opacity: 0,
+    pointerEvents: 'box-none',
+  },
+  gestures: { flexGrow: 0 },
   untouchable: { pointerEvents: 'none' },
   backdrop: { ...StyleSheet.absoluteFill, justifyContent: 'flex-end', backgroundColor: BACKDROP },
   sheet: {
