@@ -16,7 +16,7 @@ export async function databaseOf(counts: Count[], write = writeStockFile): Promi
   return bytes;
 }
 
-/** A file that a release wrote. The browser's SQLite has no write-ahead log, so its header asks for none. */
+/** A file as a release wrote it in a browser, where none before 1.3.0 had a write-ahead log. */
 export function releasedDatabase(name: string): Buffer {
   return readFileSync(`src/testing/released/${name}.db`).fill(1, 18, 20);
 }
@@ -35,17 +35,24 @@ export async function replaceDatabase(page: Page, bytes: Buffer): Promise<void> 
   await page.evaluate(async (encoded) => {
     const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
     const data = await (await fetch(`data:;base64,${encoded}`)).blob();
+    let isReplaced = false;
     for await (const handle of pool.values() as AsyncIterable<FileSystemFileHandle>) {
       const header = await (await handle.getFile()).slice(0, 4096).arrayBuffer();
-      if (!new TextDecoder().decode(header).includes('stocktake.db\0')) continue;
+      const name = /stocktake\.db(-wal)?\0/.exec(new TextDecoder().decode(header));
+      if (!name) continue;
+      let writer = null;
       // The app's worker can outlive its page by a moment.
-      for (let tries = 0; tries < 100; tries++) {
-        const writer = await handle.createWritable().catch(() => null);
-        if (writer) return new Blob([header, data]).stream().pipeTo(writer);
-        await new Promise((resolve) => setTimeout(resolve, 50));
+      for (let tries = 0; tries < 100 && !writer; tries++) {
+        writer = await handle.createWritable().catch(() => null);
+        if (!writer) await new Promise((resolve) => setTimeout(resolve, 50));
       }
+      if (!writer) throw new Error('The database file is in use');
+      // The old file's log would be played over the new one, so it is emptied.
+      const isLog = name[1] !== undefined;
+      await new Blob(isLog ? [header] : [header, data]).stream().pipeTo(writer);
+      isReplaced ||= !isLog;
     }
-    throw new Error('The database file could not be replaced');
+    if (!isReplaced) throw new Error('The app has made no database file');
   }, bytes.toString('base64'));
 }
 

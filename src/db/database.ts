@@ -5,12 +5,12 @@ import { checkPages, checkWholeFile } from './integrity';
 import { migrate, MIGRATIONS, type Migration } from './migrations';
 import { readValue, type Sql } from './sql';
 
-/** expo-sqlite runs calls concurrently on one connection, so all work takes its turn here. */
+/** expo-sqlite runs calls concurrently on one connection, so all work is queued here. */
 export interface Database {
   /** Rejects with a StorageError. Once damage has been found, no more work is run. */
   run<T>(work: (sql: Sql) => Promise<T>): Promise<T>;
   /** How many pieces of work have been asked for. */
-  turns(): number;
+  uses(): number;
   lastFailure: Watchable<StorageError | null>;
   close(): Promise<void>;
 }
@@ -59,21 +59,21 @@ export async function openDatabase(sql: Sql, migrations = MIGRATIONS): Promise<D
   }
 
   const lastFailure = createStore<StorageError | null>(null);
-  let lastTurn: Promise<unknown> = Promise.resolve();
-  let turns = 0;
+  let queue: Promise<unknown> = Promise.resolve();
+  let uses = 0;
 
-  function inTurn<T>(work: () => Promise<T>): Promise<T> {
-    turns += 1;
-    const turn = lastTurn.then(work);
-    lastTurn = turn.catch(() => {});
-    return turn;
+  function queued<T>(work: () => Promise<T>): Promise<T> {
+    uses += 1;
+    const result = queue.then(work);
+    queue = result.catch(() => {});
+    return result;
   }
 
   return {
     lastFailure,
-    turns: () => turns,
+    uses: () => uses,
     run: (work) =>
-      inTurn(async () => {
+      queued(async () => {
         const earlier = lastFailure.get();
         if (earlier?.fault === 'damaged') throw earlier;
         return work(sql).catch(async (error: unknown) => {
@@ -82,6 +82,6 @@ export async function openDatabase(sql: Sql, migrations = MIGRATIONS): Promise<D
           throw failure;
         });
       }),
-    close: () => inTurn(sql.close),
+    close: () => queued(sql.close),
   };
 }

@@ -6,14 +6,13 @@ import { attempt, type StorageError } from '@/core/storage/storageError';
 import { loadDecoder } from '@/services/device/camera/CameraFeed';
 import { shieldButtons } from '@/services/device/keyFocus';
 import { openStocktake, rescueStocktake, type Stocktake } from '@/services/stocktake';
-import { startUpkeep } from '@/services/storage/upkeep';
 import { TapGateContext } from '@/ui/components/Touchable';
 import { Damaged, Opening, OpeningFailed, Rescued } from '@/ui/screens/Opening';
 
 type Gate =
-  | { status: 'opening' | 'rescuing' }
+  | { status: 'opening' | 'rescuing' | 'rescue-failed' }
   | { status: 'ready'; stocktake: Stocktake }
-  | { status: 'failed' | 'rescue-failed'; error: StorageError }
+  | { status: 'failed'; error: StorageError }
   | { status: 'rescued'; report: RescueReport };
 
 const StocktakeContext = createContext<Stocktake | null>(null);
@@ -34,41 +33,15 @@ function unsavedIn({ session, lastEdit }: Stocktake): Unsaved[] {
   }));
 }
 
-/** Does what a state of the gate calls for, and returns the way to stop. */
-function proceed(
-  gate: Gate,
-  next: (gate: Gate) => void,
-  noteUnsaved: (counts: Unsaved[]) => void,
-): (() => void) | undefined {
-  if (gate.status === 'opening') {
-    void attempt(openStocktake).then((opened) =>
-      next(
-        opened.ok
-          ? { status: 'ready', stocktake: opened.value }
-          : { status: 'failed', error: opened.error },
-      ),
-    );
-  } else if (gate.status === 'rescuing') {
-    void attempt(rescueStocktake).then((rescue) =>
-      next(
-        rescue.ok
-          ? { status: 'rescued', report: rescue.value }
-          : { status: 'rescue-failed', error: rescue.error },
-      ),
-    );
-  } else if (gate.status === 'ready') {
-    const { lastFailure } = gate.stocktake.database;
-    const stopOnDamage = (): void => {
-      const error = lastFailure.get();
-      if (error?.fault !== 'damaged') return;
-      gate.stocktake.session.vibrate('warning');
-      noteUnsaved(unsavedIn(gate.stocktake));
-      next({ status: 'failed', error });
-    };
-    stopOnDamage();
-    const stops = [lastFailure.subscribe(stopOnDamage), startUpkeep(gate.stocktake)];
-    return () => stops.forEach((stop) => stop());
-  }
+async function opened(): Promise<Gate> {
+  const outcome = await attempt(openStocktake);
+  if (!outcome.ok) return { status: 'failed', error: outcome.error };
+  return { status: 'ready', stocktake: outcome.value };
+}
+
+async function rescued(): Promise<Gate> {
+  const outcome = await attempt(rescueStocktake);
+  return outcome.ok ? { status: 'rescued', report: outcome.value } : { status: 'rescue-failed' };
 }
 
 /** The one gate: no screen shows until storage is open, so a failure never looks like no counts. */
@@ -77,10 +50,32 @@ export function StocktakeProvider({ children }: { children: ReactNode }): ReactN
   const [unsaved, setUnsaved] = useState<Unsaved[]>([]);
   useEffect(loadDecoder, []);
   useEffect(shieldButtons, []);
-  useEffect(() => proceed(gate, setGate, setUnsaved), [gate]);
+  useEffect(() => void opened().then(setGate), []);
 
-  const open = (): void => setGate({ status: 'opening' });
-  const rescue = (): void => setGate((now) => (now === gate ? { status: 'rescuing' } : now));
+  useEffect(() => {
+    if (gate.status !== 'ready') return;
+    const { database, session } = gate.stocktake;
+    const stopOnDamage = (): void => {
+      const error = database.lastFailure.get();
+      if (error?.fault !== 'damaged') return;
+      session.vibrate('warning');
+      setUnsaved(unsavedIn(gate.stocktake));
+      setGate({ status: 'failed', error });
+    };
+    stopOnDamage();
+    return database.lastFailure.subscribe(stopOnDamage);
+  }, [gate]);
+
+  function open(): void {
+    setGate({ status: 'opening' });
+    void opened().then(setGate);
+  }
+
+  function rescue(): void {
+    setGate({ status: 'rescuing' });
+    void rescued().then(setGate);
+  }
+
   switch (gate.status) {
     case 'opening':
     case 'rescuing':

@@ -6,7 +6,7 @@ import type { Place, Summary } from '@/core/records/totals';
 import type { Ledger } from '@/core/storage/loss';
 import type { Watchable } from '@/core/store';
 
-/** A count as a write left it, and the places whose tallies that changed. */
+/** A count as a write left it, and the places that it touched. */
 export interface Receipt {
   count: RecentCount;
   places: Place[];
@@ -20,8 +20,14 @@ export type EditOutcome =
   /** The new location already has this barcode, and nothing was changed. */
   | { status: 'occupied'; by: StoredRecord };
 
-/** The calls that only read. */
-export interface CountQueries {
+/**
+ * Everything stored about a stocktake. Calls take effect in the order they are made. A write is
+ * atomic, and resolves only once it is durable. Values have passed the checks in `core`.
+ */
+export interface CountRepository {
+  /** Rises with every write, so that readers know to read again. */
+  revision: Watchable<number>;
+
   get(id: string): Promise<StoredRecord | null>;
   summary(location: LocationFilter): Promise<Summary>;
   /** A location with no records has no items, and is spelled as it is given. */
@@ -40,18 +46,6 @@ export interface CountQueries {
   recentLocations(): Promise<string[]>;
   /** The recent locations with their tallies, spelled as on their records. */
   recentPlaces(): Promise<Place[]>;
-  ledger(): Promise<Ledger>;
-  /** Whether a Clear has deleted the records, but has not been marked as finished. */
-  isClearUnfinished(): Promise<boolean>;
-}
-
-/**
- * Everything stored about a stocktake. Calls take effect in the order they are made. A write is
- * atomic, and resolves only once it is durable. Values have passed the checks in `core`.
- */
-export interface CountRepository extends CountQueries {
-  /** Rises with every write, so that readers know to read again. */
-  revision: Watchable<number>;
 
   /** The record that a save would overwrite, followed by its twins. Empty for a new item. */
   find(barcode: string, location: Location): Promise<StoredRecord[]>;
@@ -79,4 +73,12 @@ export interface CountRepository extends CountQueries {
   /** Makes what has been deleted unreadable in the files. */
   wipeDeleted(): Promise<void>;
   markClearFinished(): Promise<void>;
+  /** Whether a Clear has deleted the records, but has not been marked as finished. */
+  isClearUnfinished(): Promise<boolean>;
+
+  ledger(): Promise<Ledger>;
+  /** Drops counts that are too old to list. Their records stay. */
+  trimJournal(): Promise<void>;
+  /** Makes every check that any other call makes, on the whole file. */
+  checkEverything(): Promise<void>;
 }

@@ -1,95 +1,109 @@
+import { inOverwriteOrder, type Item } from '@/core/records/item';
 import type { Count } from '@/core/records/record';
 import { createStore } from '@/core/store';
+import type { Database } from '@/db/database';
+import { inTransaction, type Sql } from '@/db/sql';
 
 import type { CountRepository } from './countRepository';
 import { lastCount, listRecentCounts, planMove, trimJournal } from './recentCounts';
-import type { IdsAndTime, Tables, TableStore, Write } from './tables';
-import {
-  deleteRecord,
-  editRecord,
-  inOverwriteOrder,
-  moveCount,
-  readItem,
-  redoChange,
-  saveCount,
-  undoChange,
-  type ItemState,
-} from './writes';
+import { hasCountedShape, selectSpellings } from './sqlite/barcodes';
+import * as clear from './sqlite/clear';
+import { readItem } from './sqlite/items';
+import { selectCounts } from './sqlite/journal';
+import { selectLedger } from './sqlite/ledger';
+import { selectForExport, selectPage, selectSummary } from './sqlite/listings';
+import * as places from './sqlite/places';
+import { selectById } from './sqlite/records';
+import * as writes from './writes';
 
-const WRITES_BETWEEN_TRIMS = 50;
+/** Where new records get their id, and writes their time. */
+export interface IdsAndTime {
+  uuid(): string;
+  now(): string;
+}
 
-/** The rules of storing counts, over any store of tables. */
-export function createRepository(store: TableStore, { uuid, now }: IdsAndTime): CountRepository {
+type Work<T> = (write: writes.Write) => Promise<T>;
+
+export function createRepository(
+  { run }: Pick<Database, 'run'>,
+  { uuid, now }: IdsAndTime,
+): CountRepository {
   const revision = createStore(0);
-  const { read } = store;
-
-  let trimmedAt = 0;
+  /** No number is given twice, even if its write fails. */
+  let lastSeq: number | undefined;
   /** What the last lookup read. It holds until the next write, so Done need not read it again. */
-  let lookedUp: ItemState | undefined;
+  let lookedUp: (Pick<Count, 'barcode' | 'location'> & { item: Item }) | undefined;
 
-  function change<T>(work: (write: Write) => Promise<T>): Promise<T> {
-    return store.write((tables, seq) =>
-      work({ tables, seq, uuid, at: now() }).finally(() => (lookedUp = undefined)),
-    );
+  function transact<T>(work: Work<T>): Promise<T> {
+    return run(async (sql) => {
+      lastSeq ??= (await selectLedger(sql)).writes;
+      const write = { sql, seq: ++lastSeq, at: now(), uuid };
+      const numbering = `UPDATE ledger SET writes = ${write.seq}`;
+      return inTransaction(sql, () => work(write), numbering).finally(() => (lookedUp = undefined));
+    });
   }
 
   /** A change to the counts, which readers are told of. */
-  async function write<T>(work: (write: Write) => Promise<T>): Promise<T> {
-    const [result, seq] = await change(async (turn) => [await work(turn), turn.seq] as const);
-    revision.set(seq);
-    if (seq - trimmedAt >= WRITES_BETWEEN_TRIMS) {
-      trimmedAt = seq;
-      // No save waits for this. If it fails, the next one does its work.
-      change(({ tables }) => trimJournal(tables)).catch(() => {});
-    }
+  async function change<T>(work: Work<T>): Promise<T> {
+    const result = await transact(work);
+    revision.set(revision.get() + 1);
     return result;
   }
 
-  async function itemFor(tables: Tables, { barcode, location }: Count): Promise<ItemState> {
-    const isLookedUp = lookedUp?.barcode === barcode && lookedUp.location === location;
-    return isLookedUp ? lookedUp! : readItem(tables, barcode, location);
+  async function lookUp(sql: Sql, barcode: string, location: Count['location']): Promise<Item> {
+    lookedUp = { barcode, location, item: await readItem(sql, barcode, [location]) };
+    return lookedUp.item;
   }
 
   return {
     revision,
-    get: (id) => read((tables) => tables.get(id)),
-    summary: (location) => read((tables) => tables.summary(location)),
-    place: (location) => read((tables) => tables.place(location)),
-    spellings: (...barcodes) => read((tables) => tables.spellings(...barcodes)),
-    hasCountedShape: (code) => read((tables) => tables.hasCountedShape(code)),
-    recentPlaces: () => read((tables) => tables.recentPlaces()),
-    lastCount: () => read(lastCount),
-    planMove: (counts, to) => read((tables) => planMove(tables, counts, to)),
-    page: (query, location, offset) => read((tables) => tables.page(query, location, offset)),
-    locations: () => read((tables) => tables.locations()),
-    exportRows: (location, take) => read((tables) => tables.exportRows(location, take)),
-    recentLocations: () => read((tables) => tables.recentLocations()),
-    recentCounts: () => read(listRecentCounts),
-    ledger: () => read((tables) => tables.ledger()),
-    isClearUnfinished: () => read((tables) => tables.isClearUnfinished()),
+    get: (id) => run((sql) => selectById(sql, id)),
     find: (barcode, location) =>
-      read(async (tables) => {
-        lookedUp = await readItem(tables, barcode, location);
-        return inOverwriteOrder(lookedUp.slot, barcode);
-      }),
+      run(async (sql) => inOverwriteOrder(await lookUp(sql, barcode, location), barcode, location)),
+    spellings: (...barcodes) => run((sql) => selectSpellings(sql, barcodes)),
+    hasCountedShape: (code) => run((sql) => hasCountedShape(sql, code)),
+    summary: (location) => run((sql) => selectSummary(sql, location)),
+    page: (query, location, offset) => run((sql) => selectPage(sql, query, location, offset)),
+    exportRows: (location, take) => run((sql) => selectForExport(sql, location, take)),
+
+    place: (location) => run((sql) => places.selectPlace(sql, location)),
+    locations: () => run(places.selectLocations),
+    recentLocations: () => run(places.selectRecentLocations),
+    recentPlaces: () => run(places.selectRecentPlaces),
+    rememberLocation: (name) => transact(({ sql, at }) => places.putRecentLocation(sql, name, at)),
+
+    recentCounts: () => run(listRecentCounts),
+    lastCount: () => run(lastCount),
+    planMove: (counts, to) => run((sql) => planMove(sql, counts, to)),
 
     upsert: (count, corrects) =>
-      write(async (turn) => saveCount(turn, count, await itemFor(turn.tables, count), corrects)),
-    undo: (count) => write((turn) => undoChange(turn, count)),
-    redo: (count) => write((turn) => redoChange(turn, count)),
-    move: (counts, to) =>
-      write(async (turn) => {
-        const receipts = [];
-        for (const count of counts)
-          receipts.push(await moveCount(turn, count, to, counts.length > 1));
-        return receipts.filter((receipt) => receipt !== null);
+      change(async (write) => {
+        const { barcode, location } = count;
+        const isLookedUp = lookedUp?.barcode === barcode && lookedUp.location === location;
+        const item = isLookedUp ? lookedUp!.item : await lookUp(write.sql, barcode, location);
+        return writes.saveCount(write, count, item, corrects);
       }),
-    edit: (id, edit, replacing) => write((turn) => editRecord(turn, id, edit, replacing)),
-    delete: (id) => write((turn) => deleteRecord(turn, id)),
-    rememberLocation: (name) => change(({ tables, at }) => tables.putRecentLocation(name, at)),
+    undo: (count) => change((write) => writes.undoChange(write, count)),
+    redo: (count) => change((write) => writes.redoChange(write, count)),
+    move: (counts, to) => change((write) => writes.moveCounts(write, counts, to)),
+    edit: (id, edit, replacing) => change((write) => writes.editRecord(write, id, edit, replacing)),
+    delete: (id) => change((write) => writes.deleteRecord(write, id)),
 
-    clearAll: () => write(({ tables }) => tables.removeEverything()),
-    wipeDeleted: store.wipeDeleted,
-    markClearFinished: () => change(({ tables }) => tables.markClearFinished()),
+    clearAll: () => change(({ sql }) => clear.deleteEverything(sql)),
+    wipeDeleted: () => run(clear.wipeDeleted),
+    isClearUnfinished: () => run(clear.isClearUnfinished),
+    markClearFinished: () => transact(({ sql }) => clear.markClearFinished(sql)),
+
+    ledger: () => run(selectLedger),
+    trimJournal: () =>
+      run(async (sql) => {
+        if (await trimJournal(sql)) lookedUp = undefined;
+      }),
+    checkEverything: () =>
+      run(async (sql) => {
+        await selectForExport(sql, 'all', () => {});
+        await selectCounts(sql);
+        await places.selectLocations(sql);
+      }),
   };
 }

@@ -43,7 +43,8 @@ export async function loadSettings(storage: KeyValueStorage): Promise<SettingsSt
   };
 }
 
-/** Keeps the kind and time of a failure, for About. */
+/** Keeps the kind and time of a failure, for About, and damage for the next launch. */
 export function noteFailure(settings: SettingsStore, { fault }: StorageError): void {
   void settings.change({ lastFault: fault, lastFaultAt: new Date().toISOString() });
+  if (fault === 'damaged') void settings.change({ mayBeDamaged: true });
 }

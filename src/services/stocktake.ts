@@ -11,7 +11,6 @@ import { attempt } from '@/core/storage/storageError';
 import { createStore, type Store } from '@/core/store';
 import type { Database } from '@/db/database';
 import { createRepository } from '@/repositories/createRepository';
-import { createSqliteStore } from '@/repositories/sqlite/sqliteStore';
 
 import { createCountSession, type CountSession } from './counting/countSession';
 import type { LoopParts } from './counting/loop';
@@ -20,6 +19,7 @@ import { vibrate } from './device/vibration';
 import { loadSettings, noteFailure } from './settingsStore';
 import { finishClear } from './storage/clearAllData';
 import { closeFiles, openCurrentDatabase, rescueDatabase } from './storage/databaseFile';
+import { keepUp } from './storage/upkeep';
 import { watchForLoss } from './storage/watchForLoss';
 
 /** The running app, without its screens. */
@@ -41,6 +41,15 @@ const clock: Clock = {
   },
 };
 
+let running: Promise<Stocktake> | undefined;
+let rescuing: Promise<RescueReport> | undefined;
+
+/** A clock whose tasks are dropped once the file that is open now has been let go. */
+function whileRunning(): Clock {
+  const own = running;
+  return { ...clock, after: (ms, task) => clock.after(ms, () => own === running && task()) };
+}
+
 async function assemble(): Promise<Stocktake> {
   await claimStorage();
   const [opened, settings] = await Promise.all([
@@ -56,10 +65,17 @@ async function assemble(): Promise<Stocktake> {
     const failure = database.lastFailure.get();
     if (failure) noteFailure(settings, failure);
   });
-  const repository = createRepository(createSqliteStore(database), {
+  const repository = createRepository(database, {
     uuid: randomUUID,
     now: () => new Date().toISOString(),
   });
+  await watchForLoss(repository, settings, whileRunning());
+  if (settings.get().mayBeDamaged) {
+    const checked = await attempt(repository.checkEverything);
+    if (checked.ok) void settings.change({ mayBeDamaged: false });
+    else if (checked.error.fault === 'damaged') throw checked.error;
+  }
+
   const parts: LoopParts = {
     repository,
     settings,
@@ -76,13 +92,11 @@ async function assemble(): Promise<Stocktake> {
     clearings: createStore(0),
     lastEdit: createStore<(Count & { saved: boolean }) | null>(null),
   };
-  await watchForLoss(repository, settings);
   const unfinished = await attempt(repository.isClearUnfinished);
   if (unfinished.ok && unfinished.value) await finishClear(stocktake);
+  void keepUp(database, repository, whileRunning());
   return stocktake;
 }
-
-let running: Promise<Stocktake> | undefined;
 
 /** Opens once for the life of the process, however often the screens are mounted. */
 export function openStocktake(): Promise<Stocktake> {
@@ -94,13 +108,16 @@ export function openStocktake(): Promise<Stocktake> {
 }
 
 /** Once this has worked, `openStocktake` opens the rescued counts. */
-export async function rescueStocktake(): Promise<RescueReport> {
+export function rescueStocktake(): Promise<RescueReport> {
   running = undefined;
-  return rescueDatabase(await loadSettings(AsyncStorage));
+  rescuing ??= loadSettings(AsyncStorage)
+    .then(rescueDatabase)
+    .finally(() => (rescuing = undefined));
+  return rescuing;
 }
 
 /** Lets go of every file, as the end of the process does. */
 export function closeStocktake(): Promise<void> {
-  running = undefined;
+  running = rescuing = undefined;
   return closeFiles();
 }

@@ -5,9 +5,7 @@ import BetterSqlite from 'better-sqlite3';
 import { openDatabase, type Database } from '@/db/database';
 import { withPreparedStatements, type Bindings, type Connection, type Sql } from '@/db/sql';
 import type { CountRepository } from '@/repositories/countRepository';
-import { createRepository } from '@/repositories/createRepository';
-import { createSqliteStore } from '@/repositories/sqlite/sqliteStore';
-import type { IdsAndTime } from '@/repositories/tables';
+import { createRepository, type IdsAndTime } from '@/repositories/createRepository';
 
 /**
  * Real SQLite behind the part of expo-sqlite that the app uses. `before` is awaited ahead of each
@@ -63,5 +61,5 @@ export async function openFile(
     await sql.close();
     throw error;
   });
-  return { sql, database, repository: createRepository(createSqliteStore(database), source) };
+  return { sql, database, repository: createRepository(database, source) };
 }

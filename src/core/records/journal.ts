@@ -1,17 +1,17 @@
 /**
  * The journal lists the Counter's counts, and the records follow from it: where several counts of
- * an item stand in one place, its record has the quantity that was entered last.
+ * an item stand at one address, its record has the quantity that was entered last.
  */
 import { sameLocation, type Location } from './location';
 import type { StoredRecord } from './record';
 
 export const MAX_RECENT_COUNTS = 200;
 
-/** Where a record of an item lies. */
-export type Spot = Pick<StoredRecord, 'location' | 'twin'>;
+/** Which of an item's records is meant. */
+export type Address = Pick<StoredRecord, 'location' | 'twin'>;
 
 /** A count as one save, correction or move left it. */
-export interface Version extends Spot {
+export interface Version extends Address {
   quantity: number;
   /** The write that entered the quantity, and its time. A move changes neither. */
   seq: number;
@@ -24,7 +24,7 @@ export interface Version extends Spot {
 
 /** A save together with its later corrections. */
 export interface JournalCount {
-  /** The write that first saved it. Negative if it is too old to list, and kept only to be given back. */
+  /** The write that first saved it. */
   id: number;
   barcode: string;
   format: string;
@@ -34,6 +34,8 @@ export interface JournalCount {
   undone: Version[];
   /** The write that last changed it. */
   changed: number;
+  /** False if it is too old for Recent counts. It can be shown and given back, but not mended. */
+  isListed: boolean;
 }
 
 /** A count as the Counter is shown it. */
@@ -47,61 +49,52 @@ export interface RecentCount extends JournalCount {
   /** What its item's record holds now, where it is shown. Null if there is no record. */
   stored: number | null;
   canUndo: boolean;
-  /** False for a record that is older than the journal. It can be shown, but not mended. */
-  isListed: boolean;
 }
 
-export const isListed = (count: JournalCount): boolean => count.id > 0;
+export const isListed = (count: JournalCount): boolean => count.isListed;
 
 export const standing = (count: JournalCount): Version | undefined => count.versions.at(-1);
 
-export function sameSpot(a: Spot, b: Spot): boolean {
-  return a.twin === b.twin && sameLocation(a.location, b.location);
+const shownOf = (count: JournalCount): Version => standing(count) ?? count.undone.at(-1)!;
+
+export const canUndo = (count: JournalCount): boolean =>
+  count.isListed && count.versions.length > 0 && !shownOf(count).movedWithOthers;
+
+export function sameAddress(a: Address, b: Address | undefined): boolean {
+  return a.twin === b?.twin && sameLocation(a.location, b.location);
 }
 
-/** How the counts of one item stand in one spot, the last entered first. */
-export function standingIn(spot: Spot, counts: JournalCount[]): Version[] {
+/** How the counts of one item stand at one address, the last entered first. */
+export function standingAt(address: Address, counts: JournalCount[]): Version[] {
   return counts
     .flatMap((count) => standing(count) ?? [])
-    .filter((version) => sameSpot(version, spot))
+    .filter((version) => sameAddress(version, address))
     .sort((a, b) => b.seq - a.seq);
 }
 
-export function timesIn(spot: Spot, counts: JournalCount[]): number {
-  return standingIn(spot, counts).reduce((sum, version) => sum + version.times, 0);
+export function timesAt(address: Address, counts: JournalCount[]): number {
+  return standingAt(address, counts).reduce((sum, version) => sum + version.times, 0);
 }
 
-/** The count that gave a record its quantity. One that is older than the journal is made up from the record. */
+/** The count that gave a record its quantity. If the journal no longer has it, the record tells it. */
 export function countBehind(record: StoredRecord, counts: JournalCount[]): JournalCount {
   const known = counts.find((count) => standing(count)?.seq === record.seq);
   if (known) return known;
   const { barcode, format, location, twin, quantity, seq, updatedAt: at } = record;
-  const times = Math.max(1, record.timesCounted - timesIn(record, counts));
+  const times = Math.max(1, record.timesCounted - timesAt(record, counts));
   const versions = [{ location, twin, quantity, seq, at, times }];
-  return { id: -seq, barcode, format, versions, undone: [], changed: seq };
+  return { id: seq, barcode, format, versions, undone: [], changed: seq, isListed: false };
 }
-
-export function canUndo(count: JournalCount): boolean {
-  const now = standing(count);
-  return isListed(count) && now !== undefined && !now.movedWithOthers;
-}
-
-/** The counts of one item, with one made up for each of its records that is older than them. */
-export function withCountsBehind(records: StoredRecord[], counts: JournalCount[]): JournalCount[] {
-  return [...new Set([...counts, ...records.map((record) => countBehind(record, counts))])];
-}
-
-export const shownOf = (count: JournalCount): Version => standing(count) ?? count.undone.at(-1)!;
 
 /** `counts` are all those of its item. */
 export function asRecent(count: JournalCount, counts: JournalCount[]): RecentCount {
   const shown = shownOf(count);
-  const here = standingIn(shown, counts);
+  const here = standingAt(shown, counts);
   const stored = here[0]?.quantity ?? null;
-  const recent = { ...count, shown, stored, canUndo: canUndo(count), isListed: isListed(count) };
+  const recent = { ...count, shown, stored, canUndo: canUndo(count) };
   if (!standing(count)) return { ...recent, was: stored, replacedBy: null };
 
-  const corrected = count.versions.findLast((v) => v.seq < shown.seq && sameSpot(v, shown));
+  const corrected = count.versions.findLast((v) => v.seq < shown.seq && sameAddress(v, shown));
   const was = corrected ?? here.find((other) => other.seq < shown.seq);
   const isReplaced = here.some((other) => other.seq > shown.seq);
   return { ...recent, was: was?.quantity ?? null, replacedBy: isReplaced ? stored : null };
@@ -116,14 +109,15 @@ export function countsIn(location: Location, counts: RecentCount[]): RecentCount
   return counts.filter((count) => standing(count) && sameLocation(count.shown.location, location));
 }
 
-/** What is still needed of one item's counts: those from `oldestId` on, and each that one of them replaced. */
+/** Of one item's counts: those from `oldestId` on, what each replaced, and what is stored in its stead. */
 export function stillNeeded(counts: JournalCount[], oldestId: number): JournalCount[] {
-  const recent = counts.filter((count) => count.id >= oldestId);
-  const replaced = recent
-    .flatMap((count) => standing(count) ?? [])
-    .map((now) => standingIn(now, counts).find((other) => other.seq < now.seq));
-  const beneath = counts.filter(
-    (count) => count.id < oldestId && standing(count) && replaced.includes(standing(count)),
+  const recent = counts.filter((count) => count.isListed && count.id >= oldestId);
+  const needed = recent.map(shownOf).flatMap((shown) => {
+    const here = standingAt(shown, counts);
+    return [here[0], here.find((other) => other.seq < shown.seq)];
+  });
+  const older = counts.filter(
+    (count) => !recent.includes(count) && needed.includes(shownOf(count)),
   );
-  return [...recent, ...beneath.map((count) => ({ ...count, id: -Math.abs(count.id) }))];
+  return [...recent, ...older.map((count) => ({ ...count, isListed: false }))];
 }

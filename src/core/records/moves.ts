@@ -1,4 +1,6 @@
-import { sameSpot, standing, standingIn, type JournalCount, type RecentCount } from './journal';
+import { allCounts, inOverwriteOrder, type Item } from './item';
+import { sameAddress, standing, standingAt, type RecentCount } from './journal';
+import { sameLocation, type Location } from './location';
 import type { StoredRecord } from './record';
 
 /** A count that is to move, and what else that changes. */
@@ -15,16 +17,21 @@ export function replacesRecord({ count, meets }: PlannedMove): boolean {
   return meets !== undefined && meets.seq < count.shown.seq;
 }
 
-/** `moving` and `all` are counts of its item. Null if the record it leaves goes, or stays as it is. */
-export function givenBack(
+/** `moving` are all the counts that move, of any item. */
+export function plannedMove(
+  item: Item,
   count: RecentCount,
   moving: RecentCount[],
-  all: JournalCount[],
-): number | null {
-  const leaving = moving.filter((other) => standing(other) && sameSpot(other.shown, count.shown));
-  if (count.id !== Math.max(...leaving.map(({ id }) => id))) return null;
-  const staying = all.filter(({ id }) => !leaving.some((other) => other.id === id));
-  const [before] = standingIn(count.shown, all);
-  const [after] = standingIn(count.shown, staying);
-  return after && after !== before ? after.quantity : null;
+  to: Location,
+): PlannedMove {
+  const { barcode, shown } = count;
+  if (sameLocation(shown.location, to)) return { count, meets: undefined, givesBack: null };
+
+  const here = allCounts(item).filter((other) => sameAddress(shown, standing(other)));
+  const leaving = here.filter((other) => moving.some(({ id }) => id === other.id));
+  const staying = here.filter((other) => !leaving.includes(other));
+  const [[before], [after]] = [standingAt(shown, here), standingAt(shown, staying)];
+  const isNewest = count.id === Math.max(...leaving.map(({ id }) => id));
+  const givesBack = isNewest && after && after !== before ? after.quantity : null;
+  return { count, meets: inOverwriteOrder(item, barcode, to)[0], givesBack };
 }

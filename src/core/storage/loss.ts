@@ -48,3 +48,8 @@ export function together(a: Loss | null, b: Loss | null): Loss | null {
   const more = b.places.filter(({ name }) => !a.places.some((p) => sameLocation(p.name, name)));
   return { records: Math.max(a.records, b.records), places: [...a.places, ...more] };
 }
+
+/** A new loss gives its own number and places first, so that an older note never hides it. */
+export function noteAfter(lost: Loss | null, note: Loss | null): Loss | null {
+  return lost ? together(lost, note && { ...note, records: 0 }) : note;
+}

@@ -15,7 +15,7 @@ export type ClearOutcome =
 /** What was copied out of a damaged file. */
 export interface RescueReport {
   records: number;
-  /** Null if every row was read, and they add up to the file's own tallies. */
+  /** Null if every row was read, they add up to the file's own tallies, and no earlier loss is noted. */
   loss: Loss | null;
 }
 

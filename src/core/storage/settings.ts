@@ -17,7 +17,9 @@ export interface Settings {
   lastFault: StorageFault | null;
   lastFaultAt: string | null;
   witness: Witness | null;
-  /** What has gone missing since the last Clear. */
+  /** Damage has been found, and the file in use has not passed a check since. */
+  mayBeDamaged: boolean;
+  /** What has gone missing, until the Counter dismisses the note. */
   loss: Loss | null;
 }
 
@@ -50,6 +52,7 @@ export function readSettings(stored: Stored): Settings {
     lastFault: STORAGE_FAULTS.find((fault) => fault === stored.lastFault) ?? null,
     lastFaultAt: (isInstant(stored.lastFaultAt) && stored.lastFaultAt) || null,
     witness: readNote<Witness>(stored.witness),
+    mayBeDamaged: stored.mayBeDamaged === 'true',
     loss: readNote<Loss>(stored.loss),
   };
 }

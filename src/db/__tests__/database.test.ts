@@ -25,6 +25,7 @@ test('commits are durable', async () => {
   const { sql } = await openFile(file);
   expect(await readValue(sql, 'PRAGMA journal_mode')).toBe('wal');
   expect(await readValue(sql, 'PRAGMA synchronous')).toBe(2);
+  expect(await readValue(sql, 'PRAGMA fullfsync')).toBe(1);
 });
 
 test.each([

@@ -3,11 +3,17 @@ import { copyFileSync, readdirSync, readFileSync } from 'node:fs';
 
 import { openDatabase } from '@/db/database';
 import { MIGRATIONS } from '@/db/migrations';
+import { rekey } from '@/db/rekey';
 import { readValue } from '@/db/sql';
 import { openFile, rawSql } from '@/testing/nodeSql';
 import { programArguments } from '@/testing/processes/command';
 import { createScratch } from '@/testing/scratch';
-import { variedCounts, writeFirstReleaseFile, writeSecondReleaseFile } from '@/testing/stockFile';
+import {
+  variedCounts,
+  writeFirstReleaseFile,
+  writeSecondReleaseFile,
+  writeStockFile,
+} from '@/testing/stockFile';
 
 const RELEASED = 'src/testing/released';
 const EAN = '5012345678900';
@@ -72,6 +78,38 @@ test('records that now have one identity stay apart, and each can be edited', as
   expect(await repository.find(EAN, 'Backroom')).toMatchObject([{ quantity: 70, timesCounted: 2 }]);
 });
 
+test('of twins, a count replaces the one that is spelled as it is, or else the newest', async () => {
+  await writeFirstReleaseFile(file, []);
+  const { repository } = await openFile(file);
+  const twins = () => repository.find(EAN, 'Aisle 3');
+  const save = (barcode, quantity) =>
+    repository.upsert({ barcode, format: 'qr', location: 'Aisle 3', quantity });
+  expect((await save((await twins()).at(-1).barcode, 60)).count.was).toBe(6);
+  expect((await save(`(01)0${EAN}(10)NEW`, 61)).count.was).toBe(60);
+  expect((await twins()).map((r) => r.quantity)).toEqual([11, 61, 2, 3, 4]);
+});
+
+test('counts follow their records when new keys make twins of those', async () => {
+  await writeStockFile(file, []);
+  const { repository: earlier, sql } = await openFile(file);
+  const save = (barcode, quantity) =>
+    earlier.upsert({ barcode, format: 'qr', location: 'A', quantity });
+  await save(EAN, 1);
+  await save('OTHER', 2);
+  const { count } = await save('OTHER', 3);
+  await earlier.undo(count);
+  await sql.script(`UPDATE records SET barcode = '0${EAN}', barcode_folded = '0${EAN}' WHERE barcode = 'OTHER';
+    UPDATE journal SET barcode = '0${EAN}' WHERE barcode = 'OTHER'`);
+  await rekey(sql);
+
+  const { repository } = await openFile(file);
+  const quantities = async () => (await repository.find(EAN, 'A')).map((r) => r.quantity);
+  const [undone, second] = await repository.recentCounts();
+  expect([await quantities(), second.was, second.stored]).toEqual([[1, 2], null, 2]);
+  await repository.redo(undone);
+  expect(await quantities()).toEqual([1, 3]);
+});
+
 test('50,000 records from the first release keep every value', async () => {
   const counts = variedCounts(50_000).map((count, n) =>
     n % 6 === 0 ? { ...count, barcode: `010${count.barcode}10L${n}` } : count,
@@ -118,6 +156,11 @@ test('the counts of 1.2.0 keep their corrections, and an undone one can be redon
   expect(counts).toMatchObject(released.recentCounts);
   await repository.redo(counts.find((count) => count.barcode === 'UNDONE'));
   expect(await repository.find('UNDONE', 'A-01-01')).toMatchObject([{ quantity: 8 }]);
+  await repository.undo(counts.find((count) => count.barcode === EAN));
+  expect((await repository.find(EAN, 'Aisle 3'))[0]).toMatchObject({
+    quantity: 11,
+    timesCounted: 2,
+  });
 });
 
 test('only the missing steps run', async () => {

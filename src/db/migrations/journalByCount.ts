@@ -13,7 +13,7 @@ interface Line {
   replaced: Entered | { seq: null };
   correction: number;
   record: Entered & Record<'id' | 'barcode' | 'key' | 'format', string>;
-  spot: { location: string | null; twin: number };
+  address: { location: string | null; twin: number };
 }
 
 const LINES = `SELECT json_object(
@@ -23,7 +23,7 @@ const LINES = `SELECT json_object(
     'correction', correction,
     'record', json_object('seq', r.seq, 'quantity', r.quantity, 'at', updated_at, 'id', r.id,
       'barcode', barcode, 'key', barcode_key, 'format', format),
-    'spot', json_object('location', r.location, 'twin', twin)) AS line
+    'address', json_object('location', r.location, 'twin', twin)) AS line
   FROM journal AS j JOIN records AS r ON r.id = record_id ORDER BY j.id`;
 
 interface Count {
@@ -83,7 +83,7 @@ export async function journalByCount(sql: Sql): Promise<void> {
   );
   for (const { id, line, versions } of countsOf(lines)) {
     const { barcode, key, format } = line.record;
-    const placed = JSON.stringify(versions.map((version) => ({ ...line.spot, ...version })));
+    const placed = JSON.stringify(versions.map((version) => ({ ...line.address, ...version })));
     const values = [id, barcode, key, format, versions.at(-1)!.seq, placed];
     await sql.query("INSERT INTO journal VALUES (?, ?, ?, ?, ?, ?, '[]')", values);
   }

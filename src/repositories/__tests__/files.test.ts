@@ -60,7 +60,7 @@ test.each([
   const { count } = await repository.upsert({ ...variedCount(0), location: 'A' });
   const records = await repository.page('', 'all', 0);
   await sql.script(
-    "CREATE TRIGGER fail BEFORE INSERT ON records BEGIN SELECT raise(ABORT, 'no'); END",
+    "CREATE TRIGGER fail BEFORE INSERT ON journal BEGIN SELECT raise(ABORT, 'no'); END",
   );
   await expect(move(repository, count, records[0])).rejects.toMatchObject({
     cause: { message: 'no' },
@@ -70,6 +70,43 @@ test.each([
     records,
   ]);
 });
+
+test('a trim leaves the 200 listed counts and what they replaced, and every record', async () => {
+  const { sql, repository } = await openFile(file);
+  await sql.script('PRAGMA synchronous = OFF');
+  for (let n = 0; n < 300; n++) await repository.upsert(variedCount(n % 290));
+  const before = [await repository.recentCounts(), await repository.summary('all')];
+  await repository.trimJournal();
+  expect(await readValue(sql, 'SELECT count(*) FROM journal')).toBe(210);
+  expect([await repository.recentCounts(), await repository.summary('all')]).toEqual(before);
+});
+
+test('with no recent counts, the last count is the newest record, and cannot be mended', async () => {
+  await writeStockFile(file, variedCounts(3));
+  const { repository } = await openFile(file);
+  const { barcode, quantity: stored } = variedCount(2);
+  expect(await repository.lastCount()).toMatchObject({
+    barcode,
+    stored,
+    isListed: false,
+    canUndo: false,
+  });
+});
+
+test.each([false, true])(
+  'a deleted record cannot be read in the file (cleared before: %s)',
+  async (wasCleared) => {
+    const { repository, database } = await openFile(file);
+    if (wasCleared) await repository.clearAll();
+    const counts = variedCounts(9);
+    for (const count of counts) await repository.upsert(count);
+    const [record] = await repository.find(counts[5].barcode, counts[5].location);
+    await repository.delete(record.id);
+    await database.close();
+    const isReadable = ({ barcode }) => readFileSync(file).includes(barcode);
+    expect([isReadable(counts[2]), isReadable(counts[5])]).toEqual([true, false]);
+  },
+);
 
 test('clearing leaves no barcode or location readable in any file', async () => {
   const { repository } = await openFile(file);

@@ -4,8 +4,12 @@ import { isWellFormed } from '@/core/storage/wellFormed';
 import { assertSound } from '@/db/integrity';
 import type { Sql } from '@/db/sql';
 
-const SELECT_COUNTS = `SELECT json_object('id', id, 'barcode', barcode, 'format', format,
-  'changed', changed, 'versions', json(versions), 'undone', json(undone)) AS count FROM journal`;
+/** The file has no column for `isListed`, and keeps it as the sign of the row's number. */
+const rowNumber = ({ id, isListed }: JournalCount): number => (isListed ? id : -id);
+
+const SELECT_COUNTS = `SELECT json_object('id', abs(id), 'isListed', json(iif(id > 0, 'true', 'false')),
+  'barcode', barcode, 'format', format, 'changed', changed,
+  'versions', json(versions), 'undone', json(undone)) AS count FROM journal`;
 
 function isSound(count: JournalCount): boolean {
   const isValid = (version: Version): boolean =>
@@ -17,6 +21,7 @@ function isSound(count: JournalCount): boolean {
   return all.length > 0 && all.every(isValid);
 }
 
+/** The counts of one item, or of all. Those that are listed come first, newest first. */
 export async function selectCounts(sql: Sql, barcode?: string): Promise<JournalCount[]> {
   const [filter, bindings] = barcode ? ['WHERE barcode_key = ?', [barcodeKey(barcode)]] : ['', []];
   const rows = await sql.query<{ count: string }>(
@@ -28,20 +33,28 @@ export async function selectCounts(sql: Sql, barcode?: string): Promise<JournalC
   return counts;
 }
 
-export async function putCounts(sql: Sql, counts: JournalCount[]): Promise<void> {
-  const rows = counts.map(({ id, barcode, format, changed, versions, undone }) => {
-    return [id, barcode, barcodeKey(barcode), format, changed, versions, undone];
-  });
+/** Stores the difference between two lists of counts. */
+export async function replaceCounts(
+  sql: Sql,
+  before: JournalCount[],
+  after: JournalCount[],
+): Promise<void> {
+  const kept = new Set(after.map(rowNumber));
+  const gone = before.map(rowNumber).filter((row) => !kept.has(row));
+  if (gone.length > 0) {
+    const rows = JSON.stringify(gone);
+    await sql.query('DELETE FROM journal WHERE id IN (SELECT value FROM json_each(?))', [rows]);
+  }
+  const changed = after.filter((count) => !before.includes(count));
+  const rows = changed.map((count) => ({
+    ...count,
+    id: rowNumber(count),
+    key: barcodeKey(count.barcode),
+  }));
   await sql.query(
     `REPLACE INTO journal (id, barcode, barcode_key, format, changed, versions, undone)
-     SELECT value ->> 0, value ->> 1, value ->> 2, value ->> 3, value ->> 4, value ->> 5, value ->> 6
-     FROM json_each(?)`,
+     SELECT value ->> 'id', value ->> 'barcode', value ->> 'key', value ->> 'format',
+       value ->> 'changed', value ->> 'versions', value ->> 'undone' FROM json_each(?)`,
     [JSON.stringify(rows)],
   );
-}
-
-export async function deleteCounts(sql: Sql, counts: JournalCount[]): Promise<void> {
-  await sql.query('DELETE FROM journal WHERE id IN (SELECT value FROM json_each(?))', [
-    JSON.stringify(counts.map((count) => count.id)),
-  ]);
 }

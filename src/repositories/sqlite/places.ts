@@ -1,6 +1,7 @@
 import { locationKey, MAX_RECENT_LOCATIONS, type Location } from '@/core/records/location';
 import type { Place } from '@/core/records/totals';
-import type { Sql } from '@/db/sql';
+import { assertSound } from '@/db/integrity';
+import { readColumn, type Sql } from '@/db/sql';
 
 export async function selectPlace(sql: Sql, location: Location): Promise<Place> {
   const [place] = await sql.query<Place>(
@@ -9,6 +10,20 @@ export async function selectPlace(sql: Sql, location: Location): Promise<Place> 
   );
   return place ?? { name: location, items: 0, units: 0 };
 }
+
+export async function selectLocations(sql: Sql): Promise<Location[]> {
+  const rows = await sql.query<{ key: string; name: Location }>(
+    'SELECT location_key AS key, name FROM places ORDER BY 1',
+  );
+  assertSound(
+    rows.every(({ key, name }) => locationKey(name) === key),
+    'A place has another name',
+  );
+  return rows.map(({ name }) => name);
+}
+
+export const selectRecentLocations = (sql: Sql): Promise<string[]> =>
+  readColumn(sql, 'SELECT name FROM recent_locations ORDER BY seq DESC');
 
 export async function putPlace(sql: Sql, { name, items, units }: Place): Promise<void> {
   const key = locationKey(name);

@@ -5,7 +5,6 @@ import type { Place } from '@/core/records/totals';
 import { fold } from '@/core/text';
 import { assertSound } from '@/db/integrity';
 import type { Bindings, Sql } from '@/db/sql';
-import type { Slot } from '@/repositories/tables';
 
 export const RECORD_COLUMNS = `seq, id, barcode, twin, format, location, quantity,
   created_at AS createdAt, updated_at AS updatedAt, times_counted AS timesCounted`;
@@ -23,7 +22,12 @@ export async function selectById(sql: Sql, id: string): Promise<StoredRecord | n
   return record;
 }
 
-export async function selectSlot(sql: Sql, barcode: string, location: Location): Promise<Slot> {
+/** A place, and an item's records in it, the newest first. */
+export async function selectInPlace(
+  sql: Sql,
+  barcode: string,
+  location: Location,
+): Promise<{ place: Place; records: StoredRecord[] }> {
   const key = barcodeKey(barcode);
   const rows = await sql.query<StoredRecord & Place>(
     `SELECT ${RECORD_COLUMNS}, name, items, units FROM places

@@ -24,11 +24,11 @@ function numbered(records: CountRecord[]): StoredRecord[] {
   });
 }
 
-type Tally = Place & { key: string };
+type KeyedPlace = Place & { key: string };
 
 /** What is missing by the damaged file's own account of what it held. Schema 1 kept only a total. */
 async function shortfall(damaged: Sql, fresh: Sql, rescued: number): Promise<Loss | null> {
-  const tallies = await readIfSound<Tally>(damaged, TALLIES);
+  const tallies = await readIfSound<KeyedPlace>(damaged, TALLIES);
   if (!tallies) {
     const [total] =
       (await readIfSound<{ records: number }>(damaged, 'SELECT records FROM totals')) ?? [];
@@ -36,7 +36,9 @@ async function shortfall(damaged: Sql, fresh: Sql, rescued: number): Promise<Los
       ? null
       : { records: Math.max(0, (total?.records ?? 0) - rescued), places: [] };
   }
-  const found = new Map((await fresh.query<Tally>(TALLIES)).map((tally) => [tally.key, tally]));
+  const found = new Map(
+    (await fresh.query<KeyedPlace>(TALLIES)).map((tally) => [tally.key, tally]),
+  );
   const short = tallies.filter(
     ({ key, items, units }) => found.get(key)?.items !== items || found.get(key)?.units !== units,
   );

@@ -9,6 +9,7 @@ const DEFAULTS = {
   vibrateOnScan: true,
   zoom: 0,
   witness: null,
+  mayBeDamaged: false,
   loss: null,
   lastFault: null,
   lastFaultAt: null,

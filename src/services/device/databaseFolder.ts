@@ -1,8 +1,15 @@
 import { Directory, File } from 'expo-file-system';
-import { defaultDatabaseDirectory } from 'expo-sqlite';
+import { defaultDatabaseDirectory, openDatabaseAsync } from 'expo-sqlite';
+
+import { StorageError } from '@/core/storage/storageError';
+import type { Connection } from '@/db/sql';
 
 /** This folder is kept out of backups, and so is everything set aside in it. */
 const folder = (): Directory => new Directory(encodeURI(`file://${defaultDatabaseDirectory}`));
+
+/** Without its own connection, Android shares a handle that garbage collection can close. */
+export const connectTo = (name: string): Promise<Connection> =>
+  openDatabaseAsync(name, { useNewConnection: true });
 
 export async function listMarkers(): Promise<string[]> {
   return folder().exists
@@ -13,7 +20,10 @@ export async function listMarkers(): Promise<string[]> {
 }
 
 export async function addMarker(name: string): Promise<void> {
-  new File(folder(), name).create();
+  const marker = new File(folder(), name);
+  marker.create();
+  // iOS says nothing when it cannot make a file.
+  if (!marker.exists) throw new StorageError('io');
 }
 
 /** expo-sqlite's own delete leaves the log behind, with counts in it. */

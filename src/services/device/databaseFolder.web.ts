@@ -1,4 +1,13 @@
-import { deleteDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+
+import type { Connection } from '@/db/sql';
+
+/** The browser's SQLite has no shared memory, so it can only use a log under an exclusive lock. */
+export async function connectTo(name: string): Promise<Connection> {
+  const connection = await openDatabaseAsync(name, { useNewConnection: true });
+  await connection.execAsync('PRAGMA locking_mode = EXCLUSIVE');
+  return connection;
+}
 
 export async function listMarkers(): Promise<string[]> {
   const names: string[] = [];
@@ -11,5 +20,5 @@ export async function addMarker(name: string): Promise<void> {
 }
 
 export async function removeDatabase(name: string): Promise<void> {
-  for (const suffix of ['-journal', '']) await deleteDatabaseAsync(name + suffix);
+  for (const suffix of ['-wal', '-journal', '']) await deleteDatabaseAsync(name + suffix);
 }

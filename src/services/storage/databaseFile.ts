@@ -1,11 +1,14 @@
-import { openDatabaseAsync } from 'expo-sqlite';
-
-import { together } from '@/core/storage/loss';
+import { noteAfter } from '@/core/storage/loss';
 import type { RescueReport } from '@/core/storage/outcomes';
 import { openDatabase, type Database } from '@/db/database';
-import { withPreparedStatements, type Sql } from '@/db/sql';
+import { emptyLog, withPreparedStatements, type Sql } from '@/db/sql';
 import { rescueInto } from '@/repositories/sqlite/rescue';
-import { addMarker, listMarkers, removeDatabase } from '@/services/device/databaseFolder';
+import {
+  addMarker,
+  connectTo,
+  listMarkers,
+  removeDatabase,
+} from '@/services/device/databaseFolder';
 import type { SettingsStore } from '@/services/settingsStore';
 
 /**
@@ -27,9 +30,7 @@ const connections = new Map<number, Sql>();
 
 async function connect(generation: number): Promise<Sql> {
   const sql =
-    connections.get(generation) ??
-    // Without its own connection, Android shares a handle that garbage collection can close.
-    withPreparedStatements(await openDatabaseAsync(fileOf(generation), { useNewConnection: true }));
+    connections.get(generation) ?? withPreparedStatements(await connectTo(fileOf(generation)));
   connections.set(generation, sql);
   return sql;
 }
@@ -58,12 +59,13 @@ export async function rescueDatabase(settings: SettingsStore): Promise<RescueRep
   const generation = await generationInUse();
   await remove(generation + 1);
   const fresh = await openDatabase(await connect(generation + 1));
-  const { witness, loss } = settings.get();
-  const report = await rescueInto(fresh, await connect(generation), witness);
-  const noted = await settings.change({ loss: together(loss, report.loss) });
+  const report = await rescueInto(fresh, await connect(generation), settings.get().witness);
+  await fresh.run(emptyLog);
+  const loss = noteAfter(report.loss, settings.get().loss);
+  const noted = await settings.change({ loss });
   if (report.loss && !noted.ok && noted.error.fault === 'full') throw noted.error;
   await addMarker(MARKER + (generation + 1));
-  return report;
+  return { ...report, loss };
 }
 
 export async function removeDamagedFiles(): Promise<void> {

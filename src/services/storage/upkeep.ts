@@ -1,53 +1,63 @@
+import type { Clock } from '@/core/clock';
 import { attempt } from '@/core/storage/storageError';
+import type { Database } from '@/db/database';
 import { checkInSteps } from '@/db/integrity';
 import { emptyLog, type Sql } from '@/db/sql';
+import type { CountRepository } from '@/repositories/countRepository';
 import { removeOldExports } from '@/services/export/exportCounts';
-import type { Stocktake } from '@/services/stocktake';
 
-/** The rest between steps. */
+/** The rest between two steps of the check. */
 const REST_MS = 50;
-/** Once anything else has used storage, a step waits until it has been left alone this long. */
-const QUIET_MS = 600;
+/** A gap in the use of storage, such as that between two items. */
+const LULL_MS = 600;
+/** With storage left alone this long, counting has paused. */
+const PAUSE_MS = 5 * LULL_MS;
+/** After this many changes, tidying waits only for a lull. */
+const ENOUGH_CHANGES = 50;
 
 /**
- * Checks the file and tidies up, a little at a time, until the returned function is called.
- * Damage is reported through the database's `lastFailure`.
+ * Checks the file a little at a time, and then tidies up whenever counting pauses. It runs until its
+ * clock stops. Damage is reported through the database's `lastFailure`.
  */
-export function startUpkeep({ database, repository, clock }: Stocktake): () => void {
-  let stopped = false;
-  let turnsSeen = -1;
-  let ownTurns = 0;
-  let isEmptying = false;
-  const othersTurns = (): number => database.turns() - ownTurns;
+export async function keepUp(
+  database: Database,
+  repository: CountRepository,
+  clock: Clock,
+): Promise<void> {
+  const { revision } = repository;
+  const rest = (ms: number): Promise<void> => new Promise((resume) => clock.after(ms, resume));
 
-  const rest = (ms: number): Promise<void> =>
-    new Promise((resume) => clock.after(ms, () => stopped || resume()));
-
-  async function whenIdle<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
-    await rest(REST_MS);
-    for (let seen = turnsSeen; seen !== othersTurns();) {
-      seen = othersTurns();
-      await rest(QUIET_MS);
+  async function quietFor(neededMs: () => number): Promise<void> {
+    for (let quietMs = 0; quietMs < neededMs();) {
+      const uses = database.uses();
+      await rest(LULL_MS);
+      quietMs = uses === database.uses() ? quietMs + LULL_MS : 0;
     }
-    turnsSeen = othersTurns();
-    ownTurns += 1;
+  }
+
+  function changeSince(seen: number): Promise<void> {
+    return new Promise((resume) => {
+      if (revision.get() !== seen) return resume();
+      const stop = revision.subscribe(() => [stop(), resume()]);
+    });
+  }
+
+  let usesAfterStep = -1;
+  async function step<T>(work: (sql: Sql) => Promise<T>): Promise<T> {
+    await rest(REST_MS);
+    if (database.uses() !== usesAfterStep) await quietFor(() => LULL_MS);
+    usesAfterStep = database.uses() + 1;
     return database.run(work);
   }
 
-  /** One bad bit in the log loses every save after it, so saves do not stay there. */
-  async function emptyLogSoon(): Promise<void> {
-    if (isEmptying) return;
-    isEmptying = true;
-    await attempt(() => whenIdle(emptyLog));
-    isEmptying = false;
+  await attempt(() => checkInSteps(step));
+  await removeOldExports();
+  for (let tidied = 0; ;) {
+    await quietFor(() => (revision.get() - tidied < ENOUGH_CHANGES ? PAUSE_MS : LULL_MS));
+    tidied = revision.get();
+    await attempt(repository.trimJournal);
+    // One bad bit in the log loses every save after it, so saves do not stay there.
+    await attempt(() => database.run(emptyLog));
+    await changeSince(tidied);
   }
-
-  void attempt(() => checkInSteps(whenIdle))
-    .then(removeOldExports)
-    .then(emptyLogSoon);
-  const unsubscribe = repository.revision.subscribe(emptyLogSoon);
-  return () => {
-    stopped = true;
-    unsubscribe();
-  };
 }

@@ -1,6 +1,8 @@
 import * as fs from 'node:fs';
 import { basename, join } from 'node:path';
 
+import { Platform } from 'react-native';
+
 import { phone } from '../phone';
 
 class Entry {
@@ -20,7 +22,10 @@ class Entry {
 }
 
 class File extends Entry {
+  /** FileSystemFile.swift ignores what `createFile` answers. FileSystemFile.kt throws. */
   create() {
+    if (phone.cannotCreateFiles && Platform.OS === 'ios') return;
+    if (phone.cannotCreateFiles) throw new Error('Unable to create file or directory');
     fs.writeFileSync(this.uri, '', { flag: 'wx' });
   }
   write(bytes) {
