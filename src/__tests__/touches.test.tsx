@@ -209,6 +209,7 @@ describe('layout', () => {
       <ScrollView>
         <Key name="Far" style={{ marginVertical: 2000 }} />
       </ScrollView>,
+      <Text style={{ width: 40 }}>Squeezed</Text>,
       <Key name="Low" />,
     );
     expect(app.layoutFaults().map((fault) => fault.replace(/ \(.*?\)/g, ''))).toEqual([
@@ -217,6 +218,7 @@ describe('layout', () => {
       'button "Out" is off the screen',
       'button "Low" is under a system bar',
       'Text "A text that cannot shrink" overflows View',
+      'Text "Squeezed" is so narrow that a word breaks',
     ]);
   });
 });

@@ -1,6 +1,9 @@
+import { Edge } from 'yoga-layout/load';
+
 import { boxOf, isScrollView } from './native/boxes';
 import { touchBoxOf } from './native/hitTest';
 import { isHiddenFromReaders, shownChildren, shownViews, topWindow } from './native/mounting';
+import { sizeOfText } from './native/textSize';
 import { layOut, lineOf } from './native/views';
 import { phone } from './phone';
 import {
@@ -17,6 +20,8 @@ const LEAST_TARGET = 44;
 const CORNER = 3;
 /** Boxes are rounded to whole pixels. */
 const ROUNDING = 1;
+/** As a share of the screen's width. */
+const SLIVER = 0.4;
 
 const isUnseen = (view) => lineOf(view).some(({ style }) => style.opacity === 0);
 const isDialog = ({ props }) => props['aria-modal'] || props.accessibilityViewIsModal;
@@ -80,7 +85,15 @@ function controlFault(control, controls) {
   return Math.min(width, height) < LEAST_TARGET - 0.5 ? `is under ${LEAST_TARGET} points` : null;
 }
 
+/** A row that fails to wrap leaves its text a sliver. A long code in a wide box may break anywhere. */
+function isSqueezed({ frame, node, paragraph }) {
+  const padding = node.getComputedPadding(Edge.Left) + node.getComputedPadding(Edge.Right);
+  const room = frame.width - padding + ROUNDING;
+  return frame.width < phone.screen.width * SLIVER && sizeOfText(paragraph, room).breaksWord;
+}
+
 function textFault(text) {
+  if (isSqueezed(text)) return 'is so narrow that a word breaks';
   const box = boxOf(text);
   const sticksOutOf = ({ x, width }) =>
     box.x < x - ROUNDING || box.x + box.width > x + width + ROUNDING;
@@ -95,7 +108,8 @@ function textFault(text) {
 
 /**
  * What is wrong with the screen as it shows now, a sentence for each fault: controls in front that
- * a thumb cannot reach all over, even by scrolling, or that are too small; and text that sticks out.
+ * a thumb cannot reach all over, even by scrolling, or that are too small; and text that sticks
+ * out sideways or is squeezed.
  */
 export function layoutFaults() {
   const window = topWindow(layOut());

@@ -104,6 +104,7 @@ function measure({ runs, fontScale, mostLines, leastScale = 1 }, room, shrink = 
   const hasWrapped = lines.length > breakLines(glyphs, Infinity).length;
   const heights = shown.map((line) => largest(line.map((glyph) => glyph.height)));
   return {
+    breaksWord: shown.slice(0, -1).some((line) => !/[\s-]/.test(line.at(-1).char)),
     width: hasWrapped ? room : Math.min(room, largest(lines.map(widthOf))),
     height: heights.reduce((a, b) => a + b) + largest(glyphs.map((glyph) => glyph.padding)),
   };
