@@ -16,6 +16,8 @@ export interface StagedCamera {
   pictures: (Pick<Print, 'top' | 'left'> & { image: HTMLImageElement })[];
   /** When the present labels were first drawn. */
   shownAt: number;
+  /** How many pictures the decoder has been given of them. It gets the next once it has answered. */
+  decoded: number;
   streams: MediaStream[];
   /** Every set of constraints that the app applied. */
   constraints: Record<string, unknown>[];
@@ -33,6 +35,7 @@ export function stageCamera(): void {
   const camera: StagedCamera = {
     pictures: [],
     shownAt: 0,
+    decoded: 0,
     streams: [],
     constraints: [],
     broken: false,
@@ -45,7 +48,10 @@ export function stageCamera(): void {
   let drawn = camera.pictures;
   setInterval(() => {
     if (camera.frozen || !camera.streams.some((stream) => stream.active)) return;
-    if (drawn !== camera.pictures) [drawn, camera.shownAt] = [camera.pictures, performance.now()];
+    if (drawn !== camera.pictures) {
+      drawn = camera.pictures;
+      camera.shownAt = performance.now();
+    }
     pen.fillStyle = '#b08c5f';
     pen.fillRect(0, 0, canvas.width, canvas.height);
     let next = (canvas.height - drawn.reduce((sum, { image }) => sum + image.height, 0)) / 2;
@@ -58,6 +64,13 @@ export function stageCamera(): void {
       next += image.height;
     }
   }, 1000 / 30);
+
+  window.Worker = class extends Worker {
+    postMessage(message: { frame?: VideoFrame }, transfer: never): void {
+      if (message.frame && drawn === camera.pictures) camera.decoded += 1;
+      super.postMessage(message, transfer);
+    }
+  };
 
   if (!navigator.mediaDevices) return;
   navigator.mediaDevices.getUserMedia = async () => {
@@ -92,5 +105,17 @@ export async function show(page: Page, ...prints: Print[]): Promise<void> {
     }));
     await Promise.all(pictures.map(({ image }) => image.decode()));
     stagedCamera.pictures = pictures;
+    stagedCamera.decoded = 0;
   }, images);
+}
+
+/**
+ * Waits until the decoder has been given this many more pictures of what is held up. Thirty of them
+ * take a second at least, and longer on a busy machine.
+ */
+export async function untilDecoded(page: Page, pictures: number): Promise<void> {
+  const total = pictures + (await page.evaluate(() => stagedCamera.decoded));
+  await page.waitForFunction((wanted) => stagedCamera.decoded >= wanted, total, {
+    timeout: 60_000,
+  });
 }
