@@ -8,7 +8,6 @@ export type Problem =
   | { kind: 'location-is-code'; typed: string }
   | { kind: 'location-unchanged' }
   | { kind: 'location-respelled'; name: string }
-  | { kind: 'scan-ignored'; typed: string }
   | { kind: 'search-too-long' }
   | { kind: 'quantity-blank' }
   | { kind: 'quantity-not-whole'; typed: string }

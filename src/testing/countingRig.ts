@@ -1,7 +1,5 @@
 import type { VibrationKind } from '@/core/counting/notice';
 import type { PadKey } from '@/core/input/fieldText';
-import { createJudge } from '@/core/input/judge';
-import { createLineReader } from '@/core/input/lines';
 import type { CountRepository } from '@/repositories/countRepository';
 import { createCountSession, type CountSession } from '@/services/counting/countSession';
 import { loadSettings, type KeyValueStorage, type SettingsStore } from '@/services/settingsStore';
@@ -29,6 +27,8 @@ export interface CountingRig {
   wait(ms?: number): Promise<void>;
   /** Plays lines of a key script, each followed by `restMs`. */
   play(steps: string[], restMs?: number): Promise<void>;
+  /** Names a place at the Location prompt. */
+  goTo(name: string): Promise<void>;
 }
 
 const PAD_KEYS: Record<string, PadKey> = {
@@ -49,20 +49,11 @@ export async function createCountingRig(
   storage = createKeyValueStorage(),
 ): Promise<CountingRig> {
   const clock = createManualClock();
-  const reader = createLineReader(clock);
   const settings = await loadSettings(storage);
   const vibrations: VibrationKind[] = [];
   const vibrate = (kind: VibrationKind): void => void vibrations.push(kind);
-  const session = createCountSession({
-    repository,
-    settings,
-    clock,
-    reader,
-    vibrate,
-    judge: createJudge(),
-  });
+  const session = createCountSession({ repository, settings, clock, vibrate });
   const { keys } = session;
-  const text = (): string => reader.textOf(keys);
 
   /** What a button does, as it is drawn now. */
   function actionOf(name: string): () => void {
@@ -85,16 +76,22 @@ export async function createCountingRig(
     for (const step of steps.map(readStep)) {
       for (const [i, name] of step.taps.entries()) {
         if (i > 0) await wait(TAP_GAP_MS);
-        reader.afterLine(actionOf(name));
+        session.tapGate(actionOf(name));
       }
       for (const { key, afterMs } of step.keys) {
         await wait(afterMs);
-        reader.add(keys, key, clock.now());
+        keys.add(key, clock.now());
       }
       await wait(restMs);
     }
   }
 
+  async function goTo(name: string): Promise<void> {
+    session.openLocation();
+    session.chooseLocation(name);
+    await wait();
+  }
+
   session.enter('scan');
-  return { session, clock, settings, vibrations, text, wait, play };
+  return { session, clock, settings, vibrations, text: keys.text.get, wait, play, goTo };
 }

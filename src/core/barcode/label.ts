@@ -27,6 +27,10 @@ const SYMBOLOGY_PREFIX = /^(\][A-Za-z]\d\s*)+(?=.)/;
 const PRINTED_GROUPS = /^(\d \d{6} \d{6}|\d \d{5} \d{5} \d)$/;
 
 const HYPHENATED_ISBN = /^97[89]-[\d-]+$/;
+const ISBN_HEADING = /^ISBN(-13)?:?\s*(?=97[89])/i;
+
+/** Code 39 starts and stops with a star, which some scanners send and many labels print. */
+const BETWEEN_STARS = /^\*([^*]+)\*$/;
 
 /** The part of a label's text that names the item. */
 function itemNamedBy(text: string): Omit<Label, 'format'> {
@@ -39,6 +43,16 @@ function itemNamedBy(text: string): Omit<Label, 'format'> {
 export function barcodeKey(text: string): string {
   const { barcode } = itemNamedBy(text);
   return shortestGtin(barcode) ?? barcode;
+}
+
+/** One in ten runs of eight digits adds up by chance, which is too many to go by. */
+export function isLongProductNumber(text: string): boolean {
+  return text.length >= 12 && isValidGtin(barcodeKey(text));
+}
+
+/** Text without what a scanner puts around a code. */
+export function withoutScannerMarks(text: string): string {
+  return text.replace(SYMBOLOGY_PREFIX, '').replace(BETWEEN_STARS, '$1');
 }
 
 export function sameItem(a: Label, b: Label): boolean {
@@ -57,19 +71,27 @@ export function checkLabel(text: string, format: string): Checked<Label> {
 
 /** People copy a retail code with its printed gaps. In any other code a space is part of it. */
 export function joinDigitGroups(text: string): string {
-  const joined = text.replace(HYPHENATED_ISBN.test(text) ? /-/g : /\s/g, '');
+  const number = text.replace(ISBN_HEADING, '');
+  const joined = number.replace(HYPHENATED_ISBN.test(number) ? /-/g : /\s/g, '');
   return isValidGtin(joined) || PRINTED_GROUPS.test(text) ? joined : text;
 }
 
 /** Text from the Barcode field or a hardware scanner. */
 export function checkTypedLabel(text: string): Checked<Label> {
-  const checked = checkLabel(text, TYPED_FORMAT);
+  const checked = checkLabel(withoutScannerMarks(text.trim()), TYPED_FORMAT);
   if (!checked.ok) return checked;
   const barcode = joinDigitGroups(checked.value.barcode);
   if (looksLikeOtherLayout(barcode)) return refuse({ kind: 'keyboard-layout' });
   const character = /[^ -~]/u.exec(barcode)?.[0];
   if (character) return refuse({ kind: 'barcode-character', character });
   return accept({ ...checked.value, barcode });
+}
+
+/** Stands for a scan that was refused, in a length that can be shown. */
+export function refusedLabel(text: string): Label {
+  const shown = printable(text).slice(0, 2 * MAX_BARCODE_LENGTH);
+  const cut = [...shown].slice(0, MAX_BARCODE_LENGTH - 1).join('');
+  return { barcode: cut === shown ? shown : `${cut}…`, format: TYPED_FORMAT };
 }
 
 export function isWebLink(barcode: string): boolean {

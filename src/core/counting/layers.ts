@@ -2,24 +2,14 @@
  * The count loop is a stack of layers, with the Scanner at the bottom. Each is named for its route.
  * The top one shows and takes the keys, and Back takes it off. With no layers, the loop is closed.
  */
+import { applyEdit, type Edit } from '@/core/input/fieldText';
 import type { Target } from '@/core/input/scanOrTyping';
 import type { Problem } from '@/core/problem';
 import type { RecentCount } from '@/core/records/journal';
 import type { Location } from '@/core/records/location';
-import type { StoredRecord } from '@/core/records/record';
+import type { PlannedMove } from '@/core/records/moves';
 
-import { hasDigits, type Entry } from './entry';
-
-/** A count that is to move, and the record that its item has at the new location. */
-export interface PlannedMove {
-  count: RecentCount;
-  meets: StoredRecord | undefined;
-}
-
-/** Otherwise the count that is there was made later, and stands. */
-export function replacesRecord({ count, meets }: PlannedMove): boolean {
-  return meets !== undefined && meets.seq < count.shown.seq;
-}
+import { hasDigits, quantityAfter, type Entry } from './entry';
 
 interface Contents {
   /** `text` is a code that is being typed on a hardware keyboard. */
@@ -32,9 +22,8 @@ interface Contents {
   location: {
     /** The name that it opened with. */
     from: Location;
-    text: string;
-    /** Why Continue did not take the text. */
-    problem: Problem | null;
+    /** The name that was last refused, and why. It is a new object each time. */
+    refusal: { name: string; problem: Problem } | null;
     /** The counts that it asks a new place for. Empty if it asks where to count. */
     moving: RecentCount[];
   };
@@ -75,12 +64,18 @@ export function targetOf(layers: Layer[]): Target {
       return { kind: isTapped ? 'tapped-quantity' : 'quantity', text: top.open.text };
     }
     case 'type-barcode':
-    case 'location':
-      return { kind: 'field', text: top.text };
+      return { kind: 'type-barcode', text: top.text };
     case 'scan':
     case 'recent':
       return { kind: 'scanner', text: top.text };
     default:
       return { kind: 'scanner', text: '' };
   }
+}
+
+/** The text that keys arrive in, as an edit would leave it. */
+export function textAfter(layers: Layer[], edit: Edit): string {
+  const top = layers.at(-1);
+  if (top?.name === 'quantity') return quantityAfter(top.open, edit);
+  return applyEdit(targetOf(layers).text, edit);
 }

@@ -1,8 +1,6 @@
 import type { Label } from '@/core/barcode/label';
 import type { Problem } from '@/core/problem';
-import type { RecentCount } from '@/core/records/journal';
 import type { Location } from '@/core/records/location';
-import type { Tally } from '@/core/records/totals';
 import type { WriteFailure } from '@/core/storage/outcomes';
 
 /** A message that shows on whichever layer is in front. */
@@ -10,20 +8,12 @@ export type Notice =
   | Problem
   | WriteFailure
   | { kind: 'code-abandoned' | 'tapped-too-late' | 'not-counted' | 'rest-of-pull'; typed: string }
-  | { kind: 'scanned-again' | 'scan-cut' | 'changed-since' | 'not-started' }
+  | { kind: 'scanned-again' | 'scan-cut' | 'changed-since' | 'scan-first' }
   /** A code was taken as the name of a place. */
   | { kind: 'new-place'; label: Label; before: Location }
+  /** The camera has seen another shelf's label. */
+  | { kind: 'shelf-seen'; label: Label }
   | { kind: 'moved'; counts: number; to: Location };
-
-/** How far the count has come. */
-export interface Progress {
-  /** The count that changed last. */
-  last: RecentCount | null;
-  /** Of the current location. Null until it has been read. */
-  tally: Tally | null;
-  /** The last save since the Scanner was opened. */
-  justSaved: RecentCount | null;
-}
 
 /** What the Scanner says: a code that is being typed, or a notice. */
 export type Caption = string | Notice | null;

@@ -15,10 +15,9 @@ export function applyEdit(text: string, { from, to, typed }: Edit): string {
   return typed === '' && to.length < from.length ? text.slice(0, -1) : text + typed;
 }
 
-export function applyPadKey(text: string, key: PadKey): string {
-  if (key === 'enter') return text;
-  if (key === 'clear') return '';
-  return key === 'backspace' ? text.slice(0, -1) : text + key.text;
+export function editByPadKey(from: string, key: PadKey): Edit {
+  if (typeof key !== 'string') return { from, to: from + key.text, typed: key.text };
+  return { from, to: { enter: from, clear: '', backspace: from.slice(0, -1) }[key], typed: '' };
 }
 
 /** What was put into `shorter` to make `longer`, wherever the caret was. */

@@ -1,123 +1,83 @@
 /** The one place where a line is told to be a scanner's or a person's, by its content and its pace. */
 import { isValidGtin } from '@/core/barcode/gtin';
-import { barcodeKey } from '@/core/barcode/label';
+import { isLongProductNumber } from '@/core/barcode/label';
 import { isSum } from '@/core/records/quantity';
 
-import { hasSuffix, SLOWEST_SCANNER_MS, type Line } from './lines';
+import { hasSuffix, MACHINE_MS, SHORTEST_CODE, SLOWEST_SCANNER_MS, type Line } from './line';
 
-/** No person keeps up this pace. */
-export const MACHINE_MS = 35;
-/** Few do this one. */
+/** Few people keep up this pace. */
 const QUICK_SCANNER_MS = 60;
-const SHORTEST_CODE = 3;
+const GAPS_KEPT = 40;
 
 /** Where a line arrives, and the text that is there already. */
 export interface Target {
-  kind: 'scanner' | 'field' | 'quantity' | 'tapped-quantity';
+  kind: 'scanner' | 'type-barcode' | 'quantity' | 'tapped-quantity';
   text: string;
 }
 
-/** One in ten runs of eight digits adds up by chance, which is too many to go by. */
-export function isLongProductNumber(text: string): boolean {
-  return text.length >= 12 && isValidGtin(barcodeKey(text));
+/** How the hardware scanner's scans have come. */
+export interface Habits extends Pick<Line, 'ending' | 'pasted' | 'gaps'> {
+  /** A line at any slower pace is not this scanner's. */
+  slowestPace: number;
+}
+
+/** A short code says little about a scanner's pace, so the scans before it count too. */
+export function learnFrom({ gaps, ending, pasted }: Line, before: Habits | null): Habits {
+  const kept = [...(before?.gaps ?? []), ...gaps.filter((gap) => gap <= SLOWEST_SCANNER_MS)];
+  const recent = kept.slice(-GAPS_KEPT);
+  const slowGap = [...recent].sort((a, b) => a - b)[Math.floor(0.9 * recent.length)] ?? 0;
+  return { gaps: recent, ending, pasted, slowestPace: Math.max(MACHINE_MS, 1.2 * slowGap) };
+}
+
+interface Signs {
+  pace: number;
+  /** It has the pace and the suffix of the scans so far. */
+  likeLastScan: boolean;
+  /** It is too long, or has a letter, so it is not the one or two digits of most quantities. */
+  couldBeCode: boolean;
 }
 
 /** Too many digits for a quantity, or letters and digits with no space. */
 function looksLikeCode(text: string): boolean {
-  const isMixed = /^\S{5,64}$/.test(text) && /\d/.test(text) && /[a-z]/i.test(text);
+  const isMixed = /^\S{5,}$/.test(text) && /\d/.test(text) && /[a-z]/i.test(text);
   return isMixed || /^\d{8,64}$/.test(text);
 }
 
-export function samePace(a: number, b: number): boolean {
-  return Math.max(a, b) <= Math.max(MACHINE_MS, 1.5 * Math.min(a, b));
-}
-
-/** What a line shows of where it came from. */
-interface Signs {
-  pace: number;
-  atMachinePace: boolean;
-  /** It has the pace and the suffix of the last scan. */
-  likeLastScan: boolean;
-  /** It has that scan's length, and a scanner's pace. */
-  twinOfLastScan: boolean;
-}
-
-function signsOf(line: Line, last: Line | null): Signs {
-  const pace = line.pace ?? Infinity;
-  const lastPace = last?.pace ?? Infinity;
-  const likeLastScan =
-    last !== null &&
-    samePace(pace, lastPace) &&
-    line.pasted === last.pasted &&
-    (hasSuffix(last) ? line.ending === last.ending : !hasSuffix(line));
-  const isQuickScanner = likeLastScan && lastPace <= QUICK_SCANNER_MS && pace <= 1.25 * lastPace;
-  const isAsLong = line.typed.length >= SHORTEST_CODE && line.typed.length === last?.typed.length;
-  return {
-    pace,
-    likeLastScan,
-    atMachinePace: pace <= MACHINE_MS || isQuickScanner,
-    twinOfLastScan: isAsLong && (likeLastScan || (pace <= MACHINE_MS && hasSuffix(line))),
-  };
-}
-
-/** It may be a slow scanner's whole code. */
-export function startsCode({ typed, pace }: Line, { kind, text }: Target): boolean {
-  const isQuick = (pace ?? Infinity) <= SLOWEST_SCANNER_MS;
-  return kind === 'scanner' && text === '' && isQuick && typed.length >= SHORTEST_CODE;
-}
-
 /** Whatever is typed here is a barcode too, so a scan differs mainly in needing no Enter. */
-function isScanOnScanner(line: Line, target: Target, signs: Signs): boolean {
-  if (isLongProductNumber(line.typed)) return true;
-  if (signs.likeLastScan && isValidGtin(line.typed)) return true;
-  if (hasSuffix(line) && startsCode(line, target)) return true;
+function isScanOnScanner(line: Line, { text }: Target, signs: Signs): boolean {
+  if (signs.likeLastScan || isLongProductNumber(line.typed)) return true;
+  if (hasSuffix(line) && text === '') return signs.couldBeCode || signs.pace <= MACHINE_MS;
   return line.typed.length >= SHORTEST_CODE && signs.pace <= QUICK_SCANNER_MS;
 }
 
-/** The more a line would spoil, and the less a person could have typed it, the shorter a scan may be. */
-function shortestScanInQuantity(line: Line, { kind, text }: Target, signs: Signs): number {
-  const { atMachinePace, likeLastScan } = signs;
-  const isTapped = kind === 'tapped-quantity';
-  const joinsDigits = /\d$/.test(text);
-  if (isTapped && atMachinePace && hasSuffix(line)) return 1;
-  if (isTapped && joinsDigits) return SHORTEST_CODE;
-  if (!atMachinePace && !likeLastScan) return joinsDigits ? 4 : Infinity;
-  if (isTapped || joinsDigits) return SHORTEST_CODE;
-  // Pastes and scripts are quick too, but send no suffix.
-  if (!hasSuffix(line) && !likeLastScan) return Infinity;
-  return atMachinePace ? 4 : 5;
+/** A first scan is known only by a product number that would spoil the text before it. */
+function isScanInTypeBarcode({ typed, to }: Line, signs: Signs): boolean {
+  if (signs.likeLastScan && signs.couldBeCode) return true;
+  const isProduct = isLongProductNumber(typed) || (isValidGtin(typed) && signs.pace <= MACHINE_MS);
+  return isProduct && to !== typed;
 }
 
-function isScanInQuantity(line: Line, target: Target, signs: Signs): boolean {
-  if (looksLikeCode(line.typed)) return true;
-  if (isSum(line.typed)) return false;
-  return signs.twinOfLastScan || line.typed.length >= shortestScanInQuantity(line, target, signs);
+function isScanInQuantity(line: Line, { kind }: Target, signs: Signs): boolean {
+  if (looksLikeCode(line.typed) || (signs.likeLastScan && signs.couldBeCode)) return true;
+  // Nobody starts a number on the keypad and then hurries on with it at a keyboard.
+  if (kind !== 'tapped-quantity') return false;
+  return (hasSuffix(line) && signs.pace <= MACHINE_MS) || (signs.couldBeCode && !isSum(line.typed));
 }
 
-function isScanInField(line: Line, signs: Signs): boolean {
-  const { typed } = line;
-  const isScanners =
-    (signs.pace <= MACHINE_MS && typed.length >= (hasSuffix(line) ? SHORTEST_CODE : 4)) ||
-    (signs.likeLastScan && looksLikeCode(typed)) ||
-    (signs.twinOfLastScan && /^\d+$/.test(typed)) ||
-    isValidGtin(typed);
-  if (!isScanners) return false;
-  if (hasSuffix(line) || signs.likeLastScan) return true;
-  // With no suffix it may be a paste or a script, which does no harm unless it joins other text.
-  const joinsText = line.to !== typed;
-  return line.pasted ? joinsText && looksLikeCode(typed) : joinsText || line.ending === 'silence';
-}
+export function isScan(line: Line, target: Target, habits: Habits | null): boolean {
+  const { typed, to, ending, pasted } = line;
+  const pace = line.pace ?? Infinity;
+  if (typed === '' || pace > SLOWEST_SCANNER_MS) return false;
+  // People type a product number in groups, and may roll the last one.
+  if (pace > MACHINE_MS && isLongProductNumber(to) && !isLongProductNumber(typed)) return false;
 
-/** People type a product number in groups, and may roll the last one. */
-function completesProductNumber({ typed, to }: Line): boolean {
-  return isLongProductNumber(to) && !isLongProductNumber(typed);
-}
-
-export function isScan(line: Line, target: Target, lastScan: Line | null): boolean {
-  const signs = signsOf(line, lastScan);
-  const isRolled = signs.pace > MACHINE_MS && completesProductNumber(line);
-  if (target.kind === 'scanner') return !isRolled && isScanOnScanner(line, target, signs);
-  if (signs.pace > SLOWEST_SCANNER_MS) return false;
-  if (target.kind === 'field') return !isRolled && isScanInField(line, signs);
+  const signs = {
+    pace,
+    likeLastScan:
+      ending === habits?.ending && pace <= habits.slowestPace && (habits.pasted || !pasted),
+    couldBeCode: typed.length >= SHORTEST_CODE || /[a-z]/i.test(typed),
+  };
+  if (target.kind === 'scanner') return isScanOnScanner(line, target, signs);
+  if (target.kind === 'type-barcode') return isScanInTypeBarcode(line, signs);
   return isScanInQuantity(line, target, signs);
 }

@@ -1,7 +1,4 @@
-import { isValidGtin } from '@/core/barcode/gtin';
-import { looksLikeOtherLayout } from '@/core/barcode/keyboardLayout';
-import { barcodeKey } from '@/core/barcode/label';
-import { accept, refuse, type Checked, type Problem } from '@/core/problem';
+import { accept, refuse, type Checked } from '@/core/problem';
 import { fold, longerThan, printable } from '@/core/text';
 
 export const MAX_LOCATION_LENGTH = 40;
@@ -28,13 +25,6 @@ export function locationKey(location: Location): string {
 
 export function sameLocation(a: Location, b: Location): boolean {
   return locationKey(a) === locationKey(b);
-}
-
-/** Why a name is more likely a scan gone astray than a place. The Counter may use it all the same. */
-export function doubtAboutLocation(text: string): Problem | null {
-  const typed = printable(text);
-  if (looksLikeOtherLayout(typed)) return { kind: 'keyboard-layout' };
-  return isValidGtin(barcodeKey(typed)) ? { kind: 'location-is-code', typed } : null;
 }
 
 /** An ordinal, a signed or decimal number, or a measure: "1st floor", "Freezer -18C", "Bin 5kg". */

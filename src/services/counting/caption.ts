@@ -1,23 +1,23 @@
 import type { Caption } from '@/core/counting/notice';
+import type { LineReader } from '@/core/input/lines';
 import { createStore, type Watchable } from '@/core/store';
 
-import type { LoopKeys } from './keys';
 import type { Loop } from './loop';
 
 /** A typed key shows after this long, so that a scanner's keys are not drawn one by one. */
 const ECHO_MS = 40;
 
 /** What the Scanner has to say: the code that is being typed, or else the notice. */
-export function watchCaption(loop: Loop, keys: LoopKeys): Watchable<Caption> {
+export function watchCaption(loop: Loop, reader: LineReader): Watchable<Caption> {
   const caption = createStore<Caption>(null);
   let cancelEcho: (() => void) | undefined;
 
   function update(): void {
-    caption.set(loop.inFront('scan') ? loop.reader.textOf(keys) || loop.notice.get() : null);
+    caption.set(loop.inFront('scan') ? reader.text() || loop.notice.get() : null);
   }
   loop.layers.subscribe(update);
   loop.notice.subscribe(update);
-  loop.reader.subscribe(() => {
+  reader.subscribe(() => {
     cancelEcho?.();
     cancelEcho = loop.clock.after(ECHO_MS, update);
   });

@@ -1,96 +1,102 @@
-import { isValidGtin } from '@/core/barcode/gtin';
 import { checkTypedLabel, noteOn, type Label } from '@/core/barcode/label';
-import { hasDigits } from '@/core/counting/entry';
 import { entriesIn, type Layer } from '@/core/counting/layers';
 import type { Checked } from '@/core/problem';
-import { sameLocation } from '@/core/records/location';
-import { attempt } from '@/core/storage/storageError';
 import { printable } from '@/core/text';
 
 import type { Loop, Typing } from './loop';
-import type { Places } from './places';
 import type { Sheet } from './sheet';
+import type { Shelves } from './shelves';
 
 /** A code typed by hand on the Scanner is given up after this long, once its keys have stopped. */
 const ABANDONED_MS = 2400;
 
+interface Doubts {
+  /** Its keys came slowly enough to be a person's. */
+  mayBeTyped: boolean;
+  /** It came in two lines. */
+  wasCut: boolean;
+}
+
 /** Where a code goes, be it from the camera, a scanner or a person. */
 export interface Codes {
-  /** Takes back the change of location that a code has just made, and opens it as an item. */
-  countShelfLabel(): void;
-  /** `mayBeTyped` is for keys that came slowly enough to be a person's. */
-  scanned(reading: Checked<Label>, mayBeTyped?: boolean): unknown;
-  typedOnScanner(layer: Layer<'scan' | 'recent'>, typing: Typing): void;
-  typedInPrompt(layer: Layer<'type-barcode'>, typing: Typing): void;
+  seen(reading: Checked<Label>): Promise<void>;
+  scanned(code: string, doubts: Doubts): Promise<void>;
+  typedOnScanner(name: 'scan' | 'recent', typing: Typing, hasMoreKeys: () => boolean): void;
+  typedInPrompt(typing: Typing): void;
 }
 
 const isMistyped = (label: Label): boolean => noteOn(label) === 'check-digit';
+/** Typed on the Scanner, this is the quantity of an item whose scan was missed. */
+const isLikelyQuantity = ({ barcode }: Label): boolean => /^\d{1,2}$/.test(barcode);
 
-export function createCodes(loop: Loop, sheet: Sheet, places: Places): Codes {
-  async function takeAsPlace(label: Label): Promise<void> {
-    const counted = await attempt(() => loop.repository.spellings(label.barcode));
-    if (loop.layers.get().length === 0) return;
-    if (!counted.ok || counted.value.includes(label.barcode)) return sheet.open(label);
-
-    // A second pull of the trigger must not hide where the Counter was.
-    const told = loop.notice.get();
-    const isRepeat = told?.kind === 'new-place' && sameLocation(places.current(), label.barcode);
-    loop.tell({ kind: 'new-place', label, before: isRepeat ? told.before : places.current() });
-    places.makeCurrent(label.barcode);
-    loop.close('type-barcode');
-    // Digits that have been entered stay with their own item and location.
-    const open = loop.inFront('quantity')?.open;
-    if (open && !hasDigits(open) && !open.corrects)
-      sheet.redirect(open, { location: places.current() });
-    loop.vibrate('changed');
+export function createCodes(loop: Loop, sheet: Sheet, shelves: Shelves): Codes {
+  function openTyped(label: Label): void {
+    if (isLikelyQuantity(label)) loop.warn({ kind: 'scan-first' });
+    else sheet.open(label, { warns: isMistyped(label) });
   }
 
-  function abandonLater(layer: Layer<'scan' | 'recent'>): void {
+  function abandonLater(layer: Layer<'scan' | 'recent'>, hasMoreKeys: () => boolean): void {
     loop.clock.after(ABANDONED_MS, () => {
-      if (!loop.layers.get().includes(layer)) return;
-      if (loop.reader.isGathering()) return abandonLater(layer);
-      loop.layers.set(loop.layers.get().map((l) => (l === layer ? { ...layer, text: '' } : l)));
+      if (loop.inFront(layer.name) !== layer) return;
+      if (hasMoreKeys()) return abandonLater(layer, hasMoreKeys);
+      loop.show({ ...layer, text: '' });
       if (printable(layer.text) !== '') loop.warn({ kind: 'code-abandoned', typed: layer.text });
     });
   }
 
+  function typedInPrompt({ text, confirms }: Typing): void {
+    const label = checkTypedLabel(text);
+    if (!confirms || !label.ok) {
+      if (confirms) loop.vibrate('warning');
+      const problem = !label.ok && (confirms || text !== '') ? label.problem : null;
+      return loop.show({ name: 'type-barcode', text, problem });
+    }
+    loop.judge.startAfresh();
+    loop.close('type-barcode');
+    const edited = entriesIn(loop.layers.get()).at(-1);
+    const warns = isMistyped(label.value);
+    if (edited) sheet.redirect(edited, { label: label.value, badCode: null }, warns);
+    else sheet.open(label.value, { warns });
+  }
+
   return {
-    countShelfLabel() {
-      const taken = loop.notice.get();
-      if (taken?.kind !== 'new-place') return;
-      places.makeCurrent(taken.before);
-      sheet.open(taken.label);
-    },
-    scanned(reading, mayBeTyped = false) {
+    typedInPrompt,
+    async seen(reading) {
       if (!reading.ok) return loop.warn(reading.problem);
-      const label = reading.value;
-      if (!isValidGtin(label.barcode) && places.isKnown(label.barcode)) return takeAsPlace(label);
-      sheet.open(label, { warns: mayBeTyped && isMistyped(label) });
+      const { barcode } = reading.value;
+      const isShelf = shelves.mayBeLabel(barcode) && (await shelves.isLabel(barcode));
+      if (!loop.inFront('scan')) return;
+      if (isShelf) shelves.offer(reading.value);
+      else sheet.open(reading.value);
     },
-    typedOnScanner({ name, text: before }, { applyTo, confirms }) {
-      const text = applyTo(before);
+    async scanned(code, { mayBeTyped, wasCut }) {
+      const reading = checkTypedLabel(code);
+      if (!reading.ok) {
+        if (loop.inFront('quantity')) return sheet.openRefused(code, reading.problem);
+        if (loop.inFront('type-barcode')) return typedInPrompt({ text: code, confirms: true });
+        return loop.warn(reading.problem);
+      }
+      loop.close('type-barcode');
+      const label = reading.value;
+      const isShelf = shelves.mayBeLabel(label.barcode) && (await shelves.isLabel(label.barcode));
+      if (loop.layers.get().length === 0) return;
+      if (isShelf) {
+        shelves.goTo(label);
+        if (wasCut) loop.vibrate('warning');
+      } else if (wasCut) {
+        sheet.open(label, { warns: true });
+        loop.tell({ kind: 'scan-cut' });
+      } else if (mayBeTyped) openTyped(label);
+      else sheet.open(label);
+    },
+    typedOnScanner(name, { text, confirms }, hasMoreKeys) {
       const layer = { name, text: confirms ? '' : text };
       loop.show(layer);
-      if (!confirms) return abandonLater(layer);
+      if (!confirms) return abandonLater(layer, hasMoreKeys);
       if (printable(text) === '') return;
       const label = checkTypedLabel(text);
-      if (label.ok) sheet.open(label.value, { warns: isMistyped(label.value) });
+      if (label.ok) openTyped(label.value);
       else loop.warn(label.problem);
-    },
-    typedInPrompt(layer, { applyTo, confirms }) {
-      const text = applyTo(layer.text);
-      const label = checkTypedLabel(text);
-      if (!confirms || !label.ok) {
-        if (confirms) loop.vibrate('warning');
-        const problem = !label.ok && (confirms || text !== '') ? label.problem : null;
-        return loop.show({ ...layer, text, problem });
-      }
-      loop.judge.startAfresh();
-      loop.close('type-barcode');
-      const edited = entriesIn(loop.layers.get()).at(-1);
-      const warns = isMistyped(label.value);
-      if (edited) sheet.redirect(edited, { label: label.value }, warns);
-      else sheet.open(label.value, { warns });
     },
   };
 }

@@ -1,113 +1,111 @@
-import { checkTypedLabel } from '@/core/barcode/label';
-import type { Entry } from '@/core/counting/entry';
-import { targetOf } from '@/core/counting/layers';
-import { applyEdit, applyPadKey, type PadKey } from '@/core/input/fieldText';
-import { hasSuffix, type KeyOwner, type Line } from '@/core/input/lines';
-import { MACHINE_MS } from '@/core/input/scanOrTyping';
-import { createStore, partOf, type Watchable } from '@/core/store';
+import { hasDigits, type Entry } from '@/core/counting/entry';
+import { SCANNER, targetOf, textAfter } from '@/core/counting/layers';
+import { editByPadKey, type PadKey } from '@/core/input/fieldText';
+import type { Judged } from '@/core/input/judge';
+import { hasSuffix, MACHINE_MS, type Line } from '@/core/input/line';
+import { createLineReader, type LineReader } from '@/core/input/lines';
+import type { Watchable } from '@/core/store';
 
 import type { Codes } from './codes';
-import type { LocationPrompt } from './locationPrompt';
-import type { Loop, Typing } from './loop';
+import type { Loop, StepResult, Typing } from './loop';
 import type { Sheet } from './sheet';
+import type { Shelves } from './shelves';
 
-/** Every key of the count loop, from any of its fields or from the keypad. */
-export interface LoopKeys extends KeyOwner {
+/** The keys of the loop's one field, and of the keypad. */
+export interface LoopKeys extends Pick<LineReader, 'edit' | 'add' | 'expectsSuffix'> {
+  /** What the field shows, with the keys that have not been judged yet. */
+  text: Watchable<string>;
   press(key: PadKey): void;
-  /** Whether a hardware scanner has been used since the app started. */
-  hasScanner: Watchable<boolean>;
 }
 
 interface Takers {
   sheet: Sheet;
+  shelves: Shelves;
   codes: Codes;
-  prompt: LocationPrompt;
-  typeQuantity(open: Entry, typing: Typing): unknown;
-}
-
-/** Judges each line when its turn comes, and hands it to the layer in front. */
-export function createLoopKeys(
-  loop: Loop,
-  { sheet, codes, prompt, typeQuantity }: Takers,
-): LoopKeys {
-  const { layers } = loop;
-  const hasScanner = createStore(false);
-
-  function type(typing: Typing): unknown {
-    const top = layers.get().at(-1);
-    switch (top?.name) {
-      case 'quantity':
-        return typeQuantity(top.open, typing);
-      case 'type-barcode':
-        return codes.typedInPrompt(top, typing);
-      case 'location':
-        return prompt.typed(top, typing);
-      case 'scan':
-      case 'recent': {
-        if (!typing.tapped) return codes.typedOnScanner(top, typing);
-        const typed = typing.applyTo('');
-        return typed !== '' && loop.warn({ kind: 'tapped-too-late', typed });
-      }
-    }
-  }
-
-  function scan(code: string, line: Line): unknown {
-    const top = layers.get().at(-1);
-    const reading = checkTypedLabel(code);
-    hasScanner.set(true);
-    switch (top?.name) {
-      case undefined:
-        return loop.warn({ kind: 'not-started' });
-      case 'move':
-        return loop.warn({ kind: 'scan-ignored', typed: code });
-      case 'location':
-        return prompt.scanned(top, reading.ok ? reading.value.barcode : code, hasSuffix(line));
-      case 'type-barcode':
-        if (!reading.ok) return type({ applyTo: () => code, tapped: false, confirms: true });
-        if (hasSuffix(line)) loop.judge.startAfresh();
-        loop.close('type-barcode');
-    }
-    return codes.scanned(reading, mayBeTyped(line));
-  }
-
-  function take(line: Line): unknown {
-    const verdict = loop.judge.verdictOn(line, targetOf(layers.get()));
-    switch (verdict.is) {
-      case 'scan':
-        return scan(verdict.code, line);
-      case 'typing': {
-        const takesCode = targetOf(layers.get()).kind === 'scanner' || loop.inFront('type-barcode');
-        const confirms = takesCode ? hasSuffix(line) : line.ending === 'enter';
-        return type({ applyTo: (text) => applyEdit(text, line), tapped: false, confirms });
-      }
-      case 'rest-of-pull':
-        if (mayBeTyped(line)) loop.vibrate('warning');
-        return loop.notice.get() ?? loop.tell({ kind: 'rest-of-pull', typed: line.typed });
-      case 'tail': {
-        const open = loop.inFront('quantity')?.open;
-        if (open?.label.barcode === verdict.head) sheet.drop(open);
-        return loop.warn({ kind: 'scan-cut' });
-      }
-      case 'late-suffix':
-        return;
-    }
-  }
-
-  return {
-    text: partOf(layers, (all) => targetOf(all).text),
-    hasScanner,
-    needsWholeLine: () => targetOf(layers.get()).kind === 'tapped-quantity',
-    typingReplacesText: () => loop.inFront('location')?.problem?.kind === 'location-is-code',
-    take: (line) => loop.inTurn(() => take(line)),
-    press: (key) =>
-      loop.inTurn(() =>
-        type({
-          applyTo: (text) => applyPadKey(text, key),
-          tapped: true,
-          confirms: key === 'enter',
-        }),
-      ),
-  };
+  typeQuantity(open: Entry, typing: Typing): StepResult;
 }
 
 const mayBeTyped = ({ pace }: Line): boolean => (pace ?? Infinity) > MACHINE_MS;
+
+/** Judges each line in a step of its own, and hands it to the layer in front. */
+export function createLoopKeys(
+  loop: Loop,
+  { sheet, shelves, codes, typeQuantity }: Takers,
+): { keys: LoopKeys; reader: LineReader } {
+  const { layers, judge } = loop;
+  const target = () => targetOf(layers.get());
+
+  const reader = createLineReader(loop.clock, {
+    textAfter: (edit) => (edit ? textAfter(layers.get(), edit) : target().text),
+    tapWaits() {
+      if (!judge.hasSeenScanner()) return 'never';
+      // The start of a scan would spoil the digits that Done is about to save.
+      return target().kind === 'tapped-quantity' ? 'for-silence' : 'briefly';
+    },
+    take: (line) => loop.runStep(() => take(line)),
+  });
+
+  function type(typing: Typing): StepResult {
+    const top = layers.get().at(-1);
+    if (top?.name === 'quantity') return typeQuantity(top.open, typing);
+    if (top?.name === 'type-barcode') return codes.typedInPrompt(typing);
+    if (top?.name !== 'scan' && top?.name !== 'recent') return;
+    if (!typing.tapped) return codes.typedOnScanner(top.name, typing, reader.isGathering);
+    const typed = typing.text.slice(top.text.length);
+    if (typed !== '') loop.warn({ kind: 'tapped-too-late', typed });
+  }
+
+  /** Takes back what the start of a scan did when it passed for a line of its own. */
+  function takeBack({ line, wasTyping, target: before }: Judged): void {
+    const open = loop.inFront('quantity')?.open;
+    if (wasTyping) {
+      if (open?.text.endsWith(line.typed)) sheet.update(open, { text: before.text });
+    } else if (!shelves.takeBack() && open && !hasDigits(open)) sheet.drop(open);
+  }
+
+  function take(line: Line): StepResult {
+    if (layers.get().length === 0) return;
+    if (loop.inFront('location') || loop.inFront('move')) {
+      if (line.typed !== '') loop.warn({ kind: 'not-counted', typed: line.typed });
+      return;
+    }
+    const verdict = judge.verdictOn(line, target());
+    switch (verdict.is) {
+      case 'scan': {
+        if (verdict.head) takeBack(verdict.head);
+        if (loop.inFront('scan')?.text) loop.show(SCANNER);
+        loop.isCameraPaused.set(true);
+        const wasCut = verdict.head !== undefined && line.typed !== '';
+        return codes.scanned(verdict.line.typed, { mayBeTyped: mayBeTyped(verdict.line), wasCut });
+      }
+      case 'typing': {
+        const confirms = loop.inFront('quantity') ? line.ending === 'enter' : hasSuffix(line);
+        if (line.to === line.from && !line.typed && !confirms) return;
+        return type({ text: textAfter(layers.get(), line), confirms });
+      }
+      case 'rest-of-pull':
+        if (mayBeTyped(line)) loop.vibrate('warning');
+        if (!loop.notice.get()) loop.tell({ kind: 'rest-of-pull', typed: line.typed });
+    }
+  }
+
+  function press(key: PadKey): StepResult {
+    const text = textAfter(layers.get(), editByPadKey(target().text, key));
+    return type({ text, tapped: true, confirms: key === 'enter' });
+  }
+
+  function subscribe(listener: () => void): () => void {
+    const stops = [reader.subscribe(listener), layers.subscribe(listener)];
+    return () => stops.forEach((stop) => stop());
+  }
+
+  const { edit, add, expectsSuffix } = reader;
+  const keys: LoopKeys = {
+    edit,
+    add,
+    expectsSuffix,
+    text: { get: reader.text, subscribe },
+    press: (key) => loop.runStep(() => press(key)),
+  };
+  return { keys, reader };
+}

@@ -1,63 +1,53 @@
-import { entriesIn, SCANNER, type Layer } from '@/core/counting/layers';
+import { withoutScannerMarks } from '@/core/barcode/label';
+import { entriesIn, SCANNER } from '@/core/counting/layers';
 import type { Problem } from '@/core/problem';
 import type { RecentCount } from '@/core/records/journal';
-import {
-  checkLocation,
-  doubtAboutLocation,
-  sameLocation,
-  type Location,
-} from '@/core/records/location';
+import { checkLocation, sameLocation, type Location } from '@/core/records/location';
+import { doubtAboutLocation } from '@/core/records/shelf';
 import { attempt } from '@/core/storage/storageError';
 import { printable } from '@/core/text';
 
-import type { Loop, Typing } from './loop';
+import type { Loop, StepResult } from './loop';
 import type { Places } from './places';
 import type { Sheet } from './sheet';
 
-type Prompt = Layer<'location'>;
-
 /** Asks where to count, where the open item lies, or where some counts belong. */
 export interface LocationPrompt {
-  open(moving?: RecentCount[]): void;
+  open(from: Location, moving?: RecentCount[]): void;
+  /** Takes a name, unless it may be the barcode of an item. */
+  submit(text: string, by: 'enter' | 'continue'): Promise<void>;
   /** Takes a name with no further question. */
-  choose(name: string): unknown;
-  typed(prompt: Prompt, typing: Typing): unknown;
-  scanned(prompt: Prompt, code: string, hasSuffix: boolean): unknown;
+  choose(name: string): StepResult;
 }
 
 export function createLocationPrompt(loop: Loop, sheet: Sheet, places: Places): LocationPrompt {
   const { repository } = loop;
 
-  function question(prompt: Prompt, problem: Problem): void {
+  function refuse(name: string, problem: Problem): void {
+    const prompt = loop.inFront('location');
+    if (!prompt) return;
     loop.vibrate('warning');
-    loop.show({ ...prompt, problem });
+    loop.show({ ...prompt, refusal: { name, problem } });
   }
 
-  async function planMove(prompt: Prompt, to: Location): Promise<void> {
-    if (prompt.moving.some(({ shown }) => sameLocation(shown.location, to))) {
-      return question(prompt, { kind: 'location-unchanged' });
+  async function planMove(moving: RecentCount[], to: Location): Promise<void> {
+    if (moving.some(({ shown }) => sameLocation(shown.location, to))) {
+      return refuse(to ?? '', { kind: 'location-unchanged' });
     }
-    const moves = await loop.write(() =>
-      Promise.all(
-        prompt.moving.map(async (count) => ({
-          count,
-          meets: (await repository.find(count.barcode, to))[0],
-        })),
-      ),
-    );
+    const moves = await loop.write(() => repository.planMove(moving, to));
     if (!moves.ok) return loop.warn({ kind: 'move-failed', error: moves.error });
+    if (!loop.inFront('location')) return;
     loop.close('location');
     loop.show({ name: 'move', moves: moves.value, to });
   }
 
-  function choose(name: string): unknown {
+  function choose(name: string): StepResult {
     const prompt = loop.inFront('location');
     if (!prompt) return;
     const checked = checkLocation(name);
-    if (!checked.ok) return question(prompt, checked.problem);
+    if (!checked.ok) return refuse(name, checked.problem);
     const location = checked.value;
-    if (name === prompt.text) loop.tell(null);
-    if (prompt.moving.length > 0) return planMove(prompt, location);
+    if (prompt.moving.length > 0) return planMove(prompt.moving, location);
 
     const beneath = loop.layers.get().slice(0, -1);
     const open = entriesIn(beneath).at(-1);
@@ -70,51 +60,21 @@ export function createLocationPrompt(loop: Loop, sheet: Sheet, places: Places): 
     else sheet.redirect(open, { location });
   }
 
-  async function submit(prompt: Prompt): Promise<unknown> {
-    const typed = printable(prompt.text);
-    if (checkLocation(typed).ok && typed !== '' && !places.isKnown(typed)) {
-      const doubt =
-        prompt.problem?.kind === 'location-is-code' ? prompt.problem : doubtAboutLocation(typed);
-      if (doubt) return question(prompt, doubt);
-      const items = await attempt(() => repository.spellings(typed));
-      if (!loop.inFront('location')) return;
-      if (items.ok && items.value.length > 0)
-        return question(prompt, { kind: 'location-is-code', typed });
-    }
-    loop.judge.startAfresh();
-    return choose(prompt.text);
-  }
-
   return {
     choose,
-    open(moving = []) {
-      const subject = moving[0]?.shown ?? entriesIn(loop.layers.get()).at(-1);
-      const from = subject ? subject.location : places.current();
+    open(from, moving = []) {
       loop.tell(null);
-      loop.show({ name: 'location', from, text: from ?? '', problem: null, moving });
+      loop.show({ name: 'location', from, refusal: null, moving });
     },
-    typed(prompt, { applyTo, confirms }) {
-      const text = applyTo(prompt.text);
-      const edited = { ...prompt, text, problem: text === prompt.text ? prompt.problem : null };
-      loop.show(edited);
-      if (confirms) return submit(edited);
-    },
-    scanned(prompt, code, hasSuffix) {
-      const text = printable(code);
-      const isCode = /^\S*\d\S*$/.test(text);
-      const doubt = isCode
-        ? ({ kind: 'location-is-code', typed: text } as const)
-        : doubtAboutLocation(text);
-      loop.show({ ...prompt, text, problem: null });
-      if (places.isKnown(text) || (hasSuffix && !doubt)) return choose(text);
-      if (!doubt) return;
-      question({ ...prompt, text }, doubt);
-      // This shows if the prompt is closed, as it is by a tap that was waiting for the scan to end.
-      loop.tell(
-        loop.layers.get().length > 1
-          ? { kind: 'not-counted', typed: text }
-          : { kind: 'not-started' },
-      );
+    async submit(text, by) {
+      const checked = checkLocation(withoutScannerMarks(text.trim()));
+      if (!checked.ok || checked.value === null) return choose(printable(text));
+      const name = checked.value;
+      const doubt = doubtAboutLocation(name, by, places.known());
+      if (doubt) return refuse(name, doubt);
+      const items = await attempt(() => repository.spellings(name));
+      const isItem = items.ok && items.value.includes(name);
+      return isItem ? refuse(name, { kind: 'location-is-code', typed: name }) : choose(name);
     },
   };
 }

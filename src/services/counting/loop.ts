@@ -1,8 +1,7 @@
 import type { Clock } from '@/core/clock';
 import { covered, type Layer, type LayerName } from '@/core/counting/layers';
 import type { Notice, VibrationKind } from '@/core/counting/notice';
-import type { Judge } from '@/core/input/judge';
-import type { LineReader } from '@/core/input/lines';
+import { createJudge, type Judge } from '@/core/input/judge';
 import { attempt, type Attempt } from '@/core/storage/storageError';
 import { createStore, type Store, type Watchable } from '@/core/store';
 import type { CountRepository } from '@/repositories/countRepository';
@@ -10,6 +9,7 @@ import type { SettingsStore } from '@/services/settingsStore';
 
 /** Long enough to read. A failure of storage, or a new location, stays until something else happens. */
 const NOTICE_MS = 5000;
+const OFFER_MS = 10_000;
 /** Most writes are over sooner than this, and showing the wait would only slow them. */
 const NOTICEABLE_MS = 400;
 
@@ -18,21 +18,26 @@ export interface LoopParts {
   repository: CountRepository;
   settings: SettingsStore;
   clock: Clock;
-  reader: LineReader;
-  judge: Judge;
   vibrate(kind: VibrationKind): void;
 }
 
 /** A person's keys, from the keypad or a keyboard. */
 export interface Typing {
-  applyTo(text: string): string;
-  tapped: boolean;
+  /** The text as they leave it. */
+  text: string;
+  /** They are the keypad's. */
+  tapped?: boolean;
   /** It ends with Enter, Done or Continue. */
   confirms: boolean;
 }
 
+/** A promise if the step waits for storage. Whoever calls such a step hands that promise on. */
+export type StepResult = Promise<void> | void;
+
 /** The state that the parts of the count loop share. */
 export interface Loop extends LoopParts {
+  judge: Judge;
+  isCameraPaused: Store<boolean>;
   layers: Store<Layer[]>;
   /** The top layer, if it has this name. */
   inFront<Name extends LayerName>(name: Name): Layer<Name> | undefined;
@@ -47,21 +52,21 @@ export interface Loop extends LoopParts {
   warn(notice: Notice): void;
 
   /** Steps run one at a time, so keys that come during a save go to whatever follows it. */
-  inTurn(step: () => unknown): void;
+  runStep(step: () => StepResult): void;
   writing: Watchable<'no' | 'yes' | 'slowly'>;
   /** Storage work that the Counter waits for, and that it is too late to cancel. */
   write<T>(work: () => Promise<T>): Promise<Attempt<T>>;
 }
 
 /** Runs a step at once, unless an earlier one has given a promise that is still to settle. */
-function createTurns(): Loop['inTurn'] {
-  const steps: (() => unknown)[] = [];
+function createStepQueue(): Loop['runStep'] {
+  const steps: (() => StepResult)[] = [];
   let isBusy = false;
 
   function runSteps(): void {
     while (!isBusy && steps.length > 0) {
       const result = steps.shift()?.();
-      if (!(result instanceof Promise)) continue;
+      if (!result) continue;
       isBusy = true;
       void result.finally(() => {
         isBusy = false;
@@ -95,13 +100,16 @@ export function createLoop(parts: LoopParts): Loop {
   function tell(next: Notice | null): void {
     cancelExpiry?.();
     notice.set(next);
-    const passes = next && !('error' in next) && next.kind !== 'new-place';
-    if (passes) cancelExpiry = clock.after(NOTICE_MS, () => notice.set(null));
+    if (!next || 'error' in next || next.kind === 'new-place') return;
+    const lifetime = next.kind === 'shelf-seen' ? OFFER_MS : NOTICE_MS;
+    cancelExpiry = clock.after(lifetime, () => notice.set(null));
   }
 
   return {
     ...parts,
     vibrate,
+    judge: createJudge(),
+    isCameraPaused: createStore(false),
     layers,
     inFront<Name extends LayerName>(name: Name) {
       const top = layers.get().at(-1);
@@ -115,7 +123,7 @@ export function createLoop(parts: LoopParts): Loop {
       vibrate('warning');
       tell(next);
     },
-    inTurn: createTurns(),
+    runStep: createStepQueue(),
     writing,
     async write(work) {
       writing.set('yes');

@@ -15,18 +15,19 @@ export interface Mending {
 export function createMending(loop: Loop, places: Places, progress: ProgressTracker): Mending {
   const { repository } = loop;
 
-  async function step(way: 'undo' | 'redo', count: RecentCount): Promise<void> {
+  async function undoOrRedo(way: 'undo' | 'redo', count: RecentCount): Promise<void> {
     const outcome = await loop.write(() => repository[way](count));
     if (!outcome.ok) return loop.warn({ kind: `${way}-failed`, error: outcome.error });
     if (!outcome.value) return loop.warn({ kind: 'changed-since' });
     loop.vibrate('changed');
     loop.tell(null);
     progress.note(outcome.value, 'mended');
+    await places.follow(count, outcome.value.count.shown.location);
   }
 
   return {
-    undo: (count) => step('undo', count),
-    redo: (count) => step('redo', count),
+    undo: (count) => undoOrRedo('undo', count),
+    redo: (count) => undoOrRedo('redo', count),
     async move() {
       const plan = loop.inFront('move');
       if (!plan) return;

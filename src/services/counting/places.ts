@@ -1,5 +1,6 @@
 import { countsIn, type RecentCount } from '@/core/records/journal';
-import { locationKey, nextInSeries, sameLocation, type Location } from '@/core/records/location';
+import { locationKey, sameLocation, type Location } from '@/core/records/location';
+import type { KnownPlaces } from '@/core/records/shelf';
 import { attempt } from '@/core/storage/storageError';
 
 import type { Loop } from './loop';
@@ -10,8 +11,8 @@ export interface Places {
   current(): Location;
   /** Reads the names in use, and the current location's tally. */
   restart(): Promise<void>;
-  /** Whether it is current, recent, on a record or next in the series. No scan waits for storage to say. */
-  isKnown(name: string): boolean;
+  /** Kept at hand, so that no scan of ordinary stock waits for storage. */
+  known(): KnownPlaces;
   makeCurrent(location: Location): void;
   /** Goes on counting where a count has moved to, if it was the last one made in the current location. */
   follow(moved: RecentCount, to: Location): Promise<void>;
@@ -52,10 +53,7 @@ export function createPlaces({ repository, settings }: Loop, progress: ProgressT
       );
       if (names.ok) names.value.flat().forEach((name) => known.add(locationKey(name)));
     },
-    isKnown(name) {
-      const nearby = [current(), nextInSeries(current() ?? '')];
-      return known.has(locationKey(name)) || nearby.some((place) => sameLocation(place, name));
-    },
+    known: () => ({ current: current(), keys: known }),
     async follow({ id, shown }, to) {
       if (!sameLocation(shown.location, current()) || sameLocation(to, current())) return;
       const counts = await attempt(repository.recentCounts);

@@ -1,5 +1,4 @@
-import type { Progress } from '@/core/counting/notice';
-import { asRecent, countBehind, type RecentCount } from '@/core/records/journal';
+import type { Progress } from '@/core/counting/progress';
 import { sameLocation } from '@/core/records/location';
 import type { Place } from '@/core/records/totals';
 import { attempt } from '@/core/storage/storageError';
@@ -23,15 +22,6 @@ export function trackProgress({ repository, settings }: Loop): ProgressTracker {
   const update = (change: Partial<Progress>): void =>
     progress.set({ ...progress.get(), ...change });
 
-  async function readLast(): Promise<RecentCount | null> {
-    const [counts, [record]] = await Promise.all([
-      repository.recentCounts(),
-      repository.page('', 'all', 0),
-    ]);
-    const [last] = counts.sort((a, b) => b.changed - a.changed);
-    return last ?? (record ? asRecent(countBehind(record, []), []) : null);
-  }
-
   function notePlace({ name, ...tally }: Place): void {
     if (sameLocation(name, settings.get().lastLocation)) update({ tally });
   }
@@ -42,7 +32,7 @@ export function trackProgress({ repository, settings }: Loop): ProgressTracker {
     async restart() {
       progress.set(UNKNOWN);
       // Storage answers in order, so a later write's receipt always lands after this.
-      const last = await attempt(readLast);
+      const last = await attempt(repository.lastCount);
       if (last.ok) update({ last: last.value });
     },
     note({ count, places }, kind) {

@@ -1,44 +1,35 @@
-import { sameItem, type Label } from '@/core/barcode/label';
+import { refusedLabel, sameItem, type Label } from '@/core/barcode/label';
 import { hasDigits, type Entry, type Lookup } from '@/core/counting/entry';
 import { entriesIn } from '@/core/counting/layers';
 import type { VibrationKind } from '@/core/counting/notice';
-import type { RecentCount } from '@/core/records/journal';
+import type { Problem } from '@/core/problem';
 import { sameLocation } from '@/core/records/location';
-import type { CountRepository } from '@/repositories/countRepository';
 
+import { lookUp } from './lookUp';
 import type { Loop } from './loop';
 
-interface Opening {
-  corrects?: RecentCount;
+interface Opening extends Partial<Pick<Entry, 'corrects' | 'badCode'>> {
   /** Gives the warning vibration, in place of the one that tells a new item from a known one. */
   warns?: boolean;
 }
 
-/** The items on the sheet: the open one, and those that wait. */
+type Redirection = Partial<Pick<Entry, 'label' | 'location' | 'badCode'>>;
+
+/** The entries on the sheet: the open one, and those that wait. */
 export interface Sheet {
   open(label: Label, opening?: Opening): void;
+  openRefused(code: string, problem: Problem): void;
   update(entry: Entry, change: Partial<Entry>): void;
   /** Looks an entry up again, with another barcode or location. Its digits stay. */
-  redirect(entry: Entry, change: Partial<Pick<Entry, 'label' | 'location'>>, warns?: boolean): void;
+  redirect(entry: Entry, change: Redirection, warns?: boolean): void;
   bringToFront(entry: Entry): void;
   drop(entry: Entry): void;
   /** Resolves once every lookup has been answered, or has failed. */
-  lookedUp(): Promise<unknown>;
+  lookedUp(): Promise<void>;
 }
 
-async function lookUp(repository: CountRepository, { label, location }: Entry): Promise<Lookup> {
-  const hasCase = label.barcode.toLowerCase() !== label.barcode.toUpperCase();
-  try {
-    const [records, spellings] = await Promise.all([
-      repository.find(label.barcode, location),
-      hasCase ? repository.spellings(label.barcode) : [],
-    ]);
-    const other = spellings.find((spelling) => spelling !== label.barcode);
-    return { status: 'answered', records, lookalike: (records.length === 0 && other) || null };
-  } catch {
-    return { status: 'failed' };
-  }
-}
+const BLANK = { text: '', tapped: false, interrupted: false, refusal: null };
+const PENDING: Lookup = { status: 'pending' };
 
 function vibrationFor(lookup: Lookup): VibrationKind {
   if (lookup.status !== 'answered' || lookup.lookalike) return 'warning';
@@ -47,13 +38,19 @@ function vibrationFor(lookup: Lookup): VibrationKind {
 
 export function createSheet(loop: Loop): Sheet {
   const { layers } = loop;
-  let serial = 0;
-  let lookups: Promise<unknown> = Promise.resolve();
+  let lastSerial = 0;
+  let lookups = Promise.resolve();
 
   const entries = (): Entry[] => entriesIn(layers.get());
   const without = (entry: Entry): Entry[] => entries().filter((e) => e.serial !== entry.serial);
   const latest = (entry: Entry): Entry | undefined =>
     entries().find((e) => e.serial === entry.serial);
+  /** An item is on the sheet once for each location. */
+  const duplicateOf = (entry: Entry): Entry | undefined =>
+    without(entry).find(
+      (e) =>
+        !e.badCode && sameItem(e.label, entry.label) && sameLocation(e.location, entry.location),
+    );
 
   /** The last of them is the open one. Whatever lies over the sheet stays. */
   function setEntries(all: Entry[]): void {
@@ -78,38 +75,36 @@ export function createSheet(loop: Loop): Sheet {
     });
   }
 
+  function open(label: Label, { corrects = null, badCode = null, warns }: Opening = {}): void {
+    const location = corrects ? corrects.shown.location : loop.settings.get().lastLocation;
+    const serial = ++lastSerial;
+    const fresh: Entry = { ...BLANK, serial, label, location, corrects, badCode, lookup: PENDING };
+    const again = badCode ? undefined : duplicateOf(fresh);
+    const others = without(again ?? fresh);
+    const waiting = others.filter((entry) => hasDigits(entry) && !entry.badCode);
+    const passedOver = others.find((entry) => !waiting.includes(entry));
+
+    if (passedOver) loop.tell({ kind: 'not-counted', typed: passedOver.label.barcode });
+    else loop.tell(again ? { kind: 'scanned-again' } : null);
+    // Digits belong to the item scanned last, and the Counter must feel that there was another.
+    if (again) loop.vibrate('warning');
+    else startLookup(fresh, warns || others.length > 0);
+    loop.show({ name: 'quantity', open: again ? { ...again, interrupted: true } : fresh, waiting });
+  }
+
   return {
+    open,
     update,
+    openRefused: (code, badCode) => open(refusedLabel(code), { badCode }),
     lookedUp: () => lookups,
     drop: (entry) => setEntries(without(entry)),
     bringToFront: (entry) => setEntries([...without(entry), latest(entry) ?? entry]),
     redirect(entry, change, warns = false) {
-      update(entry, { ...change, lookup: { status: 'pending' } });
-      startLookup({ ...entry, ...change }, warns);
-    },
-    open(label, { corrects, warns = false } = {}) {
-      const earlier = entries().at(-1);
-      const location = corrects ? corrects.shown.location : loop.settings.get().lastLocation;
-      const isAgain = earlier && sameItem(earlier.label, label);
-      if (isAgain && (earlier.corrects || sameLocation(earlier.location, location))) {
-        return loop.warn({ kind: 'scanned-again' });
-      }
-      const isPassedOver = earlier && !hasDigits(earlier);
-      loop.tell(isPassedOver ? { kind: 'not-counted', typed: earlier.label.barcode } : null);
-
-      const open: Entry = {
-        serial: ++serial,
-        label,
-        location,
-        text: '',
-        tapped: false,
-        corrects: corrects ?? null,
-        lookup: { status: 'pending' },
-        refusal: null,
-      };
-      // Digits belong to the item scanned last, and the Counter must feel that this is another one.
-      startLookup(open, warns || earlier !== undefined);
-      loop.show({ name: 'quantity', open, waiting: entries().filter(hasDigits) });
+      const moved = { ...entry, ...change, lookup: PENDING };
+      const duplicate = duplicateOf(moved);
+      const digits = duplicate && !hasDigits(moved) && { text: duplicate.text, interrupted: true };
+      setEntries([...without(entry).filter((e) => e !== duplicate), { ...moved, ...digits }]);
+      startLookup(moved, warns || duplicate !== undefined);
     },
   };
 }
