@@ -1,9 +1,10 @@
 /** Gives each line its verdict, in the light of the line before it. */
 import { isLongProductNumber } from '@/core/barcode/label';
 
+import { learnFrom, startsAnotherCode, type Habits } from './habits';
 import { areApart, hasSuffix, lineOf, MACHINE_MS, SLOWEST_SCANNER_MS, type Line } from './line';
 import { SILENCE_MS } from './lines';
-import { isScan, learnFrom, type Habits, type Target } from './scanOrTyping';
+import { isScan, type Target } from './scanOrTyping';
 
 /** An imager sends every code in view in one pull of the trigger, this close together. */
 const SAME_PULL_MS = 100;
@@ -40,21 +41,26 @@ function afterSuffix(line: Line, before: Judged): Verdict | null {
   return isSamePull && !before.wasTyping ? { is: 'rest-of-pull' } : null;
 }
 
-function mayBeTailOf({ line: head, habits, wasTyping }: Judged, tail: Line): boolean {
+function mayBeTailOf({ line: head, target, habits, wasTyping }: Judged, tail: Line): boolean {
+  const whole = head.typed + tail.typed;
+  const pace = Math.max(head.pace ?? 0, tail.pace ?? 0);
   if (head.pasted || areApart(head, tail)) return false;
   if (habits && tail.ending !== habits.ending) return false;
-  if (isLongProductNumber(head.typed) && !isLongProductNumber(head.typed + tail.typed)) {
+  if (isLongProductNumber(head.typed) && !isLongProductNumber(whole)) {
     // The start of a longer code can add up by chance.
-    return hasSuffix(tail) && gapBefore(tail) < SILENCE_MS && (tail.pace ?? 0) <= MACHINE_MS;
+    return hasSuffix(tail) && gapBefore(tail) < SILENCE_MS && pace <= MACHINE_MS;
   }
-  const lacksItsSuffix = !wasTyping && hasSuffix(tail);
-  const slowest = habits && !lacksItsSuffix ? habits.slowestPace : SLOWEST_SCANNER_MS;
-  return Math.max(head.pace ?? 0, tail.pace ?? 0) <= slowest;
+  const hadNoOtherUse = wasTyping ? target.kind === 'scanner' : hasSuffix(tail);
+  if (hadNoOtherUse) return pace <= SLOWEST_SCANNER_MS;
+  // The head may be a quantity, or a whole code from a scanner with no suffix.
+  if (startsAnotherCode(head.typed, tail.typed, habits)) return false;
+  return pace <= (habits?.slowestPace ?? SLOWEST_SCANNER_MS);
 }
 
 /** The verdict on a line that goes on from one that a tap or a pause ended. */
 function afterPause(line: Line, head: Judged): Verdict | null {
-  const whole = lineOf([...head.line.keys, ...line.keys], line.ending);
+  const keys = [...head.line.keys, ...line.keys];
+  const whole = { ...lineOf(keys, line.ending), to: head.line.to + line.typed };
   if (gapBefore(line) >= STALL_MS) {
     // A slow scanner with no suffix makes itself known once the Counter confirms one of its codes.
     const confirms = line.typed === '' && head.wasTyping && head.target.kind === 'scanner';
@@ -69,23 +75,30 @@ export function createJudge(): Judge {
   let before: Judged | null = null;
   let habits: Habits | null = null;
 
-  function judge(line: Line, target: Target): Verdict {
+  function asContinuation(line: Line): Verdict | null {
     const isDeletion = line.typed === '' && !hasSuffix(line);
-    const goesOn = before && !isDeletion && (hasSuffix(before.line) ? afterSuffix : afterPause);
-    const verdict = before && goesOn && goesOn(line, before);
-    if (verdict) return verdict;
-    return isScan(line, target, habits) ? { is: 'scan', line } : { is: 'typing' };
+    if (!before || isDeletion) return null;
+    return hasSuffix(before.line) ? afterSuffix(line, before) : afterPause(line, before);
+  }
+
+  function remember(line: Line, target: Target, verdict: Verdict): void {
+    if (verdict.is === 'late-suffix' && before) {
+      if (habits && !hasSuffix(before.line)) habits = { ...habits, ending: line.ending };
+      before = { ...before, line };
+    } else before = { line, target, habits, wasTyping: verdict.is === 'typing' };
+    if (verdict.is !== 'scan') return;
+    habits = learnFrom(verdict.line, (verdict.head ?? before).habits);
+    // A scan does not stall twice.
+    if (verdict.head && !hasSuffix(line)) before = null;
   }
 
   return {
     verdictOn(line, target) {
-      const verdict = judge(line, target);
-      const isLate = verdict.is === 'late-suffix';
-      const isFirstSuffix = isLate && !hasSuffix(before!.line);
-      const wasTyping = isLate ? before!.wasTyping : verdict.is === 'typing';
-      before = { line, target, habits, wasTyping };
-      if (verdict.is === 'scan') habits = learnFrom(verdict.line, (verdict.head ?? before).habits);
-      if (isFirstSuffix && habits) habits = { ...habits, ending: line.ending };
+      const onItsOwn: Verdict = isScan(line, target, habits)
+        ? { is: 'scan', line }
+        : { is: 'typing' };
+      const verdict = asContinuation(line) ?? onItsOwn;
+      remember(line, target, verdict);
       return verdict;
     },
     hasSeenScanner: () => habits !== null,

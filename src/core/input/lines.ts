@@ -3,6 +3,7 @@
  * and typists roll their keys, so a line is handed over whole, to be judged once.
  */
 import { isValidGtin } from '@/core/barcode/gtin';
+import { isLongProductNumber } from '@/core/barcode/label';
 import type { Clock } from '@/core/clock';
 import { createStore } from '@/core/store';
 
@@ -61,7 +62,10 @@ export function createLineReader(clock: Clock, taker: LineTaker): LineReader {
       if (wait === 'never' || (wait === 'briefly' && pace > SLOWEST_SCANNER_MS)) return 0;
       if (wait === 'briefly') return Math.max(TAP_PAUSE_MS, 1.5 * pace);
     }
-    const isWhole = line.pasted || (line.typed.length === 13 && isValidGtin(line.typed));
+    const mendsStall =
+      lastLine?.ending === 'pause' && isLongProductNumber(lastLine.typed + line.typed);
+    const isWhole =
+      line.pasted || mendsStall || (line.typed.length === 13 && isValidGtin(line.typed));
     return isWhole ? Math.min(SILENCE_MS, Math.max(WHOLE_PAUSE_MS, 2.5 * pace)) : SILENCE_MS;
   }
 

@@ -3,30 +3,16 @@ import { isValidGtin } from '@/core/barcode/gtin';
 import { isLongProductNumber } from '@/core/barcode/label';
 import { isSum } from '@/core/records/quantity';
 
+import type { Habits } from './habits';
 import { hasSuffix, MACHINE_MS, SHORTEST_CODE, SLOWEST_SCANNER_MS, type Line } from './line';
 
 /** Few people keep up this pace. */
 const QUICK_SCANNER_MS = 60;
-const GAPS_KEPT = 40;
 
 /** Where a line arrives, and the text that is there already. */
 export interface Target {
   kind: 'scanner' | 'type-barcode' | 'quantity' | 'tapped-quantity';
   text: string;
-}
-
-/** How the hardware scanner's scans have come. */
-export interface Habits extends Pick<Line, 'ending' | 'pasted' | 'gaps'> {
-  /** A line at any slower pace is not this scanner's. */
-  slowestPace: number;
-}
-
-/** A short code says little about a scanner's pace, so the scans before it count too. */
-export function learnFrom({ gaps, ending, pasted }: Line, before: Habits | null): Habits {
-  const kept = [...(before?.gaps ?? []), ...gaps.filter((gap) => gap <= SLOWEST_SCANNER_MS)];
-  const recent = kept.slice(-GAPS_KEPT);
-  const slowGap = [...recent].sort((a, b) => a - b)[Math.floor(0.9 * recent.length)] ?? 0;
-  return { gaps: recent, ending, pasted, slowestPace: Math.max(MACHINE_MS, 1.2 * slowGap) };
 }
 
 interface Signs {

@@ -81,8 +81,8 @@ export function createCodes(loop: Loop, sheet: Sheet, shelves: Shelves): Codes {
       const isShelf = shelves.mayBeLabel(label.barcode) && (await shelves.isLabel(label.barcode));
       if (loop.layers.get().length === 0) return;
       if (isShelf) {
-        shelves.goTo(label);
-        if (wasCut) loop.vibrate('warning');
+        // On the sheet, a quickly typed quantity can pass for the number of a bin.
+        shelves.goTo(label, wasCut || (mayBeTyped && loop.inFront('quantity') !== undefined));
       } else if (wasCut) {
         sheet.open(label, { warns: true });
         loop.tell({ kind: 'scan-cut' });

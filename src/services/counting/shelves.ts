@@ -15,7 +15,7 @@ export interface Shelves {
   mayBeLabel(code: string): boolean;
   isLabel(code: string): Promise<boolean>;
   offer(label: Label): void;
-  goTo(label: Label): void;
+  goTo(label: Label, warns?: boolean): void;
   /** Takes back what the label in the notice did, and gives that label. */
   takeBack(): Label | undefined;
 }
@@ -46,14 +46,14 @@ export function createShelves(loop: Loop, sheet: Sheet, places: Places): Shelves
     offer(label) {
       if (!sameLocation(label.barcode, places.current())) loop.tell({ kind: 'shelf-seen', label });
     },
-    goTo(label) {
+    goTo(label, warns) {
       // A second pull of the trigger must not hide where the Counter was.
       const told = loop.notice.get();
       const isRepeat = told?.kind === 'new-place' && sameLocation(places.current(), label.barcode);
       loop.tell({ kind: 'new-place', label, before: isRepeat ? told.before : places.current() });
       places.makeCurrent(label.barcode);
       settleSheet();
-      loop.vibrate('changed');
+      loop.vibrate(warns ? 'warning' : 'changed');
     },
     takeBack() {
       const told = loop.notice.get();
