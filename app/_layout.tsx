@@ -2,8 +2,8 @@ import { router, Stack, ThemeProvider, type ErrorBoundaryProps } from 'expo-rout
 import type { ReactNode } from 'react';
 
 import { useNavigationLook } from '@/hooks/navigation/useNavigationLook';
+import { USUAL_STATUS_BAR } from '@/hooks/navigation/useStatusBar';
 import { StocktakeProvider } from '@/providers/StocktakeProvider';
-import { LIGHT_STATUS_BAR, StatusBarLook } from '@/ui/components/StatusBarLook';
 import { SystemLook } from '@/ui/components/SystemLook';
 import { Crash } from '@/ui/screens/Crash';
 
@@ -25,10 +25,7 @@ function Routes(): ReactNode {
     <ThemeProvider value={theme}>
       <Stack screenOptions={{ headerShown: false, animation }}>
         <Stack.Screen name="(tabs)" />
-        <Stack.Screen
-          name="(count)"
-          options={{ animation: 'none', gestureEnabled: false, ...LIGHT_STATUS_BAR }}
-        />
+        <Stack.Screen name="(count)" options={{ animation: 'none', gestureEnabled: false }} />
         {OVERLAYS.map((name) => (
           <Stack.Screen key={name} name={name} options={OVERLAY} />
         ))}
@@ -40,7 +37,7 @@ function Routes(): ReactNode {
 export default function RootLayout(): ReactNode {
   return (
     <SystemLook>
-      <StatusBarLook style="auto" />
+      {USUAL_STATUS_BAR}
       <StocktakeProvider>
         <Routes />
       </StocktakeProvider>

@@ -1,47 +1,92 @@
 import { Navigator } from 'expo-router';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
+import type { Layer } from '@/core/counting/layers';
 import { useEntrySheet } from '@/hooks/counting/useEntrySheet';
-import { useDepthOf } from '@/hooks/counting/useLayer';
+import { useDepthOf, useIsScannerHidden, usePageInFront } from '@/hooks/counting/useLayer';
+import { useLocationPrompt } from '@/hooks/counting/useLocationPrompt';
+import { useMove } from '@/hooks/counting/useMove';
+import { useRecentCounts } from '@/hooks/counting/useRecentCounts';
 import { useScanner } from '@/hooks/counting/useScanner';
+import { useTypeBarcode } from '@/hooks/counting/useTypeBarcode';
 import { useLayerRoutes } from '@/hooks/navigation/useLayerRoutes';
 import { useLeave } from '@/hooks/navigation/useLeave';
-import { Veil } from '@/ui/components/Veil';
+import { useStatusBar } from '@/hooks/navigation/useStatusBar';
+import { Coverable } from '@/ui/components/Cover';
 import { EntrySheet } from '@/ui/screens/EntrySheet';
+import { LocationPrompt } from '@/ui/screens/LocationPrompt';
+import { MoveCounts } from '@/ui/screens/MoveCounts';
+import { RecentCounts } from '@/ui/screens/RecentCounts';
 import { Scanner } from '@/ui/screens/Scanner';
+import { TypeBarcode } from '@/ui/screens/TypeBarcode';
 
-function Camera(): ReactNode {
-  return <Scanner {...useScanner()} onClose={useLeave()} />;
-}
-
-function CameraLayer(): ReactNode {
-  const depth = useDepthOf('scan');
+/** One native screen, with the count loop's layers from the back to the front. */
+export default function CountLayout(): ReactNode {
   return (
-    depth !== 'hidden' && (
-      <Veil depth={depth} fills>
-        <Camera />
-      </Veil>
-    )
+    <View collapsable={false} style={StyleSheet.absoluteFill}>
+      <WhileOpen layer="scan">
+        <ScannerLayer />
+      </WhileOpen>
+      <WhileOpen layer="recent">
+        <RecentLayer />
+      </WhileOpen>
+      <SheetLayer />
+      <PageInFront />
+      <Navigator>
+        <Routes />
+      </Navigator>
+    </View>
   );
 }
 
+/** These stay mounted under other layers, so the camera runs on and the list keeps its place. */
+function WhileOpen(props: { layer: 'scan' | 'recent'; children: ReactNode }): ReactNode {
+  const depth = useDepthOf(props.layer);
+  if (depth === 'closed') return null;
+  return <Coverable covered={depth === 'covered'}>{props.children}</Coverable>;
+}
+
+function ScannerLayer(): ReactNode {
+  const scanner = useScanner();
+  const isHidden = useIsScannerHidden();
+  const statusBar = useStatusBar(scanner.access.state === 'running' && !isHidden);
+  return (
+    <>
+      {statusBar}
+      <Scanner {...scanner} onClose={useLeave()} />
+    </>
+  );
+}
+
+function RecentLayer(): ReactNode {
+  return <RecentCounts {...useRecentCounts()} />;
+}
+
+/** Always mounted, since its field keeps the focus from item to item. */
 function SheetLayer(): ReactNode {
   return <EntrySheet {...useEntrySheet()} />;
 }
 
-function RouteLayers(): ReactNode {
-  return useLayerRoutes();
+function PageInFront(): ReactNode {
+  const page = usePageInFront();
+  if (page?.name === 'location') return <LocationPage layer={page} />;
+  if (page?.name === 'type-barcode') return <LettersPage layer={page} />;
+  return page && <MovePage layer={page} />;
 }
 
-/** One native screen. The camera and the sheet, with its field, stay mounted from item to item. */
-export default function CountLayout(): ReactNode {
-  return (
-    <>
-      <CameraLayer />
-      <SheetLayer />
-      <Navigator>
-        <RouteLayers />
-      </Navigator>
-    </>
-  );
+function LocationPage({ layer }: { layer: Layer<'location'> }): ReactNode {
+  return <LocationPrompt {...useLocationPrompt(layer, useLeave())} />;
+}
+
+function LettersPage({ layer }: { layer: Layer<'type-barcode'> }): ReactNode {
+  return <TypeBarcode {...useTypeBarcode(layer)} />;
+}
+
+function MovePage({ layer }: { layer: Layer<'move'> }): ReactNode {
+  return <MoveCounts {...useMove(layer)} />;
+}
+
+function Routes(): ReactNode {
+  return useLayerRoutes();
 }

@@ -1,9 +1,4 @@
-import type { ReactNode } from 'react';
-
-import { useMove } from '@/hooks/counting/useMove';
-import { MoveCounts } from '@/ui/screens/MoveCounts';
-
-export default function MoveRoute(): ReactNode {
-  const move = useMove();
-  return move && <MoveCounts {...move} />;
+/** Only an address. The layout draws the layer of this name. */
+export default function MoveRoute(): null {
+  return null;
 }

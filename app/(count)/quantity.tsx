@@ -1,4 +1,4 @@
-/** The layout draws the sheet, so that opening an item mounts nothing. */
+/** Only an address. The layout draws the layer of this name. */
 export default function QuantityRoute(): null {
   return null;
 }

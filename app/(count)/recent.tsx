@@ -1,8 +1,4 @@
-import type { ReactNode } from 'react';
-
-import { useRecentCounts } from '@/hooks/counting/useRecentCounts';
-import { RecentCounts } from '@/ui/screens/RecentCounts';
-
-export default function RecentRoute(): ReactNode {
-  return <RecentCounts {...useRecentCounts()} />;
+/** Only an address. The layout draws the layer of this name. */
+export default function RecentRoute(): null {
+  return null;
 }

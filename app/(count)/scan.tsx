@@ -1,4 +1,4 @@
-/** The layout draws the Scanner, which lies under every other route here. */
+/** Only an address. The layout draws the layer of this name. */
 export default function ScanRoute(): null {
   return null;
 }

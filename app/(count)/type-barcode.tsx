@@ -1,10 +1,4 @@
-import type { ReactNode } from 'react';
-
-import { useTypeBarcode } from '@/hooks/counting/useTypeBarcode';
-import { TypeBarcode } from '@/ui/screens/TypeBarcode';
-
-/** This draws the prompt for letters. Digits are typed on the layout's sheet. */
-export default function TypeBarcodeRoute(): ReactNode {
-  const prompt = useTypeBarcode();
-  return prompt && <TypeBarcode {...prompt} />;
+/** Only an address. The layout draws the layer of this name. */
+export default function TypeBarcodeRoute(): null {
+  return null;
 }

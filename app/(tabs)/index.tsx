@@ -5,5 +5,5 @@ import { useHome } from '@/hooks/counting/useHome';
 import { Home } from '@/ui/screens/Home';
 
 export default function CountRoute(): ReactNode {
-  return <Home {...useHome()} onStart={() => router.navigate('/location')} />;
+  return <Home {...useHome(() => router.navigate('/location'))} />;
 }

@@ -1,7 +1,7 @@
 import { MAX_BARCODE_LENGTH, type LabelNote } from '@/core/barcode/label';
 import type { Entry } from '@/core/counting/entry';
 import type { Notice } from '@/core/counting/notice';
-import { standing, type RecentCount, type Version } from '@/core/records/journal';
+import { standing, type RecentCount } from '@/core/records/journal';
 import {
   MAX_LOCATION_LENGTH,
   sameLocation,
@@ -48,9 +48,11 @@ function ago(iso: string): string {
 
 const times = (barcode: string, quantity: number | string): string => `${barcode} × ${quantity}`;
 
-function unsaved({ label, text }: Entry): string {
+/** An item that waits. Its location is named if it is not the open item's. */
+function waitingItem({ label, text, location }: Entry, here: Location): string {
   const quantity = checkQuantity(text);
-  return times(label.barcode, quantity.ok ? quantity.value : text);
+  const item = times(label.barcode, quantity.ok ? quantity.value : text);
+  return sameLocation(location, here) ? item : `${item} in ${place(location)}`;
 }
 
 /** What the last Undo took away, and what stands now. */
@@ -59,8 +61,8 @@ function undone(count: RecentCount): string {
   if (now && !sameLocation(now.location, removed.location)) {
     return `Undone: back to ${now.quantity} in ${place(now.location)}`;
   }
-  const left = now?.quantity ?? count.was;
-  return `Undone: ${removed.quantity} removed${left === null ? '' : `, back to ${left}`}`;
+  const left = count.stored === null ? '' : `, back to ${count.stored}`;
+  return `Undone: ${removed.quantity} removed${left}`;
 }
 
 /** The code point names a character that cannot be seen, or that looks like a plain one. */
@@ -88,16 +90,14 @@ function explain(notice: Notice): string {
       return `${quoted(notice.typed)} was dropped, as no Enter followed it.`;
     case 'tapped-too-late':
       return `${quoted(notice.typed)} came after Done, and was not saved.`;
-    case 'scan-ignored':
-      return `${quoted(notice.typed)} was scanned. A scan changes nothing here.`;
+    case 'scan-first':
+      return 'Scan an item first';
     case 'location-is-code':
       return `${quoted(notice.typed)} looks like a barcode, not a location.`;
     case 'location-respelled':
       return `Nothing was changed: that is the same location, which other records spell “${notice.name}”. Case and spacing do not make a new one.`;
     case 'not-counted':
       return `${quoted(notice.typed)} was not counted.`;
-    case 'not-started':
-      return 'That scan was not counted. Tap Start Counting first.';
     case 'scanned-again':
       return 'That is this item’s own barcode.';
     case 'scan-cut':
@@ -106,6 +106,8 @@ function explain(notice: Notice): string {
       return `The scan went on with ${quoted(notice.typed)}, which was not used.`;
     case 'new-place':
       return `Now in ${place(notice.label.barcode)}`;
+    case 'shelf-seen':
+      return `${quoted(notice.label.barcode)} looks like a shelf’s label.`;
     case 'location-unchanged':
       return 'Those counts are already there. Name another location.';
     case 'location-too-long':
@@ -147,9 +149,18 @@ function explain(notice: Notice): string {
   }
 }
 
+interface ExportFile {
+  fileName: string | null;
+  rows: number;
+}
+
+const exported = ({ fileName, rows }: ExportFile): string =>
+  `${fileName ?? 'a file in that folder'}, with ${some(rows, 'row')}`;
+
 const PLACES_NAMED = 12;
 
 const loss = {
+  dismiss: 'Dismiss',
   missing: ({ records: lost }: Loss): string =>
     lost > 0
       ? `At least ${some(lost, 'count')} ${lost === 1 ? 'is' : 'are'} missing`
@@ -217,6 +228,8 @@ export const strings = {
   date,
   ago,
   times,
+  tally: ({ items, units }: Tally): string =>
+    items === 0 ? some(0, 'item') : `${some(items, 'item')} · ${some(units, 'unit')}`,
   loss,
   loading: 'Loading',
   span: {
@@ -270,23 +283,33 @@ export const strings = {
   home: {
     location: 'Current location',
     total: 'Counted so far',
-    lastSaved: 'Last record',
-    howTo: {
-      place: 'Name the shelf or room',
-      scan: 'Scan or type each barcode',
-      check: 'Enter its quantity, and tap Done',
+    lastSaved: 'Last saved',
+    recentLocations: 'Recent locations',
+    empty: {
+      title: 'Ready for your first count',
+      help: 'Name the shelf, scan or type each barcode, and enter its quantity.',
     },
-    onDevice: 'Works offline. Counts stay on this device until you share them.',
+    onDevice: 'Works offline. Counts stay on this device.',
+    scannedEarly: 'That scan was not counted. Tap Start Counting first.',
   },
   locationPrompt: {
-    title: { count: 'Where are you counting?', move: 'Move to where?' },
-    example: 'Optional: an aisle, shelf or room',
+    title(moving: number): string {
+      if (moving === 0) return 'Where are you counting?';
+      return moving === 1 ? 'Move to where?' : `Move ${some(moving, 'count')} to where?`;
+    },
+    help: 'Optional. Leave it blank for no location.',
+    clear: 'Clear the name',
     offers: { label: 'Is this code a shelf’s label?', next: 'Next', recent: 'Recent' },
+    question: 'Is this a shelf?',
     anyway: 'Use anyway',
   },
-  typeBarcode: { title: 'Type the code', digits: 'Use the keypad' },
+  typeBarcode: {
+    title: 'Type the code',
+    help: 'As it is printed under the bars.',
+    digits: 'Use the keypad',
+  },
   keypad: {
-    backspace: { name: 'Backspace', text: '⌫' },
+    backspace: 'Backspace',
     quantity: {
       upper: { name: 'Times', text: '×' },
       lower: { name: 'Plus', text: '+' },
@@ -302,8 +325,7 @@ export const strings = {
     title: 'Scanner',
     close: 'Close',
     changeFrom: (location: Location): string => `${place(location)}, change`,
-    change: 'Change',
-    cameraOff: 'The camera is off',
+    goTo: (name: string): string => `Go to ${place(name)}`,
     countLabel: 'Count it as an item',
     aim: 'Hold a barcode inside the frame',
     outside: 'Move the barcode into the frame',
@@ -319,16 +341,22 @@ export const strings = {
     saved: 'Saved',
     savedAloud: ({ barcode, shown }: RecentCount): string =>
       `Saved ${shown.quantity} of ${barcode}`,
-    tally: ({ items, units }: Tally): string => `${some(items, 'item')} · ${some(units, 'unit')}`,
+  },
+  count: {
     was: (quantity: number): string => `was ${quantity}`,
+    elsewhere: (location: Location): string => `In ${place(location)}`,
+    replaced: (quantity: number): string => `A later count replaced ${quantity}`,
     undo: 'Undo',
     redo: 'Redo',
     undone,
-    countAgain: 'Count again',
+    again: 'Count again',
   },
   recent: {
     title: 'Recent counts',
-    move: (later: number): string => (later > 0 ? `Move this and ${later} later` : 'Move this'),
+    short: 'Recent',
+    move: 'Move…',
+    moveAloud: (later: number): string =>
+      later > 0 ? `Move this and ${later} later` : 'Move this',
     actionOn: (action: string, barcode: string): string => `${action}, ${barcode}`,
     replacedBy: (quantity: number): string => `replaced by ${quantity}`,
     empty: 'No recent counts',
@@ -340,6 +368,11 @@ export const strings = {
       `This replaces ${some(replaced, 'count')} in ${place(to)}.`,
     replacesOne: (quantity: number): string => `replaces ${quantity}`,
     laterStands: (quantity: number): string => `the later ${quantity} stays`,
+    givesBack: (from: Location, quantity: number): string =>
+      `${place(from)} goes back to ${quantity}`,
+    comeBack: (counts: number): string =>
+      `${some(counts, 'overwritten count')} will come back in the old location.`,
+    noUndo: 'A move of several counts has no Undo. To take it back, move them again.',
     confirm: 'Move',
   },
   cameraStep: {
@@ -347,6 +380,7 @@ export const strings = {
     settings: 'Open Settings',
     recheck: 'Check Again',
     restart: 'Try Again',
+    resume: 'Use the camera',
   },
   camera: {
     unasked: {
@@ -365,6 +399,10 @@ export const strings = {
       title: 'Camera permission is denied',
       help: 'Settings cannot be opened from here. In a browser, allow the camera from the icon beside the address.',
     },
+    paused: {
+      title: 'Ready for the next scan',
+      help: 'The camera is paused while you use a scanner.',
+    },
     failed: {
       title: 'The camera could not start',
       help: 'Another app may be using it. You can still type barcodes.',
@@ -375,17 +413,25 @@ export const strings = {
     checking: 'Checking for an earlier count…',
     checkFailed: 'Could not check for an earlier count',
     existing: (quantity: number): string => `Existing: ${quantity} — will be replaced`,
-    isNew: 'First count here',
-    existingHelp: ({ quantity, updatedAt }: CountRecord, twins: number): string[] => [
-      `Found more? Enter ${quantity} + the rest`,
-      `Counted ${ago(updatedAt)}${twins > 0 ? `. Review has ${some(twins, 'more record')} of this product here` : ''}`,
+    existingHelp: ({ updatedAt }: CountRecord, twins: number): string[] => [
+      ago(updatedAt),
+      ...(twins > 0 ? [`Review has ${some(twins, 'more record')} of this product here`] : []),
     ],
+    secondPile: (existing: number | undefined): string =>
+      `For a second pile, enter ${existing ?? 'the first pile'} + the rest.`,
+    badCode: 'It cannot be saved. Tap Cancel.',
     opened: (barcode: string): string => `Quantity of ${barcode}`,
-    moves: ({ quantity, location }: Version): string =>
-      `Done moves this count (${quantity}) here from ${place(location)}`,
-    lookalike: (barcode: string): string => `${barcode} has been counted. It differs only in case.`,
+    moves: (quantity: number): string => `Done moves this count (${quantity}) here`,
+    movesFrom: (from: Location): string => `It leaves ${place(from)}`,
+    lookalike: {
+      case: (barcode: string): string => `${barcode} has been counted. It differs only in case.`,
+      'check-digit': (barcode: string): string =>
+        `${barcode} has been counted. It differs only by the check digit.`,
+      isbn: (barcode: string): string => `This book has been counted as ${barcode}.`,
+    },
     countLookalike: (barcode: string): string => `Count ${barcode}`,
-    waiting: (entries: Entry[]): string => `Not saved yet: ${entries.map(unsaved).join(', ')}`,
+    waiting: (entries: Entry[], here: Location): string =>
+      `Not saved yet: ${entries.map((entry) => waitingItem(entry, here)).join(', ')}`,
     notes: {
       'check-digit': 'The check digit does not match. Is it typed right?',
       case: 'A case’s code: count cases, not units',
@@ -393,7 +439,8 @@ export const strings = {
       'web-link': 'Only a web link, not a product code',
     } satisfies Record<LabelNote, string>,
     editBarcode: 'Edit code',
-    result: (value: number | null): string => `= ${value ?? '…'}`,
+    equals: '= ',
+    noResult: '…',
   },
   review: {
     searchExample: 'Barcode or location',
@@ -436,7 +483,11 @@ export const strings = {
       'Keeps leading zeros and stops text running as a formula. In LibreOffice Calc, tick “Evaluate formulas” as you open the file. Turn this off to import into a stock system.',
     export: 'Export & Share',
     saveToFolder: 'Save to Folder',
-    saved: (fileName: string | null): string => `Saved ${fileName ?? 'in that folder'}`,
+    /** The share sheet does not say whether the file was sent. */
+    made: {
+      shared: (file: ExportFile): string => `Made ${exported(file)}`,
+      saved: (file: ExportFile): string => `Saved ${exported(file)}`,
+    },
     failure: {
       'not-saved': 'Could not save export',
       'not-shared': 'The share sheet did not open. Try again.',

@@ -4,7 +4,6 @@ import { entriesIn } from '@/core/counting/layers';
 import type { RescueReport, Unsaved } from '@/core/storage/outcomes';
 import { attempt, type StorageError } from '@/core/storage/storageError';
 import { loadDecoder } from '@/services/device/camera/CameraFeed';
-import { shieldButtons } from '@/services/device/keyFocus';
 import { openStocktake, rescueStocktake, type Stocktake } from '@/services/stocktake';
 import { TapGateContext } from '@/ui/components/Touchable';
 import { Damaged, Opening, OpeningFailed, Rescued } from '@/ui/screens/Opening';
@@ -49,7 +48,6 @@ export function StocktakeProvider({ children }: { children: ReactNode }): ReactN
   const [gate, setGate] = useState<Gate>({ status: 'opening' });
   const [unsaved, setUnsaved] = useState<Unsaved[]>([]);
   useEffect(loadDecoder, []);
-  useEffect(shieldButtons, []);
   useEffect(() => void opened().then(setGate), []);
 
   useEffect(() => {
@@ -91,7 +89,7 @@ export function StocktakeProvider({ children }: { children: ReactNode }): ReactN
     case 'ready':
       return (
         <StocktakeContext value={gate.stocktake}>
-          <TapGateContext value={gate.stocktake.tapGate}>{children}</TapGateContext>
+          <TapGateContext value={gate.stocktake.session.tapGate}>{children}</TapGateContext>
         </StocktakeContext>
       );
   }

@@ -5,64 +5,46 @@ import {
   typedOnMissedText,
   type ReplacedText,
 } from '@/core/input/fieldText';
-import type { KeyOwner, LineReader } from '@/core/input/lines';
 import type { Watchable } from '@/core/store';
 
-/** Works out which keys were pressed from the texts that one field reports. */
+import type { LoopKeys } from './counting/keys';
+
+/** Works out which keys were pressed from the texts that the count loop's field reports. */
 export interface KeyField {
   /** What the field is to show. */
   text: Watchable<string>;
   changed(text: string, at: number): void;
-  /** All of its text has been selected. */
-  noteSelected(): void;
 }
 
-export function createKeyField(
-  owner: KeyOwner,
-  reader: LineReader,
-  clock: Clock,
-  mayMissText: boolean,
-): KeyField {
-  const shown = (): string => reader.textOf(owner);
-  let held = shown();
+/** `mayMissText` is for a phone's field, which ignores the app's text while a key is on its way. */
+export function createKeyField(keys: LoopKeys, clock: Clock, mayMissText: boolean): KeyField {
+  let held = keys.text.get();
   let replaced: ReplacedText[] = [];
-  let isSelected = false;
 
   function noteHeld(text: string): void {
     if (text === held || !mayMissText) return;
     const until = clock.now();
-    replaced = [
-      ...replaced.filter((old) => until - old.until <= CROSSING_MS),
-      { text: held, until },
-    ];
+    const recent = replaced.filter((old) => until - old.until <= CROSSING_MS);
+    replaced = [...recent, { text: held, until }];
     held = text;
   }
 
   return {
     text: {
-      get: shown,
-      subscribe(listener) {
-        const onChange = (): void => {
-          noteHeld(shown());
+      get: keys.text.get,
+      subscribe: (listener) =>
+        keys.text.subscribe(() => {
+          noteHeld(keys.text.get());
           listener();
-        };
-        const stops = [reader.subscribe(onChange), owner.text.subscribe(onChange)];
-        return () => stops.forEach((stop) => stop());
-      },
+        }),
     },
-    noteSelected: () => void (isSelected = true),
     changed(text, at) {
-      const edit = editBetween(shown(), text);
+      const edit = editBetween(keys.text.get(), text);
       const crossed = typedOnMissedText(edit, replaced, at);
-      // "5" typed over a selected "5" is no change, so the first that is heard of is "50".
-      const missedFirstKey = isSelected && text.length === 2 && text[0] === edit.from;
-      if (missedFirstKey) reader.edit(owner, editBetween(edit.from, edit.from), at);
-
       noteHeld(text);
-      if (crossed && !isSelected) reader.add(owner, crossed, at);
-      else if (/[\r\n\t]/.test(edit.typed)) reader.add(owner, edit.typed, at);
-      else reader.edit(owner, edit, at);
-      isSelected = false;
+      if (crossed) keys.add(crossed, at);
+      else if (/[\r\n\t]/.test(edit.typed)) keys.add(edit.typed, at);
+      else keys.edit(edit, at);
     },
   };
 }

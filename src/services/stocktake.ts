@@ -2,9 +2,6 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 
 import type { Clock } from '@/core/clock';
-import { createJudge } from '@/core/input/judge';
-import { createLineReader } from '@/core/input/lines';
-import { createTapGate, type TapGate } from '@/core/input/taps';
 import type { Count } from '@/core/records/record';
 import type { RescueReport } from '@/core/storage/outcomes';
 import { attempt } from '@/core/storage/storageError';
@@ -26,7 +23,6 @@ import { watchForLoss } from './storage/watchForLoss';
 export interface Stocktake extends Omit<LoopParts, 'vibrate'> {
   session: CountSession;
   database: Database;
-  tapGate: TapGate;
   /** Rises with each Clear, so that screens drop what they held about the last stocktake. */
   clearings: Store<number>;
   /** What Record Detail is saving or has saved, for Review to confirm. */
@@ -80,14 +76,11 @@ async function assemble(): Promise<Stocktake> {
     repository,
     settings,
     clock,
-    reader: createLineReader(clock),
-    judge: createJudge(),
     vibrate,
   };
   const stocktake: Stocktake = {
     ...parts,
     session: createCountSession(parts),
-    tapGate: createTapGate(parts.reader),
     database,
     clearings: createStore(0),
     lastEdit: createStore<(Count & { saved: boolean }) | null>(null),

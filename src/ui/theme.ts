@@ -10,6 +10,7 @@ const light = {
   ink: '#11161D',
   muted: '#556170',
   accent: '#1F5FDC',
+  link: '#1F5FDC',
   accentWash: '#E5EDFD',
   onAccent: '#FFFFFF',
   danger: '#B92E16',
@@ -35,6 +36,7 @@ const dark: Palette = {
   ink: '#F2F4F8',
   muted: '#A3AEBC',
   accent: '#7AA7FF',
+  link: '#7AA7FF',
   accentWash: '#1B2A47',
   onAccent: '#0A1222',
   danger: '#FF8A78',
@@ -46,12 +48,16 @@ const dark: Palette = {
 
 export const palettes = { light, dark };
 
-/** Over the camera there is one look, and the scrim keeps it readable on a white label. */
-export const overCamera = {
-  ground: '#07090C',
-  scrim: 'rgba(0,0,0,0.72)',
-  edge: 'rgba(255,255,255,0.3)',
+/** Over the camera there is one look, and its cards are dark enough to be read on a white label. */
+const camera: Palette = {
+  ...light,
+  page: '#07090C',
+  card: 'rgba(0,0,0,0.74)',
+  well: 'rgba(255,255,255,0.18)',
+  line: 'rgba(255,255,255,0.16)',
   ink: '#FFFFFF',
+  muted: '#E4E8EE',
+  link: '#FFFFFF',
 };
 
 export const BACKDROP = 'rgba(0,0,0,0.45)';
@@ -64,26 +70,36 @@ export const PRESSED_OPACITY = 0.6;
 export const typeScale = {
   quantity: { fontSize: 44, fontWeight: '700' },
   figure: { fontSize: 34, fontWeight: '700' },
-  key: { fontSize: 26, fontWeight: '600' },
+  key: { fontSize: 26, fontWeight: '700' },
+  code: { fontSize: 24, fontWeight: '700' },
   title: { fontSize: 21, fontWeight: '700' },
+  prompt: { fontSize: 19 },
   strong: { fontSize: 16, fontWeight: '700' },
   body: { fontSize: 16 },
+  message: { fontSize: 15, fontWeight: '700' },
   note: { fontSize: 14 },
   tag: { fontSize: 14, fontWeight: '700' },
+  small: { fontSize: 13 },
   label: { fontSize: 13, fontWeight: '600', letterSpacing: 0.4, textTransform: 'uppercase' },
 } satisfies Record<string, TextStyle>;
 
+export type TextSize = keyof typeof typeScale;
+
+/** How far text follows the phone's text size. `pinned` is for what must keep its place. */
+export const textGrowth = { usual: 2, pinned: 1.25 };
+
 export const layout = StyleSheet.create({
-  fill: { flex: 1 },
+  fill: { flex: 1, minWidth: 0 },
   grow: { flexGrow: 1 },
   centred: { alignItems: 'center' },
-  unseen: { position: 'absolute', top: 0, width: 1, height: 1, padding: 0, opacity: 0 },
   shrink: { minWidth: 0, flexShrink: 1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   wrap: { flexDirection: 'row', alignItems: 'center', flexWrap: 'wrap', gap: space.sm },
   stack: { gap: space.sm },
   tight: { gap: space.xs },
   centredText: { textAlign: 'center' },
+  /** Above the top edge, where it covers nothing and no browser can scroll to it. */
+  offScreen: { position: 'absolute', left: 0, right: 0, bottom: '100%' },
 });
 
 /** A palette, with a ready style for each colour, so that drawing makes no style of its own. */
@@ -103,7 +119,7 @@ function lookOf(palette: Palette): Look {
   return { palette, ink: each('color'), ground: each('backgroundColor') };
 }
 
-export const looks = { light: lookOf(light), dark: lookOf(dark) };
+export const looks = { light: lookOf(light), dark: lookOf(dark), camera: lookOf(camera) };
 
 export const LookContext = createContext(looks.light);
 

@@ -39,6 +39,12 @@ export function isSum(text: string): boolean {
   return (PLUS.test(text) || TIMES.test(text)) && /\p{Nd}/u.test(text) && !/\p{L}/u.test(text);
 }
 
+/** As if it added to the stored count, which nothing does. */
+export function startsWithSign(text: string): boolean {
+  const first = text.trimStart().charAt(0);
+  return PLUS.test(first) || TIMES.test(first);
+}
+
 function checkSum(typed: string): Checked<number> {
   if (typed.length > MAX_SUM_LENGTH) return refuse({ kind: 'sum-too-long' });
   let total = 0;

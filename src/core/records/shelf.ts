@@ -19,7 +19,7 @@ export interface Counted {
   shape: boolean;
 }
 
-const isProductNumber = (text: string): boolean => isValidGtin(barcodeKey(text));
+export const isProductNumber = (text: string): boolean => isValidGtin(barcodeKey(text));
 
 function isKnown(name: string, { current, keys }: KnownPlaces): boolean {
   return sameLocation(name, current) || keys.has(locationKey(name));

@@ -3,12 +3,6 @@ import type { Count } from '@/core/records/record';
 import type { Loss } from './loss';
 import type { StorageError } from './storageError';
 
-export type ExportOutcome =
-  /** The share sheet does not say whether it was cancelled, so that counts as shared too. */
-  | { status: 'shared' | 'cancelled' }
-  | { status: 'saved'; fileName: string | null }
-  | { status: 'not-saved' | 'not-shared'; error: StorageError };
-
 export type ClearOutcome =
   { status: 'cleared' } | { status: 'nothing-deleted' | 'traces-remain'; error: StorageError };
 

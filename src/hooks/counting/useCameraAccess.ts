@@ -2,8 +2,10 @@ import { useCameraPermissions } from 'expo-camera';
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
 
+import { useStocktake } from '@/providers/StocktakeProvider';
 import { openSystemSettings } from '@/services/device/systemSettings';
-import type { CameraAccess, CameraState } from '@/ui/components/CameraNotice';
+import type { CameraAccess, CameraState } from '@/ui/scanner/CameraNotice';
+import { useWatchable } from '@/ui/useWatchable';
 
 /** Android reports no error for a camera that fails after binding. It just never gets ready. */
 const READY_WITHIN_MS = 5000;
@@ -27,6 +29,8 @@ const restarted = (feed: Feed): Feed =>
   isWell(feed) ? feed : { start: feed.start + 1, status: 'starting' };
 
 export function useCameraAccess(): CameraControl {
+  const { session } = useStocktake();
+  const isPaused = useWatchable(session.isCameraPaused);
   const [permission, request, reread] = useCameraPermissions();
   const [feed, setFeed] = useState<Feed>({ start: 0, status: 'starting' });
   const [isActive, setActive] = useState(true);
@@ -46,7 +50,8 @@ export function useCameraAccess(): CameraControl {
     return () => subscription.remove();
   }, [reread]);
 
-  const isAwaited = feed.status === 'starting' && permission?.granted && isActive;
+  const isMounted = Boolean(permission?.granted) && !isPaused;
+  const isAwaited = feed.status === 'starting' && isMounted && isActive;
   useEffect(() => {
     if (!isAwaited) return;
     const timer = setTimeout(
@@ -57,6 +62,8 @@ export function useCameraAccess(): CameraControl {
   }, [isAwaited]);
 
   function currentState(): CameraState {
+    // A refused camera says so even while a scanner is in use, since it could not be resumed.
+    if (permission?.granted && isPaused) return 'paused';
     if (!isWell(feed)) return 'failed';
     if (!permission) return 'checking';
     if (permission.granted) return 'running';
@@ -66,14 +73,21 @@ export function useCameraAccess(): CameraControl {
   }
 
   const steps = {
-    ask: request,
+    async ask() {
+      session.resumeCamera();
+      await request();
+    },
     recheck: reread,
     settings: () => openSystemSettings().catch(() => setNoSettings(true)),
     restart: async () => setFeed(restarted),
+    async resume() {
+      setFeed(({ start }) => ({ start: start + 1, status: 'starting' }));
+      session.resumeCamera();
+    },
   };
   return {
     access: { state: currentState(), onStep: (step) => void steps[step]().catch(onFailure) },
-    start: permission?.granted ? feed.start : null,
+    start: isMounted ? feed.start : null,
     onReady,
     onFailure,
   };

@@ -1,16 +1,19 @@
-import { useDeferredValue, useState } from 'react';
+import { useEffect, useState } from 'react';
 
 import type { Entry } from '@/core/counting/entry';
 import { layerNamed, type Layer } from '@/core/counting/layers';
 import { partOf, type Watchable } from '@/core/store';
-import { useKeyField } from '@/hooks/input/useKeyField';
+import { useLoopField } from '@/hooks/input/useLoopField';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { EntrySheetProps } from '@/ui/screens/EntrySheet';
 import { useWatchable } from '@/ui/useWatchable';
 
-import { useNoticeIf } from './useLayer';
+import { useNoticeIf, usePageInFront } from './useLayer';
 
 type Items = Layer<'quantity'> | null;
+
+/** A sheet that has closed is emptied this much later, so that the Scanner is painted first. */
+const EMPTYING_LAG_MS = 100;
 
 const DETAILS = ['serial', 'label', 'location', 'lookup', 'refusal'] satisfies (keyof Entry)[];
 
@@ -28,20 +31,30 @@ function itemsInFront(layers: Watchable<Layer[]>): Watchable<Items> {
   });
 }
 
+function useLingering(items: Items): Items {
+  const [last, setLast] = useState(items);
+  if (items && items !== last) setLast(items);
+  useEffect(() => {
+    if (items) return;
+    const timer = setTimeout(() => setLast(null), EMPTYING_LAG_MS);
+    return () => clearTimeout(timer);
+  }, [items]);
+  return items ?? last;
+}
+
 export function useEntrySheet(): EntrySheetProps {
   const { session } = useStocktake();
   const [watched] = useState(() => itemsInFront(session.layers));
-  const items = useWatchable(watched);
-  // A sheet that has closed is emptied later, so that the Scanner shows first.
-  const lingering = useDeferredValue(items);
+  const items = useLingering(useWatchable(watched));
   const front = useWatchable(session.layers, (layers) => layers.at(-1)?.name);
-  const letters = useWatchable(session.typesLetters);
-  const hasOwnField = front === 'location' || (front === 'type-barcode' && letters);
-  const asks = front === 'quantity' || (front === 'type-barcode' && !letters) ? front : null;
+  const page = usePageInFront();
+  const pageHasField = page !== null && page.name !== 'move';
+  const typesDigits = front === 'type-barcode' && !page;
+  const asks = front === 'quantity' ? 'quantity' : typesDigits ? 'barcode' : null;
   return {
     asks,
-    field: useKeyField(session.keys, front && !hasOwnField ? 'held' : 'free'),
-    items: asks ? items : lingering,
+    field: useLoopField(front !== undefined && !pageHasField),
+    items,
     barcodeProblem: useWatchable(
       session.layers,
       (layers) => layerNamed(layers, 'type-barcode')?.problem ?? null,
@@ -49,6 +62,7 @@ export function useEntrySheet(): EntrySheetProps {
     notice: useNoticeIf(asks !== null),
     busy: useWatchable(session.writing, (writing) => writing === 'slowly'),
     onKey: session.keys.press,
+    onLetters: session.useLetters,
     actions: session,
   };
 }

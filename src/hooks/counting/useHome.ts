@@ -1,33 +1,37 @@
-import { useIsFocused } from 'expo-router';
-
 import { useQuery } from '@/hooks/data/useQuery';
 import { useSetting } from '@/hooks/data/useSetting';
-import { useKeyField } from '@/hooks/input/useKeyField';
+import { useStrayScan } from '@/hooks/input/useStrayScan';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { CountRepository } from '@/repositories/countRepository';
 import type { HomeProps, Overview } from '@/ui/screens/Home';
-import { useWatchable } from '@/ui/useWatchable';
 
 async function readOverview(repository: CountRepository): Promise<Overview> {
-  const [summary, [last = null]] = await Promise.all([
+  const [summary, [last = null], recentPlaces] = await Promise.all([
     repository.summary('all'),
     repository.page('', 'all', 0),
+    repository.recentPlaces(),
   ]);
-  return { summary, last };
+  return { summary, last, recentPlaces };
 }
 
-export function useHome(): Omit<HomeProps, 'onStart'> {
+export function useHome(openPrompt: () => void): HomeProps {
   const { session } = useStocktake();
   const [location] = useSetting('lastLocation');
-  const [loss] = useSetting('loss');
+  const [loss, setLoss] = useSetting('loss');
   const { value, failure, reload } = useQuery(readOverview);
+  const { hasScanned, field } = useStrayScan();
   return {
     location,
     loss,
     overview: failure ? undefined : value,
     failed: failure !== null,
-    scannedEarly: useWatchable(session.notice, (notice) => notice?.kind === 'not-started'),
-    hardware: useKeyField(session.keys, useIsFocused() ? 'held' : 'free'),
+    scannedEarly: hasScanned,
+    hardware: field,
+    onDismissLoss: () => setLoss(null),
     onRetry: reload,
+    onStart(name) {
+      if (name !== undefined) session.proposeLocation(name);
+      openPrompt();
+    },
   };
 }

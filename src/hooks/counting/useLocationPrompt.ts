@@ -1,47 +1,57 @@
-import {
-  checkLocation,
-  doubtAboutLocation,
-  nextInSeries,
-  sameLocation,
-} from '@/core/records/location';
+import { useState } from 'react';
+
+import type { Layer } from '@/core/counting/layers';
+import { checkLocation, nextInSeries, sameLocation } from '@/core/records/location';
+import { isProductNumber } from '@/core/records/shelf';
 import { useQuery } from '@/hooks/data/useQuery';
-import { useKeyField } from '@/hooks/input/useKeyField';
+import { useTextField } from '@/hooks/input/useTextField';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { CountRepository } from '@/repositories/countRepository';
 import type { LocationPromptProps } from '@/ui/screens/LocationPrompt';
 
-import { useLayer, useNoticeIf } from './useLayer';
+import { useDepthOf, useLayer, useNoticeIf } from './useLayer';
 
 const readRecent = (repository: CountRepository): Promise<string[]> => repository.recentLocations();
 
 /** `leave` closes the count loop, for a prompt that has no Scanner under it yet. */
-export function useLocationPrompt(leave: () => void): LocationPromptProps {
+export function useLocationPrompt(
+  { from, moving, refusal }: Layer<'location'>,
+  leave: () => void,
+): LocationPromptProps {
   const { session } = useStocktake();
-  const prompt = useLayer('location');
   const item = useLayer('quantity')?.open;
-  const isFirst = (): boolean => session.layers.get()[0]?.name === 'location';
-  const notice = useNoticeIf(prompt !== undefined);
+  const isFirst = useDepthOf('scan') === 'closed';
   const recent = useQuery(readRecent).value ?? [];
-  const field = useKeyField(session.keys, prompt ? 'held-with-keyboard' : 'free');
+  const { text, binding, clear } = useTextField({
+    initial: from ?? '',
+    selectsOnFocus: true,
+    selectsAfter: refusal,
+    onEnter: (typed) => session.submitLocation(typed, 'enter'),
+  });
 
-  const checked = checkLocation(prompt?.text ?? '');
-  const next = nextInSeries(prompt?.from ?? recent[0] ?? '');
-  const code = item && !item.corrects ? item.label.barcode : '';
-  const mayBeShelfLabel = code !== '' && checkLocation(code).ok && !doubtAboutLocation(code);
+  // A refusal stands until the text changes.
+  const [refused, setRefused] = useState({ refusal, text });
+  if (refused.refusal !== refusal) setRefused({ refusal, text });
+  const standing = refused.text === text ? refusal : null;
+
+  const checked = checkLocation(text);
+  const next = nextInSeries(from ?? recent[0] ?? '');
+  const code = item && !item.corrects && !item.badCode ? item.label.barcode : '';
+  const mayBeShelfLabel = code !== '' && checkLocation(code).ok && !isProductNumber(code);
   return {
-    shown: prompt !== undefined,
-    purpose: prompt?.moving.length || item?.corrects ? 'move' : 'count',
-    field,
-    problem: checked.ok ? (prompt?.problem ?? null) : checked.problem,
-    failure: notice?.kind === 'move-failed' ? notice : null,
+    moving: item?.corrects ? 1 : moving.length,
+    field: binding,
+    problem: checked.ok ? (standing?.problem ?? null) : checked.problem,
+    notice: useNoticeIf(true),
     offers: {
       label: mayBeShelfLabel ? [code] : [],
       next: next === null || sameLocation(next, code) ? [] : [next],
       recent: recent.filter((name) => !sameLocation(name, next)),
     },
     onChoose: session.chooseLocation,
-    onUseAnyway: () => session.chooseLocation(session.keys.text.get()),
-    onContinue: session.submit,
-    onCancel: () => (isFirst() ? leave() : session.back('location')),
+    onClear: clear,
+    onUseAnyway: () => standing && session.chooseLocation(standing.name),
+    onContinue: (by) => session.submitLocation(text, by),
+    onCancel: () => (isFirst ? leave() : session.back('location')),
   };
 }

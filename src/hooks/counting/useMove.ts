@@ -1,15 +1,18 @@
+import type { Layer } from '@/core/counting/layers';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { MoveCountsProps } from '@/ui/screens/MoveCounts';
 import { useWatchable } from '@/ui/useWatchable';
 
-import { useLayer, useNoticeIf } from './useLayer';
+import { useNoticeIf } from './useLayer';
 
-export function useMove(): MoveCountsProps | undefined {
+export function useMove({ moves, to }: Layer<'move'>): MoveCountsProps {
   const { session } = useStocktake();
-  const plan = useLayer('move');
-  const notice = useNoticeIf(plan !== undefined);
-  const busy = useWatchable(session.writing) === 'slowly';
-  return (
-    plan && { ...plan, notice, busy, onMove: session.move, onCancel: () => session.back('move') }
-  );
+  return {
+    moves,
+    to,
+    notice: useNoticeIf(true),
+    busy: useWatchable(session.writing) === 'slowly',
+    onMove: session.move,
+    onCancel: () => session.back('move'),
+  };
 }

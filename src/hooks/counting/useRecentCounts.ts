@@ -12,12 +12,10 @@ const readCounts = (repository: CountRepository): Promise<RecentCount[]> =>
 export function useRecentCounts(): RecentCountsProps {
   const { session } = useStocktake();
   const { value: counts, failure, reload } = useQuery(readCounts);
-  const shown = useDepthOf('recent') === 'front';
   return {
-    shown,
     counts,
     failed: failure !== null,
-    notice: useNoticeIf(shown),
+    notice: useNoticeIf(useDepthOf('recent') === 'front'),
     actions: session,
     onRetry: reload,
     onClose: () => session.back('recent'),

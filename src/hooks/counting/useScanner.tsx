@@ -8,7 +8,6 @@ import { useSetting } from '@/hooks/data/useSetting';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import { CameraFeed, isPictureCropped } from '@/services/device/camera/CameraFeed';
 import type { ScannerProps } from '@/ui/screens/Scanner';
-import { useWatchable } from '@/ui/useWatchable';
 
 import { useCameraAccess } from './useCameraAccess';
 
@@ -42,16 +41,10 @@ export function useScanner(): Omit<ScannerProps, 'onClose'> {
       />
     ),
     onResize: (size) => void (view.current = size),
-    hasScanner: useWatchable(session.keys.hasScanner),
     location,
-    toggles: {
-      torch,
-      onTorch,
-      vibration,
-      onVibration,
-      zoom,
-      onZoom: () => setZoom(nextZoom(zoom)),
-    },
+    vibration,
+    onVibration,
+    lens: { torch, onTorch, zoom, onZoom: () => setZoom(nextZoom(zoom)) },
     hint: session.camera.hint,
     caption: session.caption,
     progress: session.progress,

@@ -1,27 +1,17 @@
-import { useState } from 'react';
-
-import { useKeyField } from '@/hooks/input/useKeyField';
+import type { Layer } from '@/core/counting/layers';
+import { useTextField } from '@/hooks/input/useTextField';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { TypeBarcodeProps } from '@/ui/screens/TypeBarcode';
-import { useWatchable } from '@/ui/useWatchable';
 
-import { useLayer } from './useLayer';
-
-/** Null until the Counter asks for letters. */
-export function useTypeBarcode(): TypeBarcodeProps | null {
+/** Type Barcode with letters. Its field starts with what was typed on the keypad. */
+export function useTypeBarcode(layer: Layer<'type-barcode'>): TypeBarcodeProps {
   const { session } = useStocktake();
-  const layer = useLayer('type-barcode');
-  const shown = useWatchable(session.typesLetters) && layer !== undefined;
-  const field = useKeyField(session.keys, shown ? 'held-with-keyboard' : 'free');
-  const [wasShown, setWasShown] = useState(false);
-  if (shown && !wasShown) setWasShown(true);
-  if (!wasShown) return null;
+  const { text, binding } = useTextField({ initial: layer.text, onEnter: session.submitBarcode });
   return {
-    shown,
-    field,
-    problem: layer?.problem ?? null,
-    onContinue: session.submit,
-    onUseKeypad: () => session.typesLetters.set(false),
+    field: binding,
+    problem: text === layer.text ? layer.problem : null,
+    onContinue: () => session.submitBarcode(text),
+    onUseKeypad: () => session.useKeypad(text),
     onCancel: () => session.back('type-barcode'),
   };
 }

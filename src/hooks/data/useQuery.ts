@@ -30,9 +30,9 @@ export function useQuery<T>(read: Read<T>): Query<T> {
   const latest = useRef(0);
 
   const reload = useCallback(async () => {
-    const turn = ++latest.current;
+    const asked = ++latest.current;
     const result = await attempt(() => read(repository));
-    if (turn !== latest.current) return;
+    if (asked !== latest.current) return;
     setAnswer((earlier) =>
       result.ok
         ? { to: read, value: result.value, failure: null }

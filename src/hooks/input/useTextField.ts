@@ -1,57 +1,51 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import type { TextInput } from 'react-native';
 
-import { applyEdit } from '@/core/input/fieldText';
-import { hasSuffix, type Line } from '@/core/input/lines';
-import { createStore } from '@/core/store';
-import { printable } from '@/core/text';
-import { useStocktake } from '@/providers/StocktakeProvider';
+import { selectAll } from '@/services/device/keyFocus';
 import type { FieldBinding } from '@/ui/components/Field';
-import { useWatchable } from '@/ui/useWatchable';
-
-import { useKeyField } from './useKeyField';
 
 interface TextFieldOptions {
   initial?: string;
-  focus: 'free' | 'held-with-keyboard';
-  /** With this, a scan leaves the text as it was. Without it, a scan replaces the text. */
-  onRefusedScan?(code: string): void;
-  /** Enter, or the suffix of a scan. */
-  onSubmit(by: 'person' | 'scan'): void;
+  /** Typing, or a scan, replaces the text that the field has when it takes the focus. */
+  selectsOnFocus?: boolean;
+  /** The text is selected again whenever this changes to something. */
+  selectsAfter?: unknown;
+  /** State can lag a quick scanner, so this is given the field's own text. */
+  onEnter?(text: string): void;
 }
 
 export interface TextField {
-  binding: FieldBinding;
-  /** Leaves out keys that may yet turn out to be a scan, so that those draw only the field. */
   text: string;
+  binding: FieldBinding;
+  clear(): void;
 }
 
-/** A field outside the count loop, which keeps its own text. */
-export function useTextField({
-  initial = '',
-  focus,
-  onRefusedScan,
-  onSubmit,
-}: TextFieldOptions): TextField {
-  const { judge, session } = useStocktake();
-  const [text] = useState(() => createStore(initial));
-  const [lines] = useState(() => createStore<Line | null>(null));
+/** An ordinary text field. */
+export function useTextField(options: TextFieldOptions = {}): TextField {
+  const { initial = '', selectsOnFocus, selectsAfter, onEnter } = options;
+  const input = useRef<TextInput>(null);
+  const [text, setText] = useState(initial);
+  const select = (): void => selectAll(input.current, text);
 
-  const take = useEffectEvent((line: Line) => {
-    const verdict = judge.verdictOn(line, { kind: 'field', text: text.get() });
-    if (verdict.is === 'typing') {
-      text.set(applyEdit(text.get(), line));
-      judge.startAfresh();
-      if (line.ending === 'enter') onSubmit('person');
-    } else if (verdict.is === 'scan' && onRefusedScan) {
-      onRefusedScan(printable(verdict.code));
-    } else if (verdict.is === 'scan') {
-      text.set(verdict.code);
-      if (hasSuffix(line)) onSubmit('scan');
-    }
-  });
-  useEffect(() => lines.subscribe(() => take(lines.get()!)), [lines]);
+  const selectAgain = useEffectEvent(select);
+  useEffect(() => {
+    if (selectsAfter) selectAgain();
+  }, [selectsAfter]);
 
-  const mayBeScan = (typed: string): boolean => typed.length > 1 || session.keys.hasScanner.get();
-  const owner = { text, take: lines.set, needsWholeLine: onRefusedScan && mayBeScan };
-  return { binding: useKeyField(owner, focus), text: useWatchable(text) };
+  return {
+    text,
+    clear() {
+      setText('');
+      input.current?.focus();
+    },
+    binding: {
+      ref: input,
+      value: text,
+      onChangeText: setText,
+      onSubmitEditing: ({ nativeEvent }) => onEnter?.(nativeEvent.text),
+      selectTextOnFocus: selectsOnFocus,
+      // iOS's `autoFocus` ignores `selectTextOnFocus`.
+      onFocus: selectsOnFocus ? select : undefined,
+    },
+  };
 }

@@ -1,5 +1,7 @@
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
+
+import { holdBrowserBack } from '@/services/device/browserBack';
 
 import { useScreenNavigation } from './useScreenNavigation';
 
@@ -10,7 +12,11 @@ export function useGuardedExit(
   onHeld = (): void => {},
 ): () => void {
   const [finished, setFinished] = useState(false);
-  usePreventRemove(guarded && !finished, onHeld);
+  const holds = guarded && !finished;
+  usePreventRemove(holds, onHeld);
+
+  const onBrowserBack = useEffectEvent(onHeld);
+  useEffect(() => (holds ? holdBrowserBack(() => onBrowserBack()) : undefined), [holds]);
 
   // On iOS, a dialog that opens while a swipe back is being cancelled can freeze the app.
   const navigation = useScreenNavigation();

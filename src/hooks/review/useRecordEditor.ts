@@ -2,56 +2,42 @@ import { useState } from 'react';
 
 import { checkLocation } from '@/core/records/location';
 import { checkQuantity } from '@/core/records/quantity';
-import type { RecordEdit, StoredRecord } from '@/core/records/record';
+import type { StoredRecord } from '@/core/records/record';
 import { attempt } from '@/core/storage/storageError';
 import { useSingleFlight } from '@/hooks/data/useSingleFlight';
 import { useTextField } from '@/hooks/input/useTextField';
 import { useGuardedExit } from '@/hooks/navigation/useGuardedExit';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import type { Question, RecordDetailProps } from '@/ui/screens/RecordDetail';
-import { useWatchable } from '@/ui/useWatchable';
-
-function editOf(quantityText: string, locationText: string): RecordEdit | null {
-  const [quantity, location] = [checkQuantity(quantityText), checkLocation(locationText)];
-  return quantity.ok && location.ok ? { quantity: quantity.value, location: location.value } : null;
-}
 
 export function useRecordEditor(record: StoredRecord, leave: () => void): RecordDetailProps {
-  const { repository, session, lastEdit } = useStocktake();
+  const { repository, lastEdit } = useStocktake();
   const [tried, setTried] = useState(false);
   const [question, setQuestion] = useState<Question | null>(null);
   const [setback, setSetback] = useState<RecordDetailProps['setback']>(null);
   const { busy, run } = useSingleFlight();
 
-  const options = {
-    focus: 'free',
-    onSubmit: () => void save(),
-    onRefusedScan(typed: string) {
-      session.vibrate('warning');
-      setSetback({ kind: 'scan-ignored', typed });
-    },
-  } as const;
-  const quantity = useTextField({ ...options, initial: String(record.quantity) });
-  const location = useTextField({ ...options, initial: record.location ?? '' });
-  const presentEdit = (): RecordEdit | null =>
-    editOf(quantity.binding.text.get(), location.binding.text.get());
-  const isSame = (edit: RecordEdit | null): boolean =>
-    edit?.quantity === record.quantity && edit.location === record.location;
+  // Only Save saves. A scan is typed into these like any text, and its Enter does nothing.
+  const quantity = useTextField({ initial: String(record.quantity), selectsOnFocus: true });
+  const location = useTextField({ initial: record.location ?? '' });
+  const quantityCheck = checkQuantity(quantity.text);
+  const locationCheck = checkLocation(location.text);
+  const edit =
+    quantityCheck.ok && locationCheck.ok
+      ? { quantity: quantityCheck.value, location: locationCheck.value }
+      : null;
+  const isUnchanged = edit?.quantity === record.quantity && edit.location === record.location;
 
   const askToDiscard = (): Promise<void> => run(async () => setQuestion({ about: 'discard' }));
-  const isUnsaved = !isSame(
-    editOf(useWatchable(quantity.binding.text), useWatchable(location.binding.text)),
-  );
-  const finish = useGuardedExit(busy || isUnsaved, leave, askToDiscard);
+  const finish = useGuardedExit(busy || !isUnchanged, leave, askToDiscard);
 
   function save(replacing?: StoredRecord): Promise<void> {
     return run(async () => {
       setQuestion(null);
       setSetback(null);
       setTried(true);
-      const edit = presentEdit();
       if (!edit) return;
-      if (isSame(edit)) return finish();
+      if (isUnchanged) return finish();
       lastEdit.set({ ...record, ...edit, saved: false });
       const outcome = await attempt(() => repository.edit(record.id, edit, replacing));
       lastEdit.set(null);
@@ -75,10 +61,6 @@ export function useRecordEditor(record: StoredRecord, leave: () => void): Record
       else setSetback({ kind: 'delete-failed', error: outcome.error });
     });
 
-  const [quantityCheck, locationCheck] = [
-    checkQuantity(quantity.text),
-    checkLocation(location.text),
-  ];
   return {
     record,
     quantity: quantity.binding,
@@ -97,6 +79,6 @@ export function useRecordEditor(record: StoredRecord, leave: () => void): Record
       else void run(async () => finish());
     },
     onDecline: () => setQuestion(null),
-    onBack: () => void (isSame(presentEdit()) ? run(async () => finish()) : askToDiscard()),
+    onBack: () => void (isUnchanged ? run(async () => finish()) : askToDiscard()),
   };
 }

@@ -1,6 +1,5 @@
 import { useFocusEffect } from 'expo-router';
 import { useCallback, useEffect, useMemo, useState } from 'react';
-import { Keyboard } from 'react-native';
 
 import { checkSearch, SEARCH_DELAY_MS } from '@/core/records/search';
 import { useLocationFilter } from '@/hooks/data/useLocationFilter';
@@ -14,30 +13,23 @@ import { useWatchable } from '@/ui/useWatchable';
 export function useReview(): Omit<ReviewProps, 'onOpen' | 'onStart'> {
   const { repository, session, lastEdit } = useStocktake();
   const location = useLocationFilter();
+  // Enter leaves the text selected, so that the next scan is typed over it.
+  const [enters, setEnters] = useState(0);
   const search = useTextField({
-    focus: 'free',
-    onSubmit: (by) => by === 'person' && Keyboard.dismiss(),
+    selectsOnFocus: true,
+    selectsAfter: enters,
+    onEnter: () => setEnters((n) => n + 1),
   });
   const checked = checkSearch(search.text);
+  const wanted = checked.ok ? checked.value : null;
   const [query, setQuery] = useState('');
   const [round, setRound] = useState(0);
 
-  const typing = search.binding.text;
   useEffect(() => {
-    let timer: ReturnType<typeof setTimeout>;
-    let typed = typing.get();
-    const stop = typing.subscribe(() => {
-      if (typing.get() === typed) return;
-      typed = typing.get();
-      clearTimeout(timer);
-      const wanted = checkSearch(typed);
-      if (wanted.ok) timer = setTimeout(() => setQuery(wanted.value), SEARCH_DELAY_MS);
-    });
-    return () => {
-      stop();
-      clearTimeout(timer);
-    };
-  }, [typing]);
+    if (wanted === null) return;
+    const timer = setTimeout(() => setQuery(wanted), SEARCH_DELAY_MS);
+    return () => clearTimeout(timer);
+  }, [wanted]);
 
   // After a round of counting, the list starts again from the newest rows.
   useEffect(

@@ -17,7 +17,7 @@ export function useShare(): ShareProps {
   const all = useSummary();
   const [delimiter, onDelimiter] = useSetting('csvDelimiter');
   const [protect, onProtect] = useSetting('protectForSpreadsheets');
-  const [loss] = useSetting('loss');
+  const [loss, setLoss] = useSetting('loss');
   const [outcome, setOutcome] = useState<ShareProps['outcome']>(null);
   const { busy, run } = useSingleFlight();
 
@@ -37,6 +37,7 @@ export function useShare(): ShareProps {
     onRetry: () => [chosen, all].forEach((query) => query.reload()),
     location,
     loss,
+    onDismissLoss: () => setLoss(null),
     delimiter,
     onDelimiter,
     protect,

@@ -173,7 +173,10 @@ async function workShift() {
       .map(({ barcode }) => ({ barcode, shift, wasWarned: warnings() > 0 })),
     items: all.map((item, i) => ({
       ...item,
-      i, prev: all[i-1]?.log, next: all[i+1]?.log, got: records.filter(r => r.barcode === item.code).map(r => r.location + ' ' + r.quantity),
+      i,
+      prev: all[i - 1]?.log,
+      next: all[i + 1]?.log,
+      got: records.filter((r) => r.barcode === item.code).map((r) => r.location + ' ' + r.quantity),
       isRight: records.find((record) => isMeant(record, item))?.quantity === item.quantity,
       // With no Done, an item is still in hand during the next scan.
       wasWarned: (all[i + (item.confirms ? 1 : 2)]?.warned ?? warnings()) > item.warned,
@@ -201,7 +204,13 @@ test(`over ${ITEMS} items, none is wrong without a warning, and hardly any needs
     allAtFirstTry: shareAtFirstTry(items),
   };
   if (process.env.ITEMS) console.log(figures);
-  require('fs').writeFileSync('/tmp/loop-bad.json', items.filter(i => !i.isRight || !i.atFirstTry).map(i => JSON.stringify({...i, slower: isSlowerThanScanner(i.shift)})).join('\n'));
+  require('fs').writeFileSync(
+    '/tmp/loop-bad.json',
+    items
+      .filter((i) => !i.isRight || !i.atFirstTry)
+      .map((i) => JSON.stringify({ ...i, slower: isSlowerThanScanner(i.shift) }))
+      .join('\n'),
+  );
 
   expect(figures.wrongUnwarned).toEqual(0);
   expect(figures.slowerAtFirstTry).toBeGreaterThanOrEqual(0.999);

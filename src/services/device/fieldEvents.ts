@@ -2,11 +2,11 @@ import type { Ref } from 'react';
 import type { TextInput, TextInputProps } from 'react-native';
 
 import type { Clock } from '@/core/clock';
-import type { KeyOwner, LineReader } from '@/core/input/lines';
 import { createStore, type Watchable } from '@/core/store';
+import type { LoopKeys } from '@/services/counting/keys';
 import { createKeyField } from '@/services/keyField';
 
-import { IS_NATIVE_FIELD, NO_SYSTEM_KEYBOARD, scrollToEnd, selectAll, takeKey } from './keyFocus';
+import { IS_NATIVE_FIELD, NO_SYSTEM_KEYBOARD, scrollToEnd, takeKey } from './keyFocus';
 
 interface BoundField {
   element: Watchable<TextInput | null>;
@@ -15,15 +15,13 @@ interface BoundField {
   text: Watchable<string>;
   events: TextInputProps & { ref: Ref<TextInput> };
   tabStop: TextInputProps | null;
-  unseen: TextInputProps;
-  selected: TextInputProps;
-  noKeyboard: TextInputProps;
+  whileUnseen: TextInputProps;
   showEnd(): void;
 }
 
-/** Joins a text input's events to the reader. Each is stamped when it happens, not when it is heard. */
-export function bindField(owner: KeyOwner, reader: LineReader, clock: Clock): BoundField {
-  const field = createKeyField(owner, reader, clock, IS_NATIVE_FIELD);
+/** Joins the count loop's field to its keys. Each key is stamped when it happens, not when it is heard. */
+export function bindField(keys: LoopKeys, clock: Clock): BoundField {
+  const field = createKeyField(keys, clock, IS_NATIVE_FIELD);
   const element = createStore<TextInput | null>(null);
   const focused = createStore(false);
   const timeOf = (event?: { timeStamp: number }): number => event?.timeStamp ?? clock.now();
@@ -32,25 +30,26 @@ export function bindField(owner: KeyOwner, reader: LineReader, clock: Clock): Bo
   let strayed = '';
 
   const onSubmitEditing: TextInputProps['onSubmitEditing'] = (event) =>
-    reader.add(owner, '\r', timeOf(event));
+    keys.add('\r', timeOf(event));
 
   const onKeyPress: TextInputProps['onKeyPress'] = (event) => {
     const { key } = event.nativeEvent;
     // A browser stamps a change when it gets round to it. Only the key press has the true time.
     changedAt = key.length === 1 || key === 'Backspace' ? event.timeStamp : undefined;
-    if (key !== 'Tab' || !reader.expectsSuffix(timeOf(event))) return;
+    if (key !== 'Tab' || !keys.expectsSuffix(timeOf(event))) return;
     event.preventDefault();
-    reader.add(owner, '\t', timeOf(event));
+    keys.add('\t', timeOf(event));
   };
 
   /** On a phone a Tab moves the focus before the app hears of it, so a field must be there to take it. */
   const tabStop: TextInputProps = {
+    ...NO_SYSTEM_KEYBOARD,
     onFocus(event) {
-      if (reader.expectsSuffix(timeOf(event))) reader.add(owner, '\t', timeOf(event));
+      if (keys.expectsSuffix(timeOf(event))) keys.add('\t', timeOf(event));
     },
     onChange(event) {
       const { text } = event.nativeEvent;
-      if (text.startsWith(strayed)) reader.add(owner, text.slice(strayed.length), timeOf(event));
+      if (text.startsWith(strayed)) keys.add(text.slice(strayed.length), timeOf(event));
       strayed = text;
     },
     onSubmitEditing,
@@ -61,7 +60,7 @@ export function bindField(owner: KeyOwner, reader: LineReader, clock: Clock): Bo
     value: '',
     onKeyPress(event) {
       const key = takeKey(event);
-      if (key) reader.add(owner, key, timeOf(event));
+      if (key) keys.add(key, timeOf(event));
       else onKeyPress(event);
     },
   };
@@ -70,11 +69,11 @@ export function bindField(owner: KeyOwner, reader: LineReader, clock: Clock): Bo
     element,
     focused,
     text: field.text,
-    noKeyboard: NO_SYSTEM_KEYBOARD,
     tabStop: IS_NATIVE_FIELD ? tabStop : null,
-    unseen: IS_NATIVE_FIELD ? {} : takingKeys,
+    whileUnseen: IS_NATIVE_FIELD ? {} : takingKeys,
     showEnd: () => scrollToEnd(element.get()),
     events: {
+      ...NO_SYSTEM_KEYBOARD,
       ref(input) {
         // React Native drops and sets the ref again after every key, with the focus where it was.
         if (input) element.set(input);
@@ -88,14 +87,6 @@ export function bindField(owner: KeyOwner, reader: LineReader, clock: Clock): Bo
       onKeyPress: IS_NATIVE_FIELD ? undefined : onKeyPress,
       onFocus: () => focused.set(true),
       onBlur: () => focused.set(false),
-    },
-    selected: {
-      selectTextOnFocus: true,
-      onFocus() {
-        focused.set(true);
-        field.noteSelected();
-        selectAll(element.get(), field.text.get());
-      },
     },
   };
 }

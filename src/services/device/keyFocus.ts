@@ -47,11 +47,6 @@ export function holdKeyFocus(field: TextInput, focused: Watchable<boolean>): () 
   };
 }
 
-/** On a phone, a button that has been tapped does not take the focus. */
-export function shieldButtons(): () => void {
-  return () => {};
-}
-
 /** A phone tells of a hardware key only through the text that it leaves in the field. */
 export function takeKey(_event: TextInputKeyPressEvent): string | null {
   return null;
@@ -60,7 +55,6 @@ export function takeKey(_event: TextInputKeyPressEvent): string | null {
 /** A phone's field follows its caret, whoever set the text. */
 export function scrollToEnd(_field: TextInput | null): void {}
 
-/** iOS's `autoFocus` ignores `selectTextOnFocus`. */
 export function selectAll(field: TextInput | null, text: string): void {
   field?.setSelection(0, text.length);
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 
-import { corner, layout, space, useLook, usePalette, type Tone } from '@/ui/theme';
+import { corner, layout, space, target, useLook, type TextSize, type Tone } from '@/ui/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -10,18 +10,20 @@ import { Touchable, type TouchableProps } from './Touchable';
 const LOOKS = {
   main: { ground: 'accent', ink: 'onAccent' },
   plain: { ground: 'well', ink: 'ink' },
-  link: { ground: null, ink: 'accent' },
+  link: { ground: null, ink: 'link' },
   card: { ground: 'card', ink: 'ink' },
-  chosen: { ground: 'accentWash', ink: 'accent' },
+  soft: { ground: 'accentWash', ink: 'accent' },
   danger: { ground: 'danger', ink: 'onDanger' },
   risky: { ground: 'dangerWash', ink: 'danger' },
 } satisfies Record<string, { ground: Tone | null; ink: Tone }>;
 
-interface ButtonProps extends Omit<TouchableProps, 'children'> {
+export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   title: string;
   look?: keyof typeof LOOKS;
   icon?: IconName;
-  size?: 'strong' | 'tag';
+  size?: TextSize;
+  /** For the main action of a screen. */
+  tall?: boolean;
   busy?: boolean;
 }
 
@@ -30,6 +32,7 @@ export function Button({
   look = 'main',
   icon,
   size = 'strong',
+  tall,
   busy,
   style,
   ...rest
@@ -38,9 +41,15 @@ export function Button({
   const ground = LOOKS[look].ground && (rest.disabled ? 'well' : LOOKS[look].ground);
   const ink = rest.disabled ? 'muted' : LOOKS[look].ink;
   return (
-    <Touchable {...rest} aria-busy={busy} style={[styles.button, ground && grounds[ground], style]}>
+    <Touchable
+      // With no label of its own, Android calls a button "busy" for good once it has been.
+      aria-label={title}
+      aria-busy={busy}
+      {...rest}
+      style={[styles.button, tall && styles.tall, ground && grounds[ground], style]}
+    >
       {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
-      {icon && !busy && <Icon name={icon} color={palette[ink]} size={20} />}
+      {icon && !busy && <Icon name={icon} tone={ink} size={20} />}
       <AppText size={size} tone={ink} style={[layout.shrink, layout.centredText]}>
         {title}
       </AppText>
@@ -48,16 +57,16 @@ export function Button({
   );
 }
 
-interface IconButtonProps {
+interface IconButtonProps extends Omit<TouchableProps, 'children'> {
   name: string;
   icon: IconName;
-  onPress(): void;
+  tone?: Tone;
 }
 
-export function IconButton({ name, icon, onPress }: IconButtonProps): ReactNode {
+export function IconButton({ name, icon, tone, style, ...rest }: IconButtonProps): ReactNode {
   return (
-    <Touchable aria-label={name} onPress={onPress} style={styles.icon}>
-      <Icon name={icon} color={usePalette().ink} />
+    <Touchable aria-label={name} {...rest} style={[layout.centred, style]}>
+      <Icon name={icon} tone={tone} />
     </Touchable>
   );
 }
@@ -70,5 +79,5 @@ const styles = StyleSheet.create({
     borderRadius: corner.control,
     maxWidth: '100%',
   },
-  icon: { alignItems: 'center' },
+  tall: { minHeight: target.key },
 });

@@ -1,27 +1,14 @@
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
-import type { Watchable } from '@/core/store';
-import { corner, layout, space, target, typeScale, usePalette } from '@/ui/theme';
-import { useWatchable } from '@/ui/useWatchable';
+import { corner, layout, space, target, typeScale, usePalette, type TextSize } from '@/ui/theme';
 
-import { AppText } from './AppText';
+import { AppText, useGrowthLimit } from './AppText';
+import { Icon, type IconName } from './Icon';
 import { Message } from './Message';
 
-/** Joins a text input to the app's one reader of keys. */
-export interface FieldBinding {
-  text: Watchable<string>;
-  events: TextInputProps & { ref: Ref<TextInput> };
-  /** The events of an unseen field that follows this one, where a Tab cannot be stopped. */
-  tabStop: TextInputProps | null;
-  /** For a field that nobody sees. */
-  unseen: TextInputProps;
-  /** Keeps the system's keyboard away. */
-  noKeyboard: TextInputProps;
-  /** Has the text selected whenever the field takes the focus. */
-  selected: TextInputProps;
-  showEnd(): void;
-}
+/** What joins a field to its text. */
+export type FieldBinding = TextInputProps & { ref?: Ref<TextInput> };
 
 /** What is typed is what is meant, and Enter keeps the focus. No `maxLength`: it cuts silently. */
 const LITERAL_INPUT = {
@@ -34,81 +21,110 @@ const LITERAL_INPUT = {
   blurOnSubmit: false,
 } satisfies TextInputProps;
 
-interface KeyInputProps extends TextInputProps {
-  name: string;
-  field: FieldBinding;
+interface BareInputProps extends FieldBinding {
+  name?: string;
+  size?: TextSize;
 }
 
-export function KeyInput({ name, field, ...rest }: KeyInputProps): ReactNode {
-  const value = useWatchable(field.text, (text) => rest.value ?? text);
+/** Every text input in the app, with no box around it. */
+export function BareInput({ name, size = 'body', style, ...rest }: BareInputProps): ReactNode {
+  const { ink, muted } = usePalette();
   return (
-    // A Tab is sure to reach the next field only if the two are in one native view.
-    <View collapsable={false} style={styles.pair}>
-      <TextInput {...LITERAL_INPUT} aria-label={name} {...field.events} {...rest} value={value} />
-      {/* A scanner's Tab, and any Enter after it, land here and not on a button. */}
-      {field.tabStop && (
-        <TextInput
-          {...LITERAL_INPUT}
-          {...field.noKeyboard}
-          {...field.tabStop}
-          aria-hidden
-          style={styles.tabStop}
-        />
+    <TextInput
+      {...LITERAL_INPUT}
+      aria-label={name}
+      placeholderTextColor={muted}
+      {...rest}
+      maxFontSizeMultiplier={useGrowthLimit(size)}
+      style={[styles.input, styles[size], { color: ink }, style]}
+    />
+  );
+}
+
+interface FieldBoxProps {
+  focused: boolean;
+  invalid: boolean | undefined;
+  children: ReactNode;
+}
+
+/** The border around an input, and whatever stands beside it. */
+export function FieldBox({ focused, invalid, children }: FieldBoxProps): ReactNode {
+  const palette = usePalette();
+  const line = invalid ? 'danger' : focused ? 'accent' : 'fieldLine';
+  const colours = { backgroundColor: palette.card, borderColor: palette[line] };
+  return <View style={[styles.box, line === 'fieldLine' && styles.calm, colours]}>{children}</View>;
+}
+
+interface InputProps extends BareInputProps {
+  name: string;
+  invalid?: boolean;
+  icon?: IconName;
+  /** A control at the field's end. */
+  after?: ReactNode;
+}
+
+export function Input({ invalid, icon, after, ...input }: InputProps): ReactNode {
+  const [focused, setFocused] = useState(false);
+  return (
+    <FieldBox focused={focused} invalid={invalid}>
+      {icon && (
+        <View style={styles.icon}>
+          <Icon name={icon} tone="muted" size={20} />
+        </View>
+      )}
+      <BareInput
+        {...input}
+        aria-invalid={invalid}
+        onFocus={(event) => {
+          setFocused(true);
+          input.onFocus?.(event);
+        }}
+        onBlur={() => setFocused(false)}
+      />
+      {after}
+    </FieldBox>
+  );
+}
+
+interface FieldProps extends InputProps {
+  help?: string;
+  /** Takes the place of the help. */
+  error?: string | null;
+}
+
+/** An input with its label above, and its help or its error below. */
+export function Field({ help, error, ...input }: FieldProps): ReactNode {
+  return (
+    <View style={styles.field}>
+      <AppText aria-hidden size="label" tone="muted" style={styles.words}>
+        {input.name}
+      </AppText>
+      <Input {...input} invalid={Boolean(error)} />
+      <Message text={error} />
+      {help && !error && (
+        <AppText size="note" tone="muted" style={styles.words}>
+          {help}
+        </AppText>
       )}
     </View>
   );
 }
 
-interface InputProps extends KeyInputProps {
-  invalid?: boolean;
-}
-
-export function Input({ invalid, style, ...rest }: InputProps): ReactNode {
-  const palette = usePalette();
-  const colours = {
-    backgroundColor: palette.card,
-    borderColor: invalid ? palette.danger : palette.fieldLine,
-    color: palette.ink,
-    outlineColor: invalid ? palette.danger : palette.accent,
-  };
-  return (
-    <KeyInput
-      aria-invalid={invalid}
-      placeholderTextColor={palette.muted}
-      {...rest}
-      style={[styles.input, colours, style]}
-    />
-  );
-}
-
-interface FieldProps extends KeyInputProps {
-  error?: string | null;
-}
-
-/** An input with its label above and its error below. */
-export function Field({ error, ...input }: FieldProps): ReactNode {
-  return (
-    <View style={layout.tight}>
-      <AppText aria-hidden size="label" tone="muted">
-        {input.name}
-      </AppText>
-      <Input {...input} invalid={Boolean(error)} />
-      <Message text={error} />
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
+  ...typeScale,
   input: {
-    ...typeScale.body,
+    ...layout.fill,
     minHeight: target.control,
-    minWidth: 0,
     paddingHorizontal: space.md,
-    paddingVertical: space.xs,
-    borderWidth: 1,
-    borderRadius: corner.control,
+    paddingVertical: 0,
     fontVariant: ['tabular-nums'],
+    // The box shows the focus.
+    outlineWidth: 0,
+    outlineStyle: 'solid',
   },
-  pair: { pointerEvents: 'box-none' },
-  tabStop: { ...layout.unseen, right: 0 },
+  box: { flexDirection: 'row', alignItems: 'center', borderWidth: 2, borderRadius: corner.control },
+  calm: { borderWidth: 1, padding: 1 },
+  icon: { marginLeft: space.md, marginRight: -space.xs },
+  field: { gap: space.xs + 2 },
+  words: { paddingHorizontal: space.xs },
 });

@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { FlatList, Keyboard, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,7 +17,10 @@ import { Touchable } from './Touchable';
 export interface LocationChoice {
   filter: LocationFilter;
   locations: Location[];
+  /** Whether the list of locations is showing. */
+  isOpen: boolean;
   failed: boolean;
+  onOpen(isOpen: boolean): void;
   onRetry(): void;
   onChoose(filter: LocationFilter): void;
 }
@@ -27,26 +30,25 @@ const keyOf = (filter: LocationFilter): string =>
 
 export function LocationFilterChip(props: LocationChoice): ReactNode {
   const palette = usePalette();
-  const [open, setOpen] = useState(false);
   const active = props.filter !== 'all';
   const tone = active ? 'accent' : 'ink';
   return (
     <>
       <Touchable
-        aria-expanded={open}
+        aria-expanded={props.isOpen}
         onPress={() => {
           Keyboard.dismiss();
-          setOpen(true);
+          props.onOpen(true);
         }}
         style={[styles.chip, { backgroundColor: active ? palette.accentWash : palette.well }]}
       >
-        <Icon name="place" size={18} color={palette[tone]} />
+        <Icon name="place" size={18} tone={tone} />
         <AppText size="tag" tone={tone} style={layout.shrink}>
           {strings.filter(props.filter)}
         </AppText>
-        <Icon name="expand" size={18} color={palette[tone]} />
+        <Icon name="expand" size={18} tone={tone} />
       </Touchable>
-      {open && <LocationList {...props} onClose={() => setOpen(false)} />}
+      {props.isOpen && <LocationList {...props} onClose={() => props.onOpen(false)} />}
     </>
   );
 }

@@ -23,13 +23,12 @@ export function useAnnouncement(text: string | null | undefined, occasion?: unkn
 const LOOKS = {
   error: { ground: 'dangerWash', ink: 'danger', role: 'alert' },
   caution: { ground: 'caution', ink: 'onCaution', role: 'alert' },
-  headline: { ground: 'accentWash', ink: 'accent', role: 'status' },
   note: { ground: 'accentWash', ink: 'accent', role: 'status' },
-} satisfies Record<string, { ground: Tone; ink: Tone; role: string }>;
+} as const satisfies Record<string, { ground: Tone; ink: Tone; role: string }>;
 
-interface MessageProps {
+export interface MessageProps {
   text: string | null | undefined;
-  /** One or more quieter lines. */
+  /** Quieter words. They follow the text if there is room, and otherwise go under it. */
   detail?: string | string[];
   look?: keyof typeof LOOKS;
   action?: { title: string; onPress(): void };
@@ -47,29 +46,33 @@ function Banner({ text, detail = [], look = 'error', action, occasion }: Message
   const { ground, ink, role } = LOOKS[look];
   useAnnouncement([text, detail].flat().join('. '), occasion);
   return (
-    <View style={[styles.banner, grounds[ground]]}>
-      <View role={role as 'alert' | 'status'} style={styles.words}>
-        <AppText size={look === 'headline' ? 'title' : 'strong'} tone={ink}>
+    <View style={[styles.banner, action && styles.withAction, grounds[ground]]}>
+      <View role={role} style={styles.words}>
+        <AppText size="message" tone={ink}>
           {text}
         </AppText>
         {[detail].flat().map((line) => (
-          <AppText key={line} size="note" tone={ink}>
+          <AppText key={line} size="small" tone={ink}>
             {line}
           </AppText>
         ))}
       </View>
-      {action && <Button {...action} look="card" style={styles.action} />}
+      {action && <Button {...action} look="card" size="tag" style={styles.action} />}
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  banner: {
+  banner: { ...layout.wrap, rowGap: 0, paddingHorizontal: space.md, borderRadius: corner.control },
+  withAction: { padding: space.xs, paddingRight: space.xs },
+  // It does not shrink: Yoga would then ignore the basis, and never wrap the action under it.
+  words: {
     ...layout.wrap,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm - 2,
-    borderRadius: corner.control,
+    flexGrow: 9,
+    flexBasis: 150,
+    justifyContent: 'space-between',
+    rowGap: 2,
+    paddingVertical: space.sm + 2,
   },
-  words: { flexGrow: 9, flexShrink: 1, flexBasis: 170 },
-  action: { flexGrow: 1 },
+  action: { flexGrow: 1, borderRadius: corner.control - 2 },
 });

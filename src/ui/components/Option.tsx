@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { layout, space, usePalette, type Tone } from '@/ui/theme';
+import { layout, space, type Tone } from '@/ui/theme';
 
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
@@ -15,10 +15,9 @@ interface OptionProps extends Omit<TouchableProps, 'children'> {
 
 /** One line of a menu or of a list to choose from. */
 export function Option({ title, icon, tone = 'ink', ...rest }: OptionProps): ReactNode {
-  const palette = usePalette();
   return (
     <Touchable {...rest} style={styles.option}>
-      <Icon name={icon} size={20} color={palette[tone === 'ink' ? 'muted' : tone]} />
+      <Icon name={icon} size={20} tone={tone === 'ink' ? 'muted' : tone} />
       <AppText tone={tone} style={layout.shrink}>
         {title}
       </AppText>

@@ -5,25 +5,33 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { strings } from '@/i18n/strings';
 import { layout, space, target, usePalette } from '@/ui/theme';
 
-import { AppText } from './AppText';
-import { IconButton } from './Button';
+import { AppText, Pinned } from './AppText';
+import { Button, IconButton, type ButtonProps } from './Button';
 
-interface HeaderProps {
+export interface HeaderProps {
   title: string;
   onBack?(): void;
   onMenu?(): void;
+  /** The way out, in words. */
+  exit?: Pick<ButtonProps, 'title' | 'disabled' | 'onPress'>;
 }
 
-export function Header({ title, onBack, onMenu }: HeaderProps): ReactNode {
+export function Header({ title, onBack, onMenu, exit }: HeaderProps): ReactNode {
   const { card, line } = usePalette();
   const { top } = useSafeAreaInsets();
   return (
-    <View style={[styles.header, { backgroundColor: card, borderColor: line, paddingTop: top }]}>
-      {onBack && <IconButton name={strings.action.back} icon="back" onPress={onBack} />}
-      <AppText role="heading" size="title" style={[styles.title, !onBack && styles.inset]}>
-        {title}
-      </AppText>
-      {onMenu && <IconButton name={strings.action.menu} icon="menu" onPress={onMenu} />}
+    <View
+      testID="header"
+      style={[styles.header, { backgroundColor: card, borderColor: line, paddingTop: top }]}
+    >
+      <Pinned>
+        {onBack && <IconButton name={strings.action.back} icon="back" onPress={onBack} />}
+        <AppText role="heading" size="title" style={[styles.title, !onBack && styles.inset]}>
+          {title}
+        </AppText>
+        {onMenu && <IconButton name={strings.action.menu} icon="menu" onPress={onMenu} />}
+        {exit && <Button {...exit} look="link" />}
+      </Pinned>
     </View>
   );
 }
@@ -33,31 +41,27 @@ interface PageProps {
   header?: HeaderProps;
   /** The main action, pinned under the thumb. */
   footer?: ReactNode;
+  /** For a prompt, whose field must keep the focus for a scanner. Elsewhere a stray tap ends typing. */
+  keepsKeyboard?: boolean;
   children: ReactNode;
 }
 
-export function Page({ header, footer, children }: PageProps): ReactNode {
-  const { page, line } = usePalette();
+export function Page({ header, footer, keepsKeyboard, children }: PageProps): ReactNode {
+  const { page } = usePalette();
   const { bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={[layout.fill, { backgroundColor: page }]}>
       {header && <Header {...header} />}
-      <Scroller>{children}</Scroller>
-      {footer && <View style={[styles.footer, { borderColor: line }]}>{footer}</View>}
+      <ScrollView
+        tabIndex={0}
+        keyboardShouldPersistTaps={keepsKeyboard ? 'always' : 'handled'}
+        contentContainerStyle={styles.content}
+      >
+        {children}
+      </ScrollView>
+      {footer && <View style={styles.footer}>{footer}</View>}
       {header && <View style={{ height: bottom }} />}
     </KeyboardAvoidingView>
-  );
-}
-
-function Scroller({ children }: { children: ReactNode }): ReactNode {
-  return (
-    <ScrollView
-      tabIndex={0}
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-    >
-      {children}
-    </ScrollView>
   );
 }
 
@@ -71,5 +75,5 @@ const styles = StyleSheet.create({
   title: { flex: 1, minHeight: target.key, paddingVertical: space.lg - 1 },
   inset: { marginLeft: space.md },
   content: { flexGrow: 1, padding: space.lg, gap: space.md },
-  footer: { padding: space.lg, gap: space.sm, borderTopWidth: 1 },
+  footer: { paddingHorizontal: space.lg, paddingVertical: space.md, gap: space.sm },
 });

@@ -17,22 +17,19 @@ export function Pill({ ground = 'well', size = 'tag', style, ...rest }: PillProp
 }
 
 /** Grey for no location, so that it differs from a place that is called "No location". */
-export function LocationPill({ location }: { location: Location }): ReactNode {
+export function LocationPill({ location, ...rest }: PillProps & { location: Location }): ReactNode {
   return (
-    <Pill ground={location ? 'accentWash' : 'well'} tone={location ? 'accent' : 'muted'}>
+    <Pill ground={location ? 'accentWash' : 'well'} tone={location ? 'accent' : 'muted'} {...rest}>
       {strings.place(location)}
     </Pill>
   );
 }
 
-/** The quantity that a count replaced, if any. */
-export function WasPill({ quantity }: { quantity: number | null }): ReactNode {
+export function CautionPill({ text }: { text: string }): ReactNode {
   return (
-    quantity !== null && (
-      <Pill ground="caution" tone="onCaution">
-        {strings.scanner.was(quantity)}
-      </Pill>
-    )
+    <Pill ground="caution" tone="onCaution">
+      {text}
+    </Pill>
   );
 }
 

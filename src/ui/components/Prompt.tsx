@@ -11,7 +11,6 @@ import { Card } from './Card';
 import { dialogProps } from './dialogProps';
 import { useAnnouncement } from './Message';
 import { Touchable } from './Touchable';
-import { Veil } from './Veil';
 
 interface PromptProps {
   title: string;
@@ -44,14 +43,12 @@ function PromptCard({ title, children, low }: PromptProps): ReactNode {
 }
 
 /** A route's dialog. It sits at the top, where the keyboard cannot cover its field or buttons. */
-export function Prompt({ closed, ...props }: PromptProps & { closed?: boolean }): ReactNode {
-  useAnnouncement(closed ? null : props.title);
+export function Prompt(props: PromptProps): ReactNode {
+  useAnnouncement(props.title);
   return (
-    <Veil depth={closed ? 'hidden' : 'front'} fills>
-      <View collapsable={false} {...(!closed && dialogProps(props.title))} style={layout.fill}>
-        <PromptCard {...props} />
-      </View>
-    </Veil>
+    <View {...dialogProps(props.title)} style={layout.fill}>
+      <PromptCard {...props} />
+    </View>
   );
 }
 

@@ -1,35 +1,34 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ViewProps } from 'react-native';
 
 import { strings } from '@/i18n/strings';
-import { corner, layout, space, usePalette } from '@/ui/theme';
+import { corner, layout, space, useLook } from '@/ui/theme';
 
 import { AppText } from './AppText';
-import { Button } from './Button';
+import { Button, type ButtonProps } from './Button';
 import { Icon, type IconName } from './Icon';
 import { useAnnouncement } from './Message';
 
-interface StatusPanelProps {
+interface StatusPanelProps extends Pick<ViewProps, 'style'> {
   icon: IconName;
   title: string;
   help?: string;
-  action?: { title: string; onPress(): void };
+  /** The next step. */
+  action?: ButtonProps;
+  /** Another way on. */
+  otherAction?: ButtonProps;
 }
 
-/** Stands in for content that is empty or failed: what happened, and the one next step. */
-export function StatusPanel({ icon, title, help, action }: StatusPanelProps): ReactNode {
-  const palette = usePalette();
+/** Stands in for content that is empty or failed: what happened, and the next step. */
+export function StatusPanel(props: StatusPanelProps): ReactNode {
+  const { icon, title, help, action, otherAction, style } = props;
+  const { ground } = useLook();
   const failed = icon === 'alert';
-  useAnnouncement(failed ? title : null);
+  useAnnouncement(title);
   return (
-    <View role={failed ? 'alert' : undefined} style={styles.panel}>
-      <View
-        style={[
-          styles.badge,
-          { backgroundColor: failed ? palette.dangerWash : palette.accentWash },
-        ]}
-      >
-        <Icon name={icon} size={32} color={failed ? palette.danger : palette.accent} />
+    <View role={failed ? 'alert' : 'status'} style={[styles.panel, style]}>
+      <View style={[styles.badge, failed ? ground.dangerWash : ground.accentWash]}>
+        <Icon name={icon} size={32} tone={failed ? 'danger' : 'accent'} />
       </View>
       <AppText role="heading" size="title" style={layout.centredText}>
         {title}
@@ -39,7 +38,12 @@ export function StatusPanel({ icon, title, help, action }: StatusPanelProps): Re
           {help}
         </AppText>
       )}
-      {action && <Button {...action} style={styles.action} />}
+      {action && (
+        <View style={styles.actions}>
+          <Button {...action} style={styles.action} />
+          {otherAction && <Button look="link" {...otherAction} />}
+        </View>
+      )}
     </View>
   );
 }
@@ -60,9 +64,10 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: space.md,
-    padding: space.xl,
+    gap: space.sm,
+    padding: space.lg,
   },
-  badge: { padding: space.lg, borderRadius: corner.round },
-  action: { marginTop: space.sm, paddingHorizontal: space.xl },
+  badge: { padding: space.lg, marginBottom: space.sm, borderRadius: corner.card + 2 },
+  actions: { ...layout.wrap, alignSelf: 'stretch', justifyContent: 'center', marginTop: space.sm },
+  action: { paddingHorizontal: space.xl },
 });

@@ -18,6 +18,18 @@ export function SpanNote({ span }: Pick<Summary, 'span'>): ReactNode {
   );
 }
 
-export function LossNote({ loss }: { loss: Loss | null }): ReactNode {
-  return loss && <Message text={strings.loss.missing(loss)} detail={strings.loss.help(loss)} />;
+export interface LossNoteProps {
+  loss: Loss | null;
+  onDismissLoss(): void;
+}
+
+export function LossNote({ loss, onDismissLoss }: LossNoteProps): ReactNode {
+  if (!loss) return null;
+  return (
+    <Message
+      text={strings.loss.missing(loss)}
+      detail={strings.loss.help(loss)}
+      action={{ title: strings.loss.dismiss, onPress: onDismissLoss }}
+    />
+  );
 }

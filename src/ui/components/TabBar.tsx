@@ -42,7 +42,7 @@ export function TabBar<T extends Tab>({ tabs, current, onChoose }: TabBarProps<T
             onPress={() => onChoose(tab)}
             style={styles.tab}
           >
-            <Icon name={tab.icon} color={palette[tone]} />
+            <Icon name={tab.icon} tone={tone} />
             <AppText size={i === current ? 'tag' : 'note'} tone={tone}>
               {tab.title}
             </AppText>

@@ -27,17 +27,31 @@ export interface TouchableProps extends Omit<
   /** For a control that stays in place while what it acts on changes. */
   surface?: unknown;
   onPress(): void;
+  /** Takes the place of `onPress` for a press that is no tap, such as a scanner's Tab and Enter. */
+  onPressByKey?(): void;
 }
 
 /** Anything that can be tapped: big enough for a thumb, visibly pressed, and safe from double taps. */
-export function Touchable({ style, surface, onPress, ...rest }: TouchableProps): ReactNode {
+export function Touchable({
+  style,
+  surface,
+  onPress,
+  onPressByKey = onPress,
+  ...rest
+}: TouchableProps): ReactNode {
   const gate = use(TapGateContext);
   const [own] = useState(Symbol);
+
+  function press(event: GestureResponderEvent): void {
+    const tap = tapOf(event, surface ?? own);
+    gate(tap ? onPress : onPressByKey, tap);
+  }
+
   return (
     <Pressable
       role="button"
       {...rest}
-      onPress={(event) => gate(onPress, tapOf(event, surface ?? own))}
+      onPress={press}
       style={({ pressed }) => [styles.base, pressed && styles.pressed, style]}
     />
   );

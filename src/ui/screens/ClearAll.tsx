@@ -25,10 +25,10 @@ export function ClearAll({ match, field, outcome, ...props }: ClearAllProps): Re
     <Prompt title={words.title}>
       <AppText>{words.warning(props.records)}</AppText>
       <Field
+        {...field}
         name={words.field}
         autoFocus
         autoCapitalize="characters"
-        field={field}
         error={match === 'wrong' ? words.mismatch : null}
       />
       <Message text={outcome && words.failure[outcome.status]} />

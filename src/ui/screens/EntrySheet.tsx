@@ -1,102 +1,92 @@
 import { useRef, type ReactNode } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 
-import { hasDigits } from '@/core/counting/entry';
 import type { Layer, LayerName } from '@/core/counting/layers';
 import type { Notice } from '@/core/counting/notice';
 import type { PadKey } from '@/core/input/fieldText';
 import type { Problem } from '@/core/problem';
-import type { Store } from '@/core/store';
+import { startsWithSign } from '@/core/records/quantity';
 import { strings } from '@/i18n/strings';
-import type { FieldBinding } from '@/ui/components/Field';
-import { NoticeBanner } from '@/ui/components/Guidance';
-import { ItemDetails, type ItemActions } from '@/ui/components/ItemDetails';
-import { Keypad } from '@/ui/components/Keypad';
-import { Message, useAnnouncement } from '@/ui/components/Message';
-import { Sheet, SheetTitle } from '@/ui/components/Sheet';
-import { SheetField } from '@/ui/components/SheetField';
-import { Veil } from '@/ui/components/Veil';
+import { Message } from '@/ui/components/Message';
+import { noticeMessage } from '@/ui/components/noticeMessage';
+import { ItemHeading, TypingHeading, type HeadingActions } from '@/ui/sheet/ItemHeading';
+import { ItemMessages } from '@/ui/sheet/ItemMessages';
+import { Keypad } from '@/ui/sheet/Keypad';
+import type { MessageActions } from '@/ui/sheet/mostUrgent';
+import { Sheet, SheetPart } from '@/ui/sheet/Sheet';
+import { SheetField, type LoopField } from '@/ui/sheet/SheetField';
 import { layout } from '@/ui/theme';
+import { useWatchable } from '@/ui/useWatchable';
 
 export interface EntrySheetProps {
   /** Null while the sheet is closed. */
-  asks: 'quantity' | 'type-barcode' | null;
-  field: FieldBinding;
+  asks: 'quantity' | 'barcode' | null;
+  field: LoopField;
   items: Layer<'quantity'> | null;
   barcodeProblem: Problem | null;
   notice: Notice | null;
   /** Done has been pressed, and the save is taking long enough to notice. */
   busy: boolean;
   onKey(key: PadKey): void;
-  actions: ItemActions & {
-    back(from?: LayerName): void;
-    countShelfLabel(): void;
-    typesLetters: Store<boolean>;
-  };
+  onLetters(): void;
+  actions: HeadingActions & MessageActions & { back(from?: LayerName): void };
 }
 
-/** Quantity Entry, and Type Barcode on the same keypad. */
-export function EntrySheet({
-  asks,
-  field,
-  items,
-  barcodeProblem,
-  notice,
-  busy,
-  onKey,
-  actions,
-}: EntrySheetProps): ReactNode {
-  const details = useRef<ScrollView>(null);
-  const isTyping = asks === 'type-barcode';
-  const problem = (isTyping ? barcodeProblem : items?.open.refusal) ?? null;
-  const waiting = items?.waiting.filter(hasDigits) ?? [];
-  useAnnouncement(isTyping ? strings.typeBarcode.title : null);
+/** Quantity Entry, and Type Barcode on the same keypad. It grows upwards, so no key ever moves. */
+export function EntrySheet(props: EntrySheetProps): ReactNode {
+  const { asks, field, items, barcodeProblem, notice, busy, actions } = props;
+  const messages = useRef<ScrollView>(null);
+  const isOpen = asks !== null;
+  const isTyping = asks === 'barcode';
+  const entry = isTyping ? undefined : items?.open;
+  const signFirst = useWatchable(field.text, (text) => asks === 'quantity' && startsWithSign(text));
+  const isRefused = Boolean(isTyping ? barcodeProblem : (entry?.refusal ?? entry?.badCode));
+
   return (
     <Sheet
       name={isTyping ? strings.typeBarcode.title : strings.entry.title}
-      closed={!asks}
+      open={isOpen}
       onDismiss={actions.back}
     >
-      <Veil depth={asks ? 'front' : 'hidden'} style={layout.shrink}>
-        {/* When these overflow, the ones at the end are what stays in view. */}
+      <SheetPart open={isOpen} style={layout.shrink}>
+        {isTyping ? (
+          <TypingHeading onCancel={() => actions.back('type-barcode')} />
+        ) : (
+          <ItemHeading entry={entry} busy={busy} actions={actions} />
+        )}
+        {/* When these overflow, the most urgent is what stays in view. */}
         <ScrollView
-          ref={details}
+          ref={messages}
           keyboardShouldPersistTaps="always"
-          onContentSizeChange={() => details.current?.scrollToEnd({ animated: false })}
+          onContentSizeChange={() => messages.current?.scrollToEnd({ animated: false })}
           contentContainerStyle={layout.tight}
+          style={styles.messages}
         >
-          <Veil depth={isTyping ? 'front' : 'hidden'} style={!isTyping && styles.aside}>
-            <SheetTitle
-              title={strings.typeBarcode.title}
-              action={strings.action.cancel}
-              onAction={() => actions.back('type-barcode')}
+          {isTyping && <Message {...noticeMessage(barcodeProblem ?? notice)} />}
+          {items && entry && (
+            <ItemMessages
+              entry={entry}
+              waiting={items.waiting}
+              notice={notice}
+              startsWithSign={signFirst}
+              busy={busy}
+              actions={actions}
             />
-          </Veil>
-          <Veil
-            depth={isTyping ? 'hidden' : 'front'}
-            style={isTyping ? styles.aside : layout.tight}
-          >
-            <ItemDetails entry={items?.open} busy={busy} actions={actions} />
-          </Veil>
-          {waiting.length > 0 && <Message look="caution" text={strings.entry.waiting(waiting)} />}
-          <NoticeBanner notice={notice} onCountShelfLabel={actions.countShelfLabel} />
-          <Message text={problem && strings.explain(problem)} occasion={problem} />
+          )}
         </ScrollView>
-      </Veil>
-      <SheetField asks={asks} field={field} invalid={problem !== null} />
-      <Veil depth={asks ? 'front' : 'hidden'}>
+      </SheetPart>
+      <SheetField asks={asks} field={field} invalid={isRefused || signFirst} />
+      <SheetPart open={isOpen}>
         <Keypad
           types={isTyping ? 'barcode' : 'quantity'}
-          task={`${items?.open.serial} ${waiting.length}`}
-          status={busy ? 'busy' : items?.open.lookup.status === 'failed' ? 'blocked' : 'ready'}
-          onKey={onKey}
-          onLetters={() => actions.typesLetters.set(true)}
+          task={`${entry?.serial} ${items?.waiting.length}`}
+          status={busy ? 'busy' : entry?.lookup.status === 'failed' ? 'blocked' : 'ready'}
+          onKey={props.onKey}
+          onLetters={props.onLetters}
         />
-      </Veil>
+      </SheetPart>
     </Sheet>
   );
 }
 
-const styles = StyleSheet.create({
-  aside: { position: 'absolute', left: 0, right: 0, height: 0, overflow: 'hidden' },
-});
+const styles = StyleSheet.create({ messages: { flexGrow: 0 } });

@@ -1,140 +1,131 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import type { Location } from '@/core/records/location';
 import type { CountRecord } from '@/core/records/record';
-import type { Summary } from '@/core/records/totals';
-import type { Loss } from '@/core/storage/loss';
+import type { Place, Summary } from '@/core/records/totals';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
-import { Card, Fact } from '@/ui/components/Card';
-import { CountSummary } from '@/ui/components/CountSummary';
+import { Card, Fact, Rule } from '@/ui/components/Card';
 import type { FieldBinding } from '@/ui/components/Field';
-import { Icon, type IconName } from '@/ui/components/Icon';
+import { Icon } from '@/ui/components/Icon';
 import { KeyCatcher } from '@/ui/components/KeyCatcher';
 import { Message } from '@/ui/components/Message';
 import { Page } from '@/ui/components/Page';
-import { ReadFailed } from '@/ui/components/StatusPanel';
-import { LossNote, SpanNote } from '@/ui/components/StockNotes';
-import { corner, layout, space, target, usePalette } from '@/ui/theme';
+import { RowList } from '@/ui/components/RowList';
+import { ReadFailed, StatusPanel } from '@/ui/components/StatusPanel';
+import { LossNote, SpanNote, type LossNoteProps } from '@/ui/components/StockNotes';
+import { layout, space, textGrowth } from '@/ui/theme';
 
 export interface Overview {
   summary: Summary;
   last: CountRecord | null;
+  recentPlaces: Place[];
 }
 
-export interface HomeProps {
+export interface HomeProps extends LossNoteProps {
   location: Location;
   overview: Overview | undefined;
   failed: boolean;
-  loss: Loss | null;
   /** A hardware scanner was used here, where it counts nothing. */
   scannedEarly: boolean;
   hardware: FieldBinding;
   onRetry(): void;
-  onStart(): void;
+  /** With a name, the Location prompt opens with it. */
+  onStart(name?: string): void;
 }
 
 const words = strings.home;
 
-export function Home({ location, overview, ...props }: HomeProps): ReactNode {
-  const { muted } = usePalette();
+export function Home({ location, overview, onStart, ...props }: HomeProps): ReactNode {
   const footer = (
     <>
-      <Message
-        look="caution"
-        text={props.scannedEarly ? strings.explain({ kind: 'not-started' }) : null}
-      />
-      <Button
-        title={strings.action.start}
-        icon="scan"
-        onPress={props.onStart}
-        style={styles.start}
-      />
+      <Message look="caution" text={props.scannedEarly ? words.scannedEarly : null} />
+      <Button title={strings.action.start} icon="scan" tall onPress={() => onStart()} />
     </>
   );
   return (
     <View style={layout.fill}>
-      <Page footer={footer}>
+      <KeyCatcher field={props.hardware} />
+      <Page footer={footer} keepsKeyboard>
         {props.failed && <ReadFailed onRetry={props.onRetry} />}
-        <LossNote loss={props.loss} />
+        <LossNote {...props} />
         {overview && (
           <>
             <SpanNote span={overview.summary.span} />
-            <Card style={styles.total}>
-              <Badge icon="list" />
-              <AppText size="quantity" maxFontSizeMultiplier={1.2} style={layout.centredText}>
-                {strings.records(overview.summary.records)}
-              </AppText>
-              <AppText tone="muted" style={layout.centredText}>
-                {words.total}
-              </AppText>
-            </Card>
+            <Standing location={location} overview={overview} />
+            {overview.last ? (
+              <RowList
+                heading={words.recentLocations}
+                icon="place"
+                rows={overview.recentPlaces.map((place) => ({
+                  title: strings.place(place.name),
+                  detail: strings.tally(place),
+                  onPress: () => onStart(place.name ?? ''),
+                }))}
+              />
+            ) : (
+              <NoCounts />
+            )}
           </>
         )}
-        {overview?.last && (
-          <Card style={styles.last}>
-            <AppText size="label" tone="muted">
-              {words.lastSaved}
-            </AppText>
-            <CountSummary {...overview.last} note={strings.time(overview.last.updatedAt)} />
-          </Card>
-        )}
-        {overview && !overview.last && <HowTo />}
-        <Card style={styles.place}>
-          <Badge icon="place" />
-          <View style={layout.fill}>
-            <Fact label={words.location} value={strings.place(location)} size="title" />
-          </View>
-        </Card>
-        <View style={styles.promise}>
-          <Icon name="lock" size={18} color={muted} />
-          <AppText size="note" tone="muted" style={layout.shrink}>
-            {words.onDevice}
-          </AppText>
-        </View>
       </Page>
-      <KeyCatcher field={props.hardware} />
     </View>
   );
 }
 
-function HowTo(): ReactNode {
+function Standing({ location, overview }: { location: Location; overview: Overview }): ReactNode {
+  const { summary, last } = overview;
+  // Large text would break its words in half a card.
+  const sideBySide = useWindowDimensions().fontScale <= textGrowth.pinned;
+  const half = [styles.half, sideBySide && layout.fill];
   return (
-    <Card style={styles.steps}>
-      {(['place', 'scan', 'check'] as const).map((step) => (
-        <View key={step} style={styles.step}>
-          <Badge icon={step} />
-          <AppText style={layout.shrink}>{words.howTo[step]}</AppText>
+    <Card divided>
+      <View style={sideBySide && styles.halves}>
+        <Fact label={words.location} value={strings.place(location)} size="title" style={half} />
+        <Rule />
+        <Fact
+          label={words.total}
+          value={strings.records(summary.records)}
+          size="title"
+          style={half}
+        />
+      </View>
+      {last && <Rule />}
+      {last && (
+        <View style={styles.last}>
+          <View style={styles.lastItem}>
+            <Fact label={words.lastSaved} value={last.barcode} size="strong" />
+            <AppText size="note" tone="muted">
+              {strings.time(last.updatedAt)}
+            </AppText>
+          </View>
+          <AppText size="code">{last.quantity}</AppText>
         </View>
-      ))}
+      )}
     </Card>
   );
 }
 
-function Badge({ icon }: { icon: IconName }): ReactNode {
-  const { accent, accentWash } = usePalette();
+function NoCounts(): ReactNode {
   return (
-    <View style={[styles.badge, { backgroundColor: accentWash }]}>
-      <Icon name={icon} color={accent} />
-    </View>
+    <>
+      <StatusPanel icon="scan" {...words.empty} />
+      <View style={styles.promise}>
+        <Icon name="lock" size={16} tone="muted" />
+        <AppText size="note" tone="muted" style={layout.shrink}>
+          {words.onDevice}
+        </AppText>
+      </View>
+    </>
   );
 }
 
 const styles = StyleSheet.create({
-  start: { minHeight: target.key },
-  total: {
-    flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: space.xs,
-    padding: space.md,
-  },
-  last: { gap: space.xs, paddingVertical: space.md },
-  place: { flexDirection: 'row', alignItems: 'center', paddingVertical: space.md },
-  steps: { gap: space.sm, paddingVertical: space.md },
-  step: { ...layout.row, gap: space.md },
-  badge: { padding: space.md, borderRadius: corner.control },
-  promise: { ...layout.row, paddingHorizontal: space.xs },
+  halves: { flexDirection: 'row' },
+  half: { padding: space.lg, paddingRight: space.sm },
+  last: { ...layout.wrap, paddingHorizontal: space.lg, paddingVertical: space.md },
+  lastItem: { flexGrow: 1, flexBasis: 170, gap: 2 },
+  promise: { ...layout.row, justifyContent: 'center' },
 });

@@ -1,16 +1,19 @@
-import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Fragment, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 
-import { replacesRecord, type Layer } from '@/core/counting/layers';
+import type { Layer } from '@/core/counting/layers';
 import type { Notice } from '@/core/counting/notice';
+import { replacesRecord, type PlannedMove } from '@/core/records/moves';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
-import { NoticeBanner } from '@/ui/components/Guidance';
+import { Card, Rule } from '@/ui/components/Card';
+import { Cover } from '@/ui/components/Cover';
 import { Message } from '@/ui/components/Message';
-import { Pill } from '@/ui/components/Pill';
-import { Prompt, PromptButtons } from '@/ui/components/Prompt';
-import { layout } from '@/ui/theme';
+import { noticeMessage } from '@/ui/components/noticeMessage';
+import { Page } from '@/ui/components/Page';
+import { CautionPill } from '@/ui/components/Pill';
+import { layout, space } from '@/ui/theme';
 
 export interface MoveCountsProps extends Pick<Layer<'move'>, 'moves' | 'to'> {
   notice: Notice | null;
@@ -21,43 +24,57 @@ export interface MoveCountsProps extends Pick<Layer<'move'>, 'moves' | 'to'> {
 
 const words = strings.move;
 
-export function MoveCounts({
-  moves,
-  to,
-  notice,
-  busy,
-  onMove,
-  onCancel,
-}: MoveCountsProps): ReactNode {
+/** Says what a move will do, to both locations, before it is made. */
+export function MoveCounts({ moves, to, notice, busy, ...props }: MoveCountsProps): ReactNode {
+  const title = words.title(moves.length, to);
+  const exit = { title: strings.action.cancel, disabled: busy, onPress: props.onCancel };
   const replaced = new Set(moves.filter(replacesRecord).map(({ meets }) => meets?.id)).size;
+  const givenBack = moves.filter(({ givesBack }) => givesBack !== null).length;
+  const footer = (
+    <>
+      <Message {...noticeMessage(notice)} />
+      <Button title={words.confirm} tall busy={busy} onPress={props.onMove} />
+    </>
+  );
   return (
-    <Prompt title={words.title(moves.length, to)} low>
-      <ScrollView
-        tabIndex={0}
-        nestedScrollEnabled
-        style={styles.list}
-        contentContainerStyle={layout.tight}
-      >
-        {moves.map(({ count, meets }) => (
-          <View key={count.id} style={layout.wrap}>
-            <AppText>{strings.times(count.barcode, count.shown.quantity)}</AppText>
-            {meets && (
-              <Pill ground="caution" tone="onCaution">
-                {replacesRecord({ count, meets })
-                  ? words.replacesOne(meets.quantity)
-                  : words.laterStands(meets.quantity)}
-              </Pill>
-            )}
-          </View>
-        ))}
-      </ScrollView>
-      {replaced > 0 && <Message look="caution" text={words.replaces(replaced, to)} />}
-      <NoticeBanner notice={notice} />
-      <PromptButtons onCancel={onCancel} busy={busy}>
-        <Button title={words.confirm} busy={busy} onPress={onMove} />
-      </PromptButtons>
-    </Prompt>
+    <Cover name={title}>
+      <Page header={{ title, exit }} footer={footer} keepsKeyboard>
+        {replaced > 0 && <Message look="caution" text={words.replaces(replaced, to)} />}
+        {givenBack > 0 && moves.length > 1 && (
+          <Message look="caution" text={words.comeBack(givenBack)} />
+        )}
+        <Card divided>
+          {moves.map((move, i) => (
+            <Fragment key={move.count.id}>
+              {i > 0 && <Rule />}
+              <MoveLine move={move} />
+            </Fragment>
+          ))}
+        </Card>
+        {moves.length > 1 && (
+          <AppText size="note" tone="muted">
+            {words.noUndo}
+          </AppText>
+        )}
+      </Page>
+    </Cover>
   );
 }
 
-const styles = StyleSheet.create({ list: { maxHeight: 240 } });
+function MoveLine({ move }: { move: PlannedMove }): ReactNode {
+  const { count, meets, givesBack } = move;
+  const meeting = replacesRecord(move) ? words.replacesOne : words.laterStands;
+  return (
+    <View style={styles.line}>
+      <AppText size="strong">{strings.times(count.barcode, count.shown.quantity)}</AppText>
+      {meets && <CautionPill text={meeting(meets.quantity)} />}
+      {givesBack !== null && (
+        <CautionPill text={words.givesBack(count.shown.location, givesBack)} />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { ...layout.wrap, rowGap: space.xs, padding: space.lg },
+});

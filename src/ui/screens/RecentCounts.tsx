@@ -1,20 +1,20 @@
-import type { ReactNode } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
+import { useRef, type ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Notice } from '@/core/counting/notice';
 import type { RecentCount } from '@/core/records/journal';
 import { strings } from '@/i18n/strings';
-import { NoticeBanner } from '@/ui/components/Guidance';
-import { useAnnouncement } from '@/ui/components/Message';
+import { Cover } from '@/ui/components/Cover';
+import { Message } from '@/ui/components/Message';
+import { noticeMessage } from '@/ui/components/noticeMessage';
+import { Header } from '@/ui/components/Page';
 import { RecentLine, type RecentActions } from '@/ui/components/RecentLine';
-import { Sheet, SheetTitle } from '@/ui/components/Sheet';
 import { Spinner } from '@/ui/components/Spinner';
 import { ReadFailed, StatusPanel } from '@/ui/components/StatusPanel';
-import { Veil } from '@/ui/components/Veil';
+import { layout, space } from '@/ui/theme';
 
 export interface RecentCountsProps {
-  /** Under the sheet or a prompt, the list is hidden and keeps its place. */
-  shown: boolean;
   /** Undefined while loading. */
   counts: RecentCount[] | undefined;
   failed: boolean;
@@ -27,39 +27,58 @@ export interface RecentCountsProps {
 const words = strings.recent;
 const keyOf = (count: RecentCount): string => String(count.id);
 
-export function RecentCounts({
-  shown,
-  counts,
-  failed,
-  notice,
-  actions,
-  onRetry,
-  onClose,
-}: RecentCountsProps): ReactNode {
-  useAnnouncement(shown ? words.title : null);
+export function RecentCounts({ counts, failed, notice, ...props }: RecentCountsProps): ReactNode {
+  const { bottom } = useSafeAreaInsets();
+  const list = useRef<FlatList<RecentCount>>(null);
+  const listArea = useRef<View>(null);
+  const offset = useRef(0);
+
+  function bringIntoView(row: View): void {
+    listArea.current?.measureInWindow((_x, listTop, _width, listHeight) =>
+      row.measureInWindow((_x, rowTop, _width, rowHeight) => {
+        const hidden = rowTop + rowHeight + space.sm - (listTop + listHeight);
+        if (hidden <= 0) return;
+        list.current?.scrollToOffset({ offset: offset.current + hidden, animated: false });
+      }),
+    );
+  }
+
   const empty = counts ? (
     <StatusPanel icon="recent" title={words.empty} help={words.emptyHelp} />
   ) : (
     <Spinner name={strings.loading} />
   );
   return (
-    <Veil depth={shown ? 'front' : 'hidden'} fills>
-      <Sheet name={words.title} closed={!shown} onDismiss={onClose} tall>
-        <SheetTitle title={words.title} action={strings.action.back} onAction={onClose} />
+    <Cover name={words.title}>
+      <Header title={words.title} exit={{ title: strings.action.back, onPress: props.onClose }} />
+      <View ref={listArea} collapsable={false} style={layout.fill}>
         <FlatList
+          ref={list}
           data={failed ? [] : counts}
           keyExtractor={keyOf}
           renderItem={({ item }) => (
-            <RecentLine count={item} all={counts ?? []} actions={actions} />
+            <RecentLine
+              count={item}
+              all={counts ?? []}
+              actions={props.actions}
+              onOpened={bringIntoView}
+            />
           )}
+          onScroll={({ nativeEvent }) => void (offset.current = nativeEvent.contentOffset.y)}
+          scrollEventThrottle={16}
           keyboardShouldPersistTaps="always"
           contentContainerStyle={styles.list}
-          ListEmptyComponent={failed ? <ReadFailed onRetry={onRetry} /> : empty}
+          ListEmptyComponent={failed ? <ReadFailed onRetry={props.onRetry} /> : empty}
         />
-        <NoticeBanner notice={notice} />
-      </Sheet>
-    </Veil>
+      </View>
+      <View style={[notice && styles.notice, { marginBottom: bottom }]}>
+        <Message {...noticeMessage(notice)} />
+      </View>
+    </Cover>
   );
 }
 
-const styles = StyleSheet.create({ list: { flexGrow: 1 } });
+const styles = StyleSheet.create({
+  list: { flexGrow: 1, padding: space.lg },
+  notice: { paddingHorizontal: space.lg, paddingVertical: space.md },
+});

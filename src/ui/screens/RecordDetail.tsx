@@ -63,7 +63,7 @@ export function RecordDetail(props: RecordDetailProps): ReactNode {
   const footer = (
     <>
       <Message text={setback && strings.explain(setback)} occasion={setback} />
-      <Button title={words.save} busy={props.busy} onPress={props.onSave} />
+      <Button title={words.save} tall busy={props.busy} onPress={props.onSave} />
     </>
   );
   return (
@@ -74,15 +74,14 @@ export function RecordDetail(props: RecordDetailProps): ReactNode {
       <Field
         name={strings.field.quantity}
         inputMode="numeric"
-        {...props.quantity.selected}
-        field={props.quantity}
+        {...props.quantity}
         error={quantityProblem && strings.explain(quantityProblem)}
       />
       <Field
         name={strings.field.location}
         placeholder={strings.place(null)}
         autoCapitalize="sentences"
-        field={props.location}
+        {...props.location}
         error={locationProblem && strings.explain(locationProblem)}
       />
       <Card>

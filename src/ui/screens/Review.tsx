@@ -6,13 +6,13 @@ import type { Count, CountRecord } from '@/core/records/record';
 import type { Listing } from '@/core/records/search';
 import { strings } from '@/i18n/strings';
 import { Input, type FieldBinding } from '@/ui/components/Field';
-import { Icon } from '@/ui/components/Icon';
+import { ListCell } from '@/ui/components/ListCell';
 import { LocationFilterChip, type LocationChoice } from '@/ui/components/LocationFilterChip';
 import { Message } from '@/ui/components/Message';
 import { RecordLine } from '@/ui/components/RecordLine';
 import { Spinner } from '@/ui/components/Spinner';
 import { ReadFailed, StatusPanel } from '@/ui/components/StatusPanel';
-import { layout, space, usePalette } from '@/ui/theme';
+import { layout, space } from '@/ui/theme';
 
 export interface ReviewProps {
   search: FieldBinding;
@@ -37,20 +37,15 @@ export function Review(props: ReviewProps): ReactNode {
   return (
     <View style={layout.fill}>
       <View style={styles.controls}>
-        <View style={styles.search}>
-          <Input
-            name={strings.field.search}
-            placeholder={strings.review.searchExample}
-            enterKeyHint="search"
-            clearButtonMode="while-editing"
-            invalid={searchProblem !== null}
-            field={props.search}
-            style={styles.input}
-          />
-          <View style={styles.lens}>
-            <Icon name="search" size={20} color={usePalette().muted} />
-          </View>
-        </View>
+        <Input
+          {...props.search}
+          name={strings.field.search}
+          icon="search"
+          placeholder={strings.review.searchExample}
+          enterKeyHint="search"
+          clearButtonMode="while-editing"
+          invalid={searchProblem !== null}
+        />
         <Message text={searchProblem && strings.explain(searchProblem)} />
         <View style={layout.row}>
           <View style={layout.fill}>
@@ -65,6 +60,7 @@ export function Review(props: ReviewProps): ReactNode {
         testID="record-list"
         data={listing?.rows}
         keyExtractor={keyOf}
+        CellRendererComponent={ListCell}
         renderItem={({ item }) => <RecordLine record={item} onOpen={onOpen} />}
         onEndReached={props.onEndReached}
         onEndReachedThreshold={2}
@@ -111,9 +107,6 @@ function NoRows({ listing, failed, onRetry, onStart }: ReviewProps): ReactNode {
 
 const styles = StyleSheet.create({
   controls: { padding: space.lg, paddingBottom: space.md, gap: space.sm },
-  search: { justifyContent: 'center' },
-  input: { paddingLeft: space.xxl + space.sm },
-  lens: { position: 'absolute', left: space.md, pointerEvents: 'none' },
   list: { flexGrow: 1 },
   // A browser would otherwise scroll after an edited row, which moves to the top.
   steady: { overflowAnchor: 'none' } as ViewStyle,

@@ -2,99 +2,111 @@ import { useState, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
+import type { Caption } from '@/core/counting/notice';
+import type { AimHint } from '@/core/labelPicker';
 import { scanFrame, type Size } from '@/core/labelPicker/placement';
+import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
-import { AppText } from '@/ui/components/AppText';
-import { CameraButton } from '@/ui/components/CameraControls';
-import { CameraNotice, type CameraAccess } from '@/ui/components/CameraNotice';
-import { CameraToggles, type Toggles } from '@/ui/components/CameraToggles';
-import { Guidance, type GuidanceProps } from '@/ui/components/Guidance';
-import { LastSaveLine, type CountActions } from '@/ui/components/LastSaveLine';
-import { ScanFrame } from '@/ui/components/ScanFrame';
-import { ScannerFoot, type ScannerFootProps } from '@/ui/components/ScannerFoot';
-import { StatusBarLook } from '@/ui/components/StatusBarLook';
-import { layout, overCamera, space, target } from '@/ui/theme';
+import { Pinned } from '@/ui/components/AppText';
+import { BareArea } from '@/ui/scanner/BareArea';
+import { CameraNotice, type CameraAccess } from '@/ui/scanner/CameraNotice';
+import { Guidance, type GuidanceActions } from '@/ui/scanner/Guidance';
+import { LastCountCard, type CountActions } from '@/ui/scanner/LastCountCard';
+import { ScanFrame } from '@/ui/scanner/ScanFrame';
+import { ScannerBar, type ScannerBarProps } from '@/ui/scanner/ScannerBar';
+import { ScannerFoot, type Lens } from '@/ui/scanner/ScannerFoot';
+import { layout, LookContext, looks, space, target, useLook } from '@/ui/theme';
+import { useWatchable } from '@/ui/useWatchable';
 
-export interface ScannerProps extends Omit<GuidanceProps & ScannerFootProps, 'actions'> {
+export interface ScannerProps extends Omit<ScannerBarProps, 'onLocation'> {
   access: CameraAccess;
   /** The camera's picture, which fills the screen. */
   feed: ReactNode;
-  /** A hardware scanner has been used, so a camera that is off is no obstacle. */
-  hasScanner: boolean;
-  toggles: Toggles;
-  actions: (GuidanceProps & ScannerFootProps)['actions'] & CountActions & { openRecent(): void };
+  lens: Lens;
+  caption: Watchable<Caption>;
+  hint: Watchable<AimHint | null>;
+  actions: CountActions &
+    GuidanceActions & { openTyping(): void; openLocation(): void; warnNoItem(): void };
   onResize(size: Size): void;
-  onClose(): void;
 }
 
-/** Whatever can change a count lies above the frame, where no key of the keypad will be. */
+/** Whatever can change a count or the location lies above the frame, where no key will be. */
 export function Scanner(props: ScannerProps): ReactNode {
-  const { access, progress, caption, location, actions, hasScanner } = props;
-  const { state } = access;
+  const { access, progress, location, actions } = props;
   const { top } = useSafeAreaInsets();
   const window = useWindowDimensions();
   const [size, setSize] = useState<Size>();
   const frame = scanFrame(size ?? window);
-  const running = state === 'running';
-  const obstacle = !running && state !== 'checking' && (
-    <CameraNotice {...access} state={state} brief={hasScanner} />
-  );
+  const hasPicture = access.state === 'running';
+  const systemLook = useLook();
+  const look = hasPicture ? looks.camera : systemLook;
+  const isFirstCount = useWatchable(progress, ({ last }) => last === null);
 
   return (
-    <View
-      testID="scanner"
-      onLayout={({ nativeEvent }) =>
-        [setSize, props.onResize].forEach((tell) => tell(nativeEvent.layout))
-      }
-      style={styles.screen}
-    >
-      <StatusBarLook style="light" />
-      <View aria-hidden style={StyleSheet.absoluteFill}>
-        {props.feed}
-        {running && <ScanFrame box={frame} />}
-      </View>
+    <LookContext value={look}>
       <View
-        role="heading"
-        aria-level={1}
-        aria-label={strings.scanner.title}
-        style={styles.heading}
-      />
-
-      <ScrollView keyboardShouldPersistTaps="always" contentContainerStyle={styles.content}>
-        <View
-          style={[styles.above, { paddingTop: top + space.sm }, running && { minHeight: frame.y }]}
-        >
-          <View style={styles.bar}>
-            <CameraButton name={strings.scanner.close} icon="close" onPress={props.onClose} />
-            <View style={layout.fill} />
-            <CameraToggles {...props.toggles} hasCamera={running} />
-            <CameraButton name={strings.recent.title} icon="recent" onPress={actions.openRecent} />
-          </View>
-          {hasScanner && obstacle}
-          <LastSaveLine progress={progress} location={location} actions={actions} />
-          <View style={[layout.centred, running && styles.guidance]}>
-            <Guidance hint={props.hint} caption={caption} actions={actions} aiming={running} />
-          </View>
+        testID="scanner"
+        onLayout={({ nativeEvent }) => {
+          setSize(nativeEvent.layout);
+          props.onResize(nativeEvent.layout);
+        }}
+        style={[layout.fill, look.ground.page]}
+      >
+        <View aria-hidden style={StyleSheet.absoluteFill}>
+          {props.feed}
+          {hasPicture && <ScanFrame box={frame} />}
         </View>
-        {!hasScanner && obstacle}
-        {hasScanner && obstacle && (
-          <AppText aria-hidden size="figure" maxFontSizeMultiplier={1} style={styles.place}>
-            {strings.place(location)}
-          </AppText>
-        )}
-      </ScrollView>
-      <ScannerFoot location={location} caption={caption} progress={progress} actions={actions} />
-    </View>
+
+        <View
+          testID="scanner-top"
+          style={[styles.top, { paddingTop: top }, hasPicture && { minHeight: frame.y }]}
+        >
+          <View
+            accessible
+            role="heading"
+            aria-level={1}
+            aria-label={strings.scanner.title}
+            style={styles.heading}
+          />
+          <Pinned>
+            <ScannerBar {...props} onLocation={actions.openLocation} />
+            <LastCountCard progress={progress} location={location} actions={actions} />
+            <View style={styles.guidance}>
+              <Guidance
+                caption={props.caption}
+                hint={props.hint}
+                teachesAim={hasPicture && isFirstCount}
+                actions={actions}
+              />
+            </View>
+          </Pinned>
+        </View>
+
+        <ScrollView
+          keyboardShouldPersistTaps="always"
+          alwaysBounceVertical={false}
+          contentContainerStyle={layout.grow}
+        >
+          <BareArea onMiss={actions.warnNoItem} style={layout.grow}>
+            <CameraNotice {...access} />
+          </BareArea>
+        </ScrollView>
+
+        <ScannerFoot
+          lens={hasPicture ? props.lens : null}
+          progress={progress}
+          onTypeBarcode={actions.openTyping}
+          onMiss={actions.warnNoItem}
+        />
+      </View>
+    </LookContext>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: overCamera.ground },
-  heading: { position: 'absolute' },
-  content: { flexGrow: 1, paddingHorizontal: space.md },
-  above: { gap: space.xs + 2, paddingBottom: space.xs },
-  bar: { ...layout.row, gap: space.sm - 2, marginBottom: 'auto' },
-  // As tall as a button, so that the card above it keeps still.
-  guidance: { minHeight: target.control, justifyContent: 'center' },
-  place: { marginVertical: 'auto', textAlign: 'center', color: overCamera.ink },
+  top: { paddingHorizontal: space.lg, paddingBottom: space.sm, gap: space.sm },
+  // Part of the gap above the controls. It names the screen for a screen reader.
+  heading: { height: space.sm, marginBottom: -space.sm },
+  // As tall as a button even when empty, so that what is under it keeps still.
+  guidance: { flexGrow: 1, justifyContent: 'flex-end', minHeight: target.control },
 });

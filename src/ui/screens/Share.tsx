@@ -3,8 +3,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { DELIMITERS, type Delimiter } from '@/core/export/csv';
 import type { Summary } from '@/core/records/totals';
-import type { Loss } from '@/core/storage/loss';
-import type { ExportOutcome } from '@/core/storage/outcomes';
+import type { ExportOutcome } from '@/core/export/outcome';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
 import { Button } from '@/ui/components/Button';
@@ -13,16 +12,15 @@ import { LocationFilterChip, type LocationChoice } from '@/ui/components/Locatio
 import { Message } from '@/ui/components/Message';
 import { Page } from '@/ui/components/Page';
 import { ReadFailed } from '@/ui/components/StatusPanel';
-import { LossNote, SpanNote } from '@/ui/components/StockNotes';
+import { LossNote, SpanNote, type LossNoteProps } from '@/ui/components/StockNotes';
 import { SwitchRow } from '@/ui/components/SwitchRow';
-import { layout, target } from '@/ui/theme';
+import { layout } from '@/ui/theme';
 
-export interface ShareProps {
+export interface ShareProps extends LossNoteProps {
   summary: Summary | undefined;
   /** All the records there are, when only some are chosen. */
   outOf: number | undefined;
   failed: boolean;
-  loss: Loss | null;
   location: LocationChoice;
   delimiter: Delimiter;
   protect: boolean;
@@ -46,15 +44,15 @@ export function Share(props: ShareProps): ReactNode {
       <Message text={outcome && 'error' in outcome ? words.failure[outcome.status] : null} />
       <Message
         look="note"
-        text={outcome?.status === 'saved' ? words.saved(outcome.fileName) : null}
+        text={outcome && 'rows' in outcome ? words.made[outcome.status](outcome) : null}
       />
       <Button
         title={words.export}
         icon="share"
         disabled={!records}
         busy={props.busy}
+        tall
         onPress={props.onExport}
-        style={styles.export}
       />
       {onSaveToFolder && (
         <Button
@@ -69,7 +67,7 @@ export function Share(props: ShareProps): ReactNode {
   return (
     <Page footer={footer}>
       {props.failed && <ReadFailed onRetry={props.onRetry} />}
-      <LossNote loss={props.loss} />
+      <LossNote {...props} />
       <SpanNote span={summary?.span ?? null} />
       {records !== undefined && (
         <Card>
@@ -98,7 +96,7 @@ export function Share(props: ShareProps): ReactNode {
                 aria-checked={delimiter === props.delimiter}
                 title={words.delimiters[delimiter]}
                 icon={delimiter === props.delimiter ? 'check' : undefined}
-                look={delimiter === props.delimiter ? 'chosen' : 'plain'}
+                look={delimiter === props.delimiter ? 'soft' : 'plain'}
                 onPress={() => props.onDelimiter(delimiter)}
                 style={styles.choice}
               />
@@ -117,6 +115,5 @@ export function Share(props: ShareProps): ReactNode {
 }
 
 const styles = StyleSheet.create({
-  export: { minHeight: target.key },
   choice: { flexGrow: 1 },
 });

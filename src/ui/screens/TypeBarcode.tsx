@@ -3,11 +3,11 @@ import type { ReactNode } from 'react';
 import type { Problem } from '@/core/problem';
 import { strings } from '@/i18n/strings';
 import { Button } from '@/ui/components/Button';
+import { Cover } from '@/ui/components/Cover';
 import { Field, type FieldBinding } from '@/ui/components/Field';
-import { Prompt, PromptButtons } from '@/ui/components/Prompt';
+import { Page } from '@/ui/components/Page';
 
 export interface TypeBarcodeProps {
-  shown: boolean;
   field: FieldBinding;
   problem: Problem | null;
   onContinue(): void;
@@ -15,22 +15,26 @@ export interface TypeBarcodeProps {
   onCancel(): void;
 }
 
+const words = strings.typeBarcode;
+
 /** Type Barcode with the system's keyboard. */
-export function TypeBarcode({ shown, field, problem, ...props }: TypeBarcodeProps): ReactNode {
+export function TypeBarcode({ field, problem, ...props }: TypeBarcodeProps): ReactNode {
+  const exit = { title: strings.action.cancel, onPress: props.onCancel };
   return (
-    <Prompt title={strings.typeBarcode.title} closed={!shown}>
-      <Field
-        name={strings.field.barcode}
-        field={field}
-        autoFocus
-        keyboardType="ascii-capable"
-        enterKeyHint="go"
-        error={problem && strings.explain(problem)}
-      />
-      <PromptButtons onCancel={props.onCancel}>
-        <Button title={strings.action.continue} onPress={props.onContinue} />
-      </PromptButtons>
-      <Button title={strings.typeBarcode.digits} look="link" onPress={props.onUseKeypad} />
-    </Prompt>
+    <Cover name={words.title}>
+      <Page header={{ title: words.title, exit }} keepsKeyboard>
+        <Field
+          {...field}
+          name={strings.field.barcode}
+          autoFocus
+          keyboardType="ascii-capable"
+          enterKeyHint="go"
+          help={words.help}
+          error={problem && strings.explain(problem)}
+        />
+        <Button title={strings.action.continue} tall onPress={props.onContinue} />
+        <Button title={words.digits} look="link" onPress={props.onUseKeypad} />
+      </Page>
+    </Cover>
   );
 }

@@ -2,21 +2,21 @@ import { useEffect, useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 
-import type { Progress } from '@/core/counting/notice';
+import type { Progress } from '@/core/counting/progress';
 import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
-import { corner, space, useLook } from '@/ui/theme';
+import { AppText } from '@/ui/components/AppText';
+import { Icon } from '@/ui/components/Icon';
+import { useAnnouncement } from '@/ui/components/Message';
+import { corner, layout, space, useLook } from '@/ui/theme';
 import { useWatchable } from '@/ui/useWatchable';
-
-import { AppText } from './AppText';
-import { useAnnouncement } from './Message';
 
 const SHOWN_MS = 1000;
 
 /** A CSS transition, which runs with no JavaScript in each frame. */
 const POP = { transitionProperty: 'transform', transitionDuration: 120 } as const;
 
-/** Shows for a second after each save. It takes its own room, so it covers nothing. */
+/** Shows for a second after each save. It has room of its own, so it covers and moves nothing. */
 export function SavedToast({ progress }: { progress: Watchable<Progress> }): ReactNode {
   const { ground } = useLook();
   const isStill = useReducedMotion();
@@ -34,23 +34,24 @@ export function SavedToast({ progress }: { progress: Watchable<Progress> }): Rea
   return (
     <Animated.View
       role="status"
-      style={[current ? styles.toast : styles.gone, ground.success, !isStill && POP]}
+      style={[styles.toast, !current && styles.gone, ground.success, !isStill && POP]}
     >
-      {current && (
-        <AppText size="title" tone="onSuccess">
-          {strings.scanner.saved}
-        </AppText>
-      )}
+      <Icon name="check" tone="onSuccess" size={20} />
+      <AppText size="strong" tone="onSuccess">
+        {current && strings.scanner.saved}
+      </AppText>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  gone: { transform: [{ scale: 0.85 }] },
   toast: {
+    ...layout.row,
     alignSelf: 'center',
-    paddingHorizontal: space.xl,
-    paddingVertical: space.sm,
+    height: 40,
+    paddingLeft: space.lg,
+    paddingRight: space.lg + space.xs,
     borderRadius: corner.round,
   },
+  gone: { opacity: 0, transform: [{ scale: 0.85 }] },
 });

@@ -2,7 +2,10 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Box } from '@/core/labelPicker/placement';
-import { corner, overCamera } from '@/ui/theme';
+import { corner, looks } from '@/ui/theme';
+
+const { ink, accent } = looks.camera.palette;
+const SHADOW = 'rgba(0,0,0,0.35)';
 
 /** One bracket, mirrored into each corner. */
 const CORNERS = [
@@ -32,25 +35,25 @@ const styles = StyleSheet.create({
     width: 14,
     height: 14,
     borderRadius: corner.round,
-    borderWidth: 3,
-    borderColor: overCamera.scrim,
-    backgroundColor: overCamera.ink,
+    borderWidth: 2,
+    borderColor: ink,
+    backgroundColor: accent,
   },
   // A dark line outside the white one keeps the frame visible on a white label.
   bracket: {
     position: 'absolute',
     width: 40,
     height: 40,
-    borderTopWidth: 2,
-    borderLeftWidth: 2,
+    borderTopWidth: 1,
+    borderLeftWidth: 1,
     borderTopLeftRadius: corner.card,
-    borderColor: overCamera.scrim,
+    borderColor: SHADOW,
   },
   stroke: {
     flex: 1,
     borderTopWidth: 4,
     borderLeftWidth: 4,
-    borderTopLeftRadius: corner.card - 2,
-    borderColor: overCamera.ink,
+    borderTopLeftRadius: corner.card - 1,
+    borderColor: ink,
   },
 });

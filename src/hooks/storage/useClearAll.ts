@@ -8,7 +8,6 @@ import { useGuardedExit } from '@/hooks/navigation/useGuardedExit';
 import { useStocktake } from '@/providers/StocktakeProvider';
 import { clearAllData } from '@/services/storage/clearAllData';
 import type { ClearAllProps } from '@/ui/screens/ClearAll';
-import { useWatchable } from '@/ui/useWatchable';
 
 export function useClearAll(leave: () => void): ClearAllProps {
   const stocktake = useStocktake();
@@ -21,10 +20,10 @@ export function useClearAll(leave: () => void): ClearAllProps {
   const [records, setRecords] = useState<number>();
   if (records === undefined && summary.value) setRecords(summary.value.records);
 
-  const { binding } = useTextField({ focus: 'held-with-keyboard', onSubmit: () => clear() });
+  const { text, binding } = useTextField({ onEnter: clear });
 
-  function clear(): void {
-    if (matchOfClearWord(binding.text.get()) !== 'whole') return;
+  function clear(typed: string): void {
+    if (matchOfClearWord(typed) !== 'whole') return;
     void run(async () => {
       setOutcome(null);
       const ended = await clearAllData(stocktake);
@@ -36,8 +35,8 @@ export function useClearAll(leave: () => void): ClearAllProps {
   return {
     records,
     field: binding,
-    match: useWatchable(binding.text, matchOfClearWord),
-    onClear: clear,
+    match: matchOfClearWord(text),
+    onClear: () => clear(text),
     busy,
     outcome,
     onCancel: () => run(async () => finish()),
