@@ -5,9 +5,11 @@ import { Counter, equip, PHONE, SMALL_PHONES } from '../browser/support/counter'
 import { serve } from '../browser/support/server';
 import { doubleText, LONG_PLACE, LONGEST, ORDINARY, tour } from '../browser/support/tour';
 
+const TALL_PHONE = { viewport: PHONE, insets: { top: 44, bottom: 24 } };
+
 const LOOKS = [
-  { name: 'light', colorScheme: 'light', viewport: PHONE, item: ORDINARY },
-  { name: 'dark', colorScheme: 'dark', viewport: PHONE, item: ORDINARY },
+  { name: 'light', colorScheme: 'light', ...TALL_PHONE, item: ORDINARY },
+  { name: 'dark', colorScheme: 'dark', ...TALL_PHONE, item: ORDINARY },
   { name: 'small-light', colorScheme: 'light', ...SMALL_PHONES[0], item: ORDINARY },
   { name: 'small-dark', colorScheme: 'dark', ...SMALL_PHONES[0], item: LONG_PLACE },
   { name: 'short-light', colorScheme: 'light', ...SMALL_PHONES[1], item: LONG_PLACE },
@@ -15,7 +17,7 @@ const LOOKS = [
   { name: 'large-text', colorScheme: 'light', ...SMALL_PHONES[0], item: LONGEST },
 ] as const;
 
-const IN_README = ['light-scanner', 'light-quantity', 'dark-review', 'dark-share'];
+const IN_README = ['light-home', 'light-scanner', 'light-quantity', 'dark-recent'];
 
 /** Takes the README's pictures, and one of every screen in every look for checking by eye. */
 async function main(): Promise<void> {
@@ -34,7 +36,7 @@ async function main(): Promise<void> {
       if (name === 'large-text') await context.addInitScript(doubleText);
       const page = await context.newPage();
       const counter = new Counter(page);
-      if ('insets' in look) await counter.setInsets(look.insets);
+      await counter.setInsets(look.insets);
       await tour(counter, item, async (stop) => {
         const picture = `${name}-${stop}`;
         await page.waitForTimeout(200);

@@ -40,10 +40,12 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await at('camera-denied', 'Open Settings');
   await counter.play([`scan ${item.barcode}⏎`], 0);
   await counter.finish(4);
-  await at('camera-off', 'The camera is off');
+  await at('camera-denied-scanner', 'Open Settings');
   await counter.tap('Close');
   await page.context().grantPermissions(['camera']);
   await counter.tap('Start Counting');
+  await counter.play(['scan 4006381333931⏎'], 0);
+  await at('location-question', 'Is this a shelf?');
   await counter.field('Location').fill(item.location);
   await at('location', 'Recent');
   await counter.tap('Continue');
@@ -55,39 +57,56 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await counter.tap('Edit code');
   await counter.tap('ABC');
   await counter.field('Barcode').fill('AB—12');
+  await counter.tap('Continue');
   await at('type-letters', /cannot be typed/);
   await counter.play(['tap Cancel', 'tap Cancel'], 500);
 
   if (item !== LONGEST) await show(page, { bcid: 'ean13', text: item.barcode });
   else await counter.typeBarcode(item.barcode);
-  await at('quantity-new', 'First count here');
+  await at('quantity-new', 'Change Location');
   await counter.finish(item.quantity);
   await counter.tap('Count again');
-  await counter.field('Quantity').fill('1.5');
   await counter.tap('Done');
   await at('quantity-refused', /^Enter a whole number/);
-  await counter.play(['tap 4 Times 1 2 Plus 3'], 0);
+  await counter.tap('Plus');
+  await at('quantity-second-pile', /^For a second pile/);
+  await counter.play(['tap Backspace 4 Times 1 2 Plus 3'], 0);
   await expect(counter.text('Saved')).toBeHidden();
   await at('quantity', /^Existing/);
-  await counter.play(['scan 4006381333931⏎'], 0);
-  await at('quantity-waiting', /^Not saved yet/);
-  await counter.tap('Cancel');
   await counter.tap('Done');
   await at('scanner', /^was /);
+  await show(page, { bcid: 'code128', text: 'Backroom 1' });
+  await at('scanner-offer', 'Go to Backroom 1');
+  await show(page);
+  await page.mouse.click(8, page.viewportSize()!.height * 0.7);
+  await at('scanner-missed', 'Scan an item first');
+
+  await counter.tap('Count again');
+  await counter.play(['tap 7', 'scan 4006381333931⏎'], 0);
+  await at('quantity-waiting', /^Not saved yet/);
+  await counter.play([`scan https://example.org/${'p'.repeat(50)}⏎`], 0);
+  await at('quantity-bad-code', /too long/);
+  await counter.tap('Cancel');
+  await counter.tap('Done');
+  await at('scanner-paused', 'Ready for the next scan');
   await counter.tap('Undo');
   await at('scanner-undone', /^Undone/);
-  await counter.play(['scan Backroom 1⏎'], 0);
+  await counter.play([`scan ${item.barcode}⏎`, 'tap 9 Done', 'scan Backroom 1⏎'], 300);
   await at('scanner-shelf', 'Now in Backroom 1');
+  await counter.tap('Count again');
+  await counter.tap('Change Location');
+  await counter.chooseLocation('Backroom 1');
+  await at('quantity-moving', /goes back to/);
+  await counter.play(['tap Cancel'], 500);
   await counter.tap('Recent counts');
-  await at('recent', 'Redo');
+  await at('recent', /^replaced by/);
   await counter.recentRows.first().getByRole('button').first().click();
-  await at('recent-open', 'Move this');
+  await at('recent-open', 'Move…');
   await counter.inRecent(0, 'Move this').click();
   await at('move-location', 'Move to where?');
   await counter.chooseLocation('Backroom 1');
   await at('move', /^This replaces 1 count/);
-  await counter.tap('Cancel');
-  await counter.tap('Back');
+  await counter.play(['tap Cancel', 'tap Back'], 500);
 
   await counter.tap('Close');
   await at('home', '150 records');
@@ -132,19 +151,22 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await at('rescued', '2,000 records rescued');
 }
 
-/** Doubles all text, as a phone's largest setting does. Icons keep their size, and keys stop at their cap. */
+/** Doubles all text, as a phone's largest setting does, within the limits that the app sets there. */
 export function doubleText(): void {
+  const pinned = 'header sheet scanner-top scanner-foot'
+    .split(' ')
+    .map((id) => `[data-testid="${id}"]`)
+    .join();
   const doubled = new WeakMap<Element, string>();
   new MutationObserver(() => {
-    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"]')) {
+    for (const element of document.querySelectorAll<HTMLElement>('[dir="auto"], span')) {
       if (doubled.get(element) === element.className) continue;
       if (doubled.has(element)) element.style.fontSize = '';
       const { fontSize, fontFamily } = getComputedStyle(element);
       if (fontFamily.includes('MaterialSymbols')) continue;
       doubled.set(element, element.className);
-      const cap = element.closest('[data-testid="keypad"]') ? 1.6 : 2;
-      const scale = element.dataset.testid === 'fixed-size' ? 1.2 : cap;
-      element.style.fontSize = `${parseFloat(fontSize) * scale}px`;
+      const scale = element.closest(pinned) ? 1.25 : 2;
+      element.style.fontSize = `${Math.min(parseFloat(fontSize) * scale, 44)}px`;
     }
   }).observe(document, { childList: true, subtree: true, attributeFilter: ['class'] });
 }
