@@ -3,25 +3,28 @@ import * as fc from 'fast-check';
 import { editBetween, typedOnMissedText } from '@/core/input/fieldText';
 import { createLineReader } from '@/core/input/lines';
 import { createTapGate } from '@/core/input/taps';
-import { createStore } from '@/core/store';
 import { createManualClock } from '@/testing/manualClock';
 
 function setUp() {
   const clock = createManualClock();
   const lines = [];
-  const owner = { text: createStore(''), take: (line) => lines.push(line) };
-  return { clock, lines, owner, reader: createLineReader(clock) };
+  const taker = {
+    textAfter: () => '',
+    tapWaits: () => 'briefly',
+    take: (line) => lines.push(line),
+  };
+  return { clock, lines, taker, reader: createLineReader(clock, taker) };
 }
 
 test('keys under 600 ms apart are one line, at their median pace, however late they are heard', () => {
   const gaps = fc.array(fc.nat(599), { minLength: 7, maxLength: 7 });
   fc.assert(
     fc.property(gaps, fc.boolean(), (between, heardLate) => {
-      const { clock, lines, owner, reader } = setUp();
+      const { clock, lines, reader } = setUp();
       if (heardLate) clock.advance(10_000);
       let at = 0;
       for (const [i, key] of [...'SKU-209\r'].entries()) {
-        reader.add(owner, key, at);
+        reader.add(key, at);
         at += between[i];
         if (!heardLate && i < 7) clock.advance(between[i]);
       }
@@ -29,6 +32,32 @@ test('keys under 600 ms apart are one line, at their median pace, however late t
       expect(lines).toMatchObject([{ typed: 'SKU-209', ending: 'enter', pace }]);
     }),
   );
+});
+
+test('a timer that was held up waits for the keys that were held up with it', () => {
+  const { clock, lines, taker } = setUp();
+  const busyClock = {
+    now: clock.now,
+    after: (ms, task) => clock.after(Math.max(ms, 2000 - clock.now()), task),
+  };
+  const reader = createLineReader(busyClock, taker);
+  [...'SKU'].forEach((key, i) => reader.add(key, i * 10));
+  clock.advance(2000);
+  [...'-77\r'].forEach((key, i) => reader.add(key, 30 + i * 10));
+  expect(lines).toMatchObject([{ typed: 'SKU-77' }]);
+});
+
+test.each([
+  [
+    ['1', '2', 'SKU-77'],
+    ['12', 'SKU-77'],
+  ],
+  [['A', 'B', 'SKU-77'], ['ABSKU-77']],
+])('the changes %j, 200 ms apart, are the lines %j', (changes, typed) => {
+  const { lines, reader } = setUp();
+  changes.forEach((change, i) => reader.add(change, i * 200));
+  reader.add('\r', 405);
+  expect(lines.map((line) => line.typed)).toEqual(typed);
 });
 
 test.each([
@@ -63,10 +92,10 @@ test.each([
   ['at once, but elsewhere', { at: 50, x: 160, surface: 'new' }, 2],
   ['in the same place, but later', { at: 450, x: 100, surface: 'new' }, 2],
 ])('a second tap %s', (_, { key = '', ...second }, presses) => {
-  const { reader, owner } = setUp();
+  const { reader } = setUp();
   const [gate, press] = [createTapGate(reader), jest.fn()];
   gate(press, { at: 0, x: 100, y: 9, surface: 'old' });
-  reader.add(owner, key, 100);
+  reader.add(key, 100);
   gate(press, { y: 9, ...second });
   expect(press).toHaveBeenCalledTimes(presses);
 });

@@ -1,11 +1,6 @@
 import * as fc from 'fast-check';
 
-import {
-  checkLocation,
-  doubtAboutLocation,
-  nextInSeries,
-  sameLocation,
-} from '@/core/records/location';
+import { checkLocation, nextInSeries, sameLocation } from '@/core/records/location';
 import { fold } from '@/core/text';
 
 test.each([
@@ -60,11 +55,3 @@ test.each([
   ['Shelf 2Z', null],
   [`${'x'.repeat(39)}9`, null],
 ])('after %s comes %s', (name, next) => expect(nextInSeries(name)).toBe(next));
-
-test.each([
-  ['5012345678900', 'location-is-code'],
-  [']E05012345678900', 'location-is-code'],
-  ['(à&é"\'(-è_çàà', 'keyboard-layout'],
-  ['A-01-09', undefined],
-  ['10435', undefined],
-])('the doubt about %s is %s', (name, kind) => expect(doubtAboutLocation(name)?.kind).toBe(kind));

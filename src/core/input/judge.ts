@@ -50,8 +50,8 @@ function mayBeTailOf({ line: head, target, habits, wasTyping }: Judged, tail: Li
     // The start of a longer code can add up by chance.
     return hasSuffix(tail) && gapBefore(tail) < SILENCE_MS && pace <= MACHINE_MS;
   }
-  const hadNoOtherUse = wasTyping ? target.kind === 'scanner' : hasSuffix(tail);
-  if (hadNoOtherUse) return pace <= SLOWEST_SCANNER_MS;
+  const isUnfinished = wasTyping ? target.kind === 'scanner' : habits && hasSuffix(tail);
+  if (isUnfinished) return pace <= SLOWEST_SCANNER_MS;
   // The head may be a quantity, or a whole code from a scanner with no suffix.
   if (startsAnotherCode(head.typed, tail.typed, habits)) return false;
   return pace <= (habits?.slowestPace ?? SLOWEST_SCANNER_MS);

@@ -25,6 +25,7 @@ const actions = {
   async again(n, quantity, place) {
     rig.session.countAgain(await row(n));
     if (place) await actions.go(place);
+    if (quantity === 'Wait') return;
     await (quantity === 'Cancel' ? rig.play(['tap Cancel']) : enter(quantity));
   },
   async move(n, place, answer) {
@@ -42,24 +43,7 @@ const actions = {
   },
 };
 
-test.each([
-  ['count X 55, again 0 5, move 0 B', 'X B 5', 'B'],
-  ['count K 50, count N 1, again 1 5, move 0 B', 'K A 5, N B 1', 'B'],
-  ['count X 12, again 0 13, undo, again 0 12 B', 'X B 12', 'B'],
-  ['count X 5, edit X 6 A, again 0 7, again 0 7 B', 'X B 7', 'B'],
-  ['count X 12, again 0 4 B, undo', 'X A 12', 'B'],
-  ['count X 7, count X 30, edit X 30 B', 'X A 7, X B 30', 'A'],
-  ['count X 7, count X 30, edit X 31 A, move 0 B', 'X A 7, X B 31', 'B'],
-  ['count X 5, go B, count X 7, move 1 B', 'X B 7', 'B'],
-  ['count X 5, go B, count X 7, move 1 B, undo 0', 'X B 5', 'B'],
-  ['count X 1, count Y 2, count Z 3, move 2 B, undo', 'X B 1, Y B 2, Z A 3', 'B'],
-  ['count X 1, go C, count Y 2, move 1 B', 'X B 1, Y C 2', 'C'],
-  ['count X 1, go C, again 0 1 B', 'X B 1', 'C'],
-  ['count X 1, go C, again 0 Cancel B, move 0 B Cancel', 'X A 1', 'C'],
-  ['count X 1, count Y 2, again 1 1 B', 'X B 1, Y A 2', 'A'],
-  ['count X 7, count X 30, undo 0, undo 1, redo 1, redo 0', 'X A 30', 'A'],
-  ['count X 1, again 0 2, undo, go B, count X 3, redo 1', 'X A 1, X B 3', 'B'],
-])('from A: %s', async (steps, stock, current) => {
+async function act(steps) {
   ({ repository } = await openFile(':memory:'));
   rig = await createCountingRig(repository);
   for (const step of ['go A', ...steps.split(', ')]) {
@@ -67,6 +51,29 @@ test.each([
     await actions[name](...values);
     await rig.wait();
   }
+}
+
+test.each([
+  ['count X 55, again 0 5, move 0 B', 'X B 5', 'B'],
+  ['count K 50, count N 1, again 1 5, move 0 B', 'K A 5, N B 1', 'B'],
+  ['count X 12, again 0 13, undo, again 0 12 B', 'X B 12', 'B'],
+  ['count X 5, edit X 6 A, again 0 7, again 0 7 B', 'X B 7', 'B'],
+  ['count X 12, again 0 4 B, undo', 'X A 12', 'A'],
+  ['count X 12, move 0 B, undo, redo 0', 'X B 12', 'B'],
+  ['count X 12, move 0 B, count Y 1, undo 1', 'X A 12, Y B 1', 'B'],
+  ['count X 7, count X 30, edit X 30 B', 'X A 7, X B 30', 'A'],
+  ['count X 7, count X 30, edit X 31 A, move 0 B', 'X A 7, X B 31', 'B'],
+  ['count X 5, go B, count X 7, move 1 B', 'X B 7', 'B'],
+  ['count X 5, go B, count X 7, move 1 B, undo 0', 'X B 5', 'B'],
+  ['count X 1, count Y 2, count Z 3, move 2 B, undo', 'X B 1, Y B 2, Z B 3', 'B'],
+  ['count X 1, go C, count Y 2, move 1 B', 'X B 1, Y C 2', 'C'],
+  ['count X 1, go C, again 0 1 B', 'X B 1', 'C'],
+  ['count X 1, go C, again 0 Cancel B, move 0 B Cancel', 'X A 1', 'C'],
+  ['count X 1, count Y 2, again 1 1 B', 'X B 1, Y A 2', 'A'],
+  ['count X 7, count X 30, undo 0, undo 1, redo 1, redo 0', 'X A 30', 'A'],
+  ['count X 1, again 0 2, undo, go B, count X 3, redo 1', 'X A 1, X B 3', 'B'],
+])('from A: %s', async (steps, stock, current) => {
+  await act(steps);
   const records = await repository.page('', 'all', 0);
   expect(
     records
@@ -78,4 +85,28 @@ test.each([
   expect(rig.session.progress.get().tally.items).toBe(
     records.filter((r) => r.location === current).length,
   );
+});
+
+test.each([
+  ['count X 5, count X 9, undo 1', 9],
+  ['count X 5, go B, count X 9, move 1 B', 9],
+  ['count X 5, count X 9, undo', 5],
+  ['count X 5, undo', null],
+])('after "%s" the last count says that %s is stored', async (steps, quantity) => {
+  await act(steps);
+  expect(rig.session.progress.get().last.stored).toBe(quantity);
+});
+
+test.each([
+  ['count X 10, count X 15, again 0 Wait B', 10],
+  ['count X 10, count X 15, again 0 Wait', null],
+  ['count X 10, again 0 Wait B', null],
+])('after "%s" the sheet says that A goes back to %s', async (steps, givesBack) => {
+  await act(steps);
+  expect(rig.session.layers.get().at(-1).open.lookup).toMatchObject({ givesBack });
+});
+
+test.each(['undo', 'undo, redo 0'])('"%s" is felt as a change', async (steps) => {
+  await act(`count X 5, ${steps}`);
+  expect(rig.vibrations).toEqual(['new-item', ...steps.split(', ').map(() => 'changed')]);
 });

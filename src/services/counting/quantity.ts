@@ -45,9 +45,9 @@ export function createQuantityTyping(
       }
       if (entries().length === 1) loop.show(SCANNER);
       else sheet.drop(entry);
-      loop.judge.startAfresh();
       if (entry.corrects) await places.follow(entry.corrects, entry.location);
     }
+    if (loop.inFront('scan')) loop.judge.startAfresh();
   }
 
   return (open, { text, tapped = false, confirms }) => {
