@@ -37,11 +37,14 @@ const Field = ({ name, ...props }) => (
   <TextInput aria-label={name} style={{ height: 50 }} {...props} />
 );
 
+const page = (...children) =>
+  createElement(View, { style: { flex: 1, paddingTop: 100 } }, ...children);
+
 async function draw(...children) {
   pressed = [];
   jest.useFakeTimers();
 
-  mount(render(createElement(View, { style: { flex: 1, paddingTop: 100 } }, ...children)));
+  mount(render(page(...children)));
   await app.wait();
 }
 
@@ -159,6 +162,24 @@ test('Tab goes to the next control, where Enter presses it on Android', async ()
   await app.focusOn('Name');
   await app.play(['keys ⇥⏎']);
   expect([app.focused(), pressed]).toEqual(['B', isAndroid ? ['B'] : []]);
+});
+
+test('on Android a field whose parent has no area loses the focus, and cannot take it', async () => {
+  const ref = createRef();
+  const boxed = (height) => (
+    <View collapsable={false} style={{ height }}>
+      <Field name="Name" ref={ref} />
+    </View>
+  );
+  await draw(boxed(50));
+  await app.focusOn('Name');
+  screen.rerender(page(boxed(0)));
+  await app.wait();
+  const afterShrinking = app.focused();
+  ref.current.focus();
+  await app.wait();
+  const expected = isAndroid ? undefined : 'Name';
+  expect([afterShrinking, app.focused()]).toEqual([expected, expected]);
 });
 
 describe('layout', () => {

@@ -1,6 +1,7 @@
 import { act } from '@testing-library/react-native';
 
 import { FRAME_MS } from './native/bridge';
+import { dropFocusWithNoRoom } from './native/textInput';
 import { layOut } from './native/views';
 import { tellInsets, tellKeyboard } from './native/window';
 
@@ -11,6 +12,7 @@ const SETTLE_MS = 12 * FRAME_MS;
 function drawFrame() {
   const root = layOut();
   if (!root) return;
+  dropFocusWithNoRoom();
   tellInsets(root);
   tellKeyboard();
 }

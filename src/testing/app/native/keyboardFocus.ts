@@ -4,12 +4,23 @@
  *
  * Android: ReactViewManager.kt (`setFocusable`, `setAccessible`) and ReactEditText.kt.
  */
+import { Platform } from 'react-native';
+
 import { nextFrame } from './bridge';
 import { isDisabled } from './hitTest';
-import { shownViews, topWindow } from './mounting';
+import { isNativeView, shownViews, topWindow } from './mounting';
 import { layOut, lineOf, refOf } from './views';
 
 const hasArea = ({ frame }) => frame.width > 0 && frame.height > 0;
+
+/**
+ * Android gives no focus to a view with no area. That a parent with none does the same is not
+ * confirmed, so the worse is assumed.
+ */
+export function hasRoomForFocus(view) {
+  if (Platform.OS !== 'android' || !view) return true;
+  return lineOf(view).every((around) => hasArea(around) || !isNativeView(around));
+}
 
 const isBehindScreen = (view) =>
   view.parent?.type === 'RNSScreenStack' && view !== view.parent.children.at(-1);
@@ -17,6 +28,7 @@ const isBehindScreen = (view) =>
 function isStop(view) {
   const { type, props } = view;
   if (!hasArea(view) || isDisabled(view) || lineOf(view).some(isBehindScreen)) return false;
+  if (!hasRoomForFocus(view)) return false;
   if (type === 'TextInput') return props.editable !== false;
   return type === 'View' && Boolean(props.focusable ?? props.accessible);
 }

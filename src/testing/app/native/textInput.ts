@@ -10,7 +10,7 @@ import { Platform } from 'react-native';
 import { phone } from '../phone';
 import { measuring } from './boxes';
 import { emit, nextFrame } from './bridge';
-import { click, nextStop } from './keyboardFocus';
+import { click, hasRoomForFocus, nextStop } from './keyboardFocus';
 import { refOf, viewOfRef } from './views';
 
 const isAndroid = Platform.OS === 'android';
@@ -62,7 +62,7 @@ class NativeField extends Component {
   blur = () => focusState().blurTextInput(this);
 
   takeFocus({ selects }) {
-    if (!this.isAttached) return;
+    if (!this.isAttached || !hasRoomForFocus(viewOfRef(this))) return;
     if (phone.focusFailures > 0) return void (phone.focusFailures -= 1);
     const hadFocus = phone.focus === this;
     moveFocus(this);
@@ -135,6 +135,10 @@ export const inputNamed = (name) =>
 export function focusedView() {
   if (!phone.focus?.isAttached) return undefined;
   return phone.focus instanceof NativeField ? viewOfRef(phone.focus) : phone.focus;
+}
+
+export function dropFocusWithNoRoom() {
+  if (!hasRoomForFocus(focusedView())) moveFocus(null);
 }
 
 function pressTab() {
