@@ -11,6 +11,7 @@ function setUp() {
   const taker = {
     textAfter: () => '',
     tapWaits: () => 'briefly',
+    completesScan: () => false,
     take: (line) => lines.push(line),
   };
   return { clock, lines, taker, reader: createLineReader(clock, taker) };

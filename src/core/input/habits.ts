@@ -1,5 +1,6 @@
 /** How the hardware scanner's scans have come. Nothing that was typed is learnt from. */
 import { isValidGtin } from '@/core/barcode/gtin';
+import { barcodeKey } from '@/core/barcode/label';
 import { sameShape } from '@/core/records/shape';
 
 import { MACHINE_MS, SLOWEST_SCANNER_MS, type Line } from './line';
@@ -21,10 +22,7 @@ export function learnFrom({ typed, ending, pasted, ...line }: Line, before: Habi
   return { ending, pasted, gaps, codes, slowestPace: Math.max(MACHINE_MS, 1.12 * slowGap) };
 }
 
-/** Whether `tail` looks like a code of its own, and not like the end of one that starts with `head`. */
-export function startsAnotherCode(head: string, tail: string, habits: Habits | null): boolean {
-  const isFamiliar = (text: string): boolean =>
-    isValidGtin(text) || (habits?.codes ?? []).some((code) => sameShape(code, text));
-  const startsAfterNumber = /\d$/.test(head) && /^[a-z*+\]]/i.test(tail);
-  return !isFamiliar(head + tail) && (isFamiliar(tail) || startsAfterNumber);
+/** Whether text looks like a whole code, going by the scans so far. */
+export function isFamiliar(text: string, habits: Habits | null): boolean {
+  return isValidGtin(barcodeKey(text)) || !!habits?.codes.some((code) => sameShape(code, text));
 }

@@ -1,7 +1,7 @@
 /** Gives each line its verdict, in the light of the line before it. */
 import { isLongProductNumber } from '@/core/barcode/label';
 
-import { learnFrom, startsAnotherCode, type Habits } from './habits';
+import { isFamiliar, learnFrom, type Habits } from './habits';
 import { areApart, hasSuffix, lineOf, MACHINE_MS, SLOWEST_SCANNER_MS, type Line } from './line';
 import { SILENCE_MS } from './lines';
 import { isScan, type Target } from './scanOrTyping';
@@ -28,6 +28,8 @@ export type Verdict =
 export interface Judge {
   verdictOn(line: Line, target: Target): Verdict;
   hasSeenScanner(): boolean;
+  /** Whether a line that is still being gathered is the rest of a scan that stalled. */
+  completesScan(line: Line): boolean;
   /** The Counter has confirmed what came so far, so no later line is a part of it. */
   startAfresh(): void;
 }
@@ -53,7 +55,9 @@ function mayBeTailOf({ line: head, target, habits, wasTyping }: Judged, tail: Li
   const isUnfinished = wasTyping ? target.kind === 'scanner' : habits && hasSuffix(tail);
   if (isUnfinished) return pace <= SLOWEST_SCANNER_MS;
   // The head may be a quantity, or a whole code from a scanner with no suffix.
-  if (startsAnotherCode(head.typed, tail.typed, habits)) return false;
+  const startsAfterNumber = /\d$/.test(head.typed) && /^[a-z*+\]]/i.test(tail.typed);
+  const startsAnotherCode = startsAfterNumber || isFamiliar(tail.typed, habits);
+  if (startsAnotherCode && !isFamiliar(whole, habits)) return false;
   return pace <= (habits?.slowestPace ?? SLOWEST_SCANNER_MS);
 }
 
@@ -102,6 +106,13 @@ export function createJudge(): Judge {
       return verdict;
     },
     hasSeenScanner: () => habits !== null,
+    completesScan(line) {
+      if (!before || hasSuffix(before.line) || gapBefore(line) >= STALL_MS) return false;
+      const head = before.line.typed;
+      // A lone key after a whole code is more likely the start of its quantity.
+      if (line.pace === null && isFamiliar(head, before.habits)) return false;
+      return isFamiliar(head + line.typed, before.habits) && afterPause(line, before) !== null;
+    },
     startAfresh() {
       // The second half of its suffix may still come.
       before = before && hasSuffix(before.line) ? { ...before, wasTyping: true } : null;

@@ -3,7 +3,6 @@
  * and typists roll their keys, so a line is handed over whole, to be judged once.
  */
 import { isValidGtin } from '@/core/barcode/gtin';
-import { isLongProductNumber } from '@/core/barcode/label';
 import type { Clock } from '@/core/clock';
 import { createStore } from '@/core/store';
 
@@ -26,6 +25,7 @@ export interface LineTaker {
   textAfter(edit: Edit | null): string;
   /** How long a tap waits for the rest of a scan that may be under way. */
   tapWaits(): 'never' | 'briefly' | 'for-silence';
+  completesScan(line: Line): boolean;
   take(line: Line): void;
 }
 
@@ -62,10 +62,8 @@ export function createLineReader(clock: Clock, taker: LineTaker): LineReader {
       if (wait === 'never' || (wait === 'briefly' && pace > SLOWEST_SCANNER_MS)) return 0;
       if (wait === 'briefly') return Math.max(TAP_PAUSE_MS, 1.5 * pace);
     }
-    const mendsStall =
-      lastLine?.ending === 'pause' && isLongProductNumber(lastLine.typed + line.typed);
-    const isWhole =
-      line.pasted || mendsStall || (line.typed.length === 13 && isValidGtin(line.typed));
+    const isEan13 = line.typed.length === 13 && isValidGtin(line.typed);
+    const isWhole = line.pasted || isEan13 || taker.completesScan(line);
     return isWhole ? Math.min(SILENCE_MS, Math.max(WHOLE_PAUSE_MS, 2.5 * pace)) : SILENCE_MS;
   }
 

@@ -33,7 +33,8 @@ function looksLikeCode(text: string): boolean {
 function isScanOnScanner(line: Line, { text }: Target, signs: Signs): boolean {
   if (signs.likeLastScan || isLongProductNumber(line.typed)) return true;
   if (hasSuffix(line) && text === '') return signs.couldBeCode || signs.pace <= MACHINE_MS;
-  return line.typed.length >= SHORTEST_CODE && signs.pace <= QUICK_SCANNER_MS;
+  const hasPrefix = /^[*+\]]/.test(line.typed);
+  return line.typed.length >= SHORTEST_CODE && (hasPrefix || signs.pace <= QUICK_SCANNER_MS);
 }
 
 /** A first scan is known only by a product number that would spoil the text before it. */

@@ -42,6 +42,7 @@ export function createLoopKeys(
       // The start of a scan would spoil the digits that Done is about to save.
       return target().kind === 'tapped-quantity' ? 'for-silence' : 'briefly';
     },
+    completesScan: judge.completesScan,
     take: (line) => loop.runStep(() => take(line)),
   });
 
