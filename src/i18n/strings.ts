@@ -107,7 +107,7 @@ function explain(notice: Notice): string {
     case 'new-place':
       return `Now in ${place(notice.label.barcode)}`;
     case 'shelf-seen':
-      return `${quoted(notice.label.barcode)} looks like a shelf’s label.`;
+      return `Go to ${place(notice.label.barcode)}`;
     case 'location-unchanged':
       return 'Those counts are already there. Name another location.';
     case 'location-too-long':
@@ -325,7 +325,6 @@ export const strings = {
     title: 'Scanner',
     close: 'Close',
     changeFrom: (location: Location): string => `${place(location)}, change`,
-    goTo: (name: string): string => `Go to ${place(name)}`,
     countLabel: 'Count it as an item',
     aim: 'Hold a barcode inside the frame',
     outside: 'Move the barcode into the frame',

@@ -25,6 +25,8 @@ export interface ButtonProps extends Omit<TouchableProps, 'children'> {
   /** For the main action of a screen. */
   tall?: boolean;
   busy?: boolean;
+  /** The most that the title takes. The rest is cut. */
+  lines?: number;
 }
 
 export function Button({
@@ -34,6 +36,7 @@ export function Button({
   size = 'strong',
   tall,
   busy,
+  lines,
   style,
   ...rest
 }: ButtonProps): ReactNode {
@@ -50,7 +53,12 @@ export function Button({
     >
       {busy && <ActivityIndicator aria-hidden color={palette[ink]} />}
       {icon && !busy && <Icon name={icon} tone={ink} size={20} />}
-      <AppText size={size} tone={ink} style={[layout.shrink, layout.centredText]}>
+      <AppText
+        size={size}
+        tone={ink}
+        numberOfLines={lines}
+        style={[layout.shrink, layout.centredText]}
+      >
         {title}
       </AppText>
     </Touchable>

@@ -4,7 +4,7 @@ import { strings } from '@/i18n/strings';
 import type { MessageProps } from './Message';
 
 /** These only tell. Every other notice is a warning. */
-const PLAIN_NEWS: Notice['kind'][] = ['new-place', 'shelf-seen', 'rest-of-pull', 'moved'];
+const PLAIN_NEWS: Notice['kind'][] = ['new-place', 'rest-of-pull', 'moved'];
 
 export function noticeMessage(notice: Notice | null): MessageProps {
   if (!notice) return { text: null };

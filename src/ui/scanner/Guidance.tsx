@@ -7,7 +7,7 @@ import type { AimHint } from '@/core/labelPicker';
 import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
-import { Button, type ButtonProps } from '@/ui/components/Button';
+import { Button } from '@/ui/components/Button';
 import { Message, useAnnouncement } from '@/ui/components/Message';
 import { noticeMessage } from '@/ui/components/noticeMessage';
 import { corner, layout, space, useLook } from '@/ui/theme';
@@ -35,70 +35,81 @@ export function Guidance({ actions, teachesAim, ...props }: GuidanceProps): Reac
   const hint = useWatchable(props.hint);
 
   if (typeof caption === 'string') return <Hint text={caption.slice(-MAX_BARCODE_LENGTH)} />;
-  if (caption?.kind === 'shelf-seen') return <ShelfOffer label={caption.label} actions={actions} />;
-  if (caption?.kind === 'new-place') {
-    const asItem = { title: words.countLabel, onPress: actions.countShelfLabel };
-    return <Message {...noticeMessage(caption)} action={asItem} />;
+  if (caption?.kind === 'shelf-seen' || caption?.kind === 'new-place') {
+    return <Shelf notice={caption} actions={actions} />;
   }
   if (caption) return <Message {...noticeMessage(caption)} />;
 
   if (hint?.kind === 'outside') return <Hint text={words.outside} />;
   if (!hint) return teachesAim && <Hint text={words.aim} />;
   return (
-    <Offers>
-      <Offer
-        title={words.held[hint.kind]}
-        icon="scan"
-        look="card"
-        onPress={() => actions.openLabel(hint.label)}
-      />
-    </Offers>
+    <Button
+      title={words.held[hint.kind]}
+      icon="scan"
+      look="card"
+      onPress={() => actions.openLabel(hint.label)}
+      style={[styles.offer, styles.alone]}
+    />
   );
 }
 
 function Hint({ text }: { text: string }): ReactNode {
   return (
-    <AppText size="tag" style={[styles.hint, useLook().ground.card]}>
+    <AppText size="tag" style={[styles.hint, styles.alone, useLook().ground.card]}>
       {text}
     </AppText>
   );
 }
 
-function ShelfOffer({ label, actions }: { label: Label; actions: GuidanceActions }): ReactNode {
-  const title = words.goTo(label.barcode);
-  useAnnouncement(title);
+interface ShelfProps extends Pick<GuidanceProps, 'actions'> {
+  notice: Extract<Caption, { kind: 'shelf-seen' | 'new-place' }>;
+}
+
+/** The shelf that the camera offers, or that a scanner has gone to. It is never more than two lines. */
+function Shelf({ notice, actions }: ShelfProps): ReactNode {
+  const { ground } = useLook();
+  const text = strings.explain(notice);
+  useAnnouncement(text, notice);
   return (
-    <Offers>
-      <Offer
-        title={title}
-        icon="place"
-        look="soft"
-        onPress={actions.goToShelf}
-        style={styles.goTo}
+    <View style={styles.shelf}>
+      {notice.kind === 'shelf-seen' ? (
+        <Button
+          title={text}
+          icon="place"
+          look="soft"
+          lines={2}
+          onPress={actions.goToShelf}
+          style={[styles.offer, styles.first]}
+        />
+      ) : (
+        <View role="status" style={[styles.news, styles.first, ground.success]}>
+          <AppText size="strong" tone="onSuccess" numberOfLines={2}>
+            {text}
+          </AppText>
+        </View>
+      )}
+      <Button
+        title={words.countLabel}
+        look="card"
+        size="tag"
+        onPress={actions.countShelfLabel}
+        style={[styles.offer, layout.shrink]}
       />
-      <Offer title={words.countLabel} look="card" size="tag" onPress={actions.countShelfLabel} />
-    </Offers>
+    </View>
   );
 }
 
-function Offers({ children }: { children: ReactNode }): ReactNode {
-  return <View style={styles.offers}>{children}</View>;
-}
-
-function Offer({ style, ...button }: ButtonProps): ReactNode {
-  return <Button {...button} style={[styles.offer, style]} />;
-}
-
 const styles = StyleSheet.create({
+  alone: { alignSelf: 'center' },
   hint: {
-    alignSelf: 'center',
     textAlign: 'center',
     paddingHorizontal: space.md,
     paddingVertical: space.sm,
     borderRadius: corner.card,
     overflow: 'hidden',
   },
-  offers: { ...layout.row, justifyContent: 'center' },
-  offer: { ...layout.shrink, gap: space.xs + 2, borderRadius: corner.sheet },
-  goTo: { flexShrink: 0, maxWidth: '62%' },
+  shelf: { flexDirection: 'row', justifyContent: 'center', gap: space.sm },
+  first: { maxWidth: '60%' },
+  offer: { gap: space.xs + 2, borderRadius: corner.sheet },
+  news: { justifyContent: 'center', paddingHorizontal: space.lg, borderRadius: corner.sheet },
 });

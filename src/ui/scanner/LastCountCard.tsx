@@ -52,16 +52,18 @@ export function LastCountCard({ progress, location, actions }: LastCountCardProp
     <Card divided testID="last-save">
       <View style={styles.count}>
         <View role="status" style={styles.words}>
-          <AppText size="strong" numberOfLines={remark ? 1 : 2}>
-            {count.barcode}
-          </AppText>
+          <View style={styles.item}>
+            <AppText size="strong" numberOfLines={remark || was !== null ? 1 : 2}>
+              {count.barcode}
+            </AppText>
+            {was !== null && <CautionPill text={words.was(was)} />}
+          </View>
           {remark && (
             <AppText size="small" tone="muted" numberOfLines={2}>
               {remark}
             </AppText>
           )}
         </View>
-        {was !== null && <CautionPill text={words.was(was)} />}
         <AppText size="code">{count.stored}</AppText>
         {isUndone && (
           <Action title={words.redo} onPress={() => actions.redo(count)} style={styles.redo} />
@@ -118,6 +120,7 @@ function Action({ style, ...button }: ButtonProps): ReactNode {
 const styles = StyleSheet.create({
   count: { ...layout.row, minHeight: target.control, paddingHorizontal: space.lg },
   words: { ...layout.fill, paddingVertical: space.xs },
+  item: { ...layout.wrap, justifyContent: 'space-between', rowGap: 0 },
   actions: { flexDirection: 'row' },
   action: { paddingHorizontal: 0, gap: space.xs + 2 },
   redo: { paddingHorizontal: space.md, marginRight: -space.md },
