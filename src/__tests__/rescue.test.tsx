@@ -89,7 +89,8 @@ test.each([
 test('a rescue whose marker cannot be made says that it did not finish', async () => {
   await launchDamaged();
   phone.cannotCreateFiles = true;
-  await app.tap('Rescue counts').finally(() => (phone.cannotCreateFiles = false));
+  await app.tap('Rescue counts');
+  phone.cannotCreateFiles = false;
   expect(app.shows('The rescue did not finish')).toBe(true);
   await app.play(['tap Rescue_counts Continue']);
   expect(app.shows('2,000 records')).toBe(true);
@@ -199,6 +200,9 @@ describe('killed with three saves still in the log', () => {
       true,
       true,
     ]);
+    await app.tap('Dismiss');
+    await app.restart();
+    expect([app.shows(/records?$/), app.shows(/missing/)]).toEqual([true, false]);
   });
 
   test('a rescue reads them, and rewrites neither file', async () => {

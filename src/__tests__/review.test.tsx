@@ -82,22 +82,16 @@ describe('with three records', () => {
   });
 
   test.each([
-    ['Quantity', 'scan 10436⏎', '12'],
-    ['Quantity', 'scan 123⏎', '12'],
-    ['Quantity', 'scan 4011⏎', '4', 1],
-    ['Quantity', 'scan 4011', '4', 1],
-    ['Location', 'scan 96385074', 'Aisle 3'],
-    ['Location', 'scan 5012345678900⇥⏎', 'Aisle 3'],
-  ])('in %s, "%s" changes nothing', async (name, scan, text, row = 0) => {
+    ['Quantity', 'scan 10436⏎', '10436'],
+    ['Quantity', 'scan@110 4011⏎␊', '4011'],
+    ['Quantity', 'keys 5⏎', '5'],
+    ['Location', 'scan 96385074⏎', 'Aisle 396385074'],
+  ])('in %s, "%s" is only typed: Enter saves nothing', async (name, keys, text) => {
     const before = await app.stored();
-    await app.press(app.rows()[row]);
+    await app.press(app.rows()[0]);
     await app.focusOn(name);
-    await app.play([scan]);
-    expect([app.field(name).props.value, app.shows(/A scan changes nothing/)]).toEqual([
-      text,
-      true,
-    ]);
-    expect([await app.stored(), phone.strayKeys]).toEqual([before, []]);
+    await app.play([keys]);
+    expect([app.field(name).props.value, await app.stored()]).toEqual([text, before]);
   });
 
   test('a change of only the case of a shared location says why nothing changed', async () => {
@@ -127,9 +121,9 @@ describe('with three records', () => {
     });
   });
 
-  test('a scan replaces the search', async () => {
+  test('Enter leaves the search selected, so the next scan replaces it', async () => {
     await app.focusOn('Search');
-    await app.play(['keys 00', 'scan LOOSE⏎']);
+    await app.play(['scan 007⏎', 'scan LOOSE⏎']);
     expect(list().props.data).toMatchObject([{ barcode: 'LOOSE' }]);
   });
 

@@ -22,6 +22,7 @@ describe('Share', () => {
     await app.toggle('Protect for spreadsheets');
     await app.tap('Export & Share');
     expect(phone.shared[0].text).toMatch(/updated_at\r\n"007";Backroom;4;code128;[^;]+Z\r\n$/);
+    expect(app.shows(`Made ${phone.shared[0].uri.split('/').at(-1)}, with 1 row`)).toBe(true);
   });
 
   test('a double tap exports once, and a second export leaves the first file alone', async () => {
@@ -74,10 +75,10 @@ app.on('android', () => {
     await app.play(['tap Save_to_Folder']);
     const [name] = readdirSync(folder);
     expect(readFileSync(join(folder, name), 'utf8').split('\r\n')).toHaveLength(5);
-    expect(app.shows(`Saved ${name}`)).toBe(true);
+    expect(app.shows(`Saved ${name}, with 3 rows`)).toBe(true);
 
     await app.play(['tap Save_to_Folder']);
-    expect(app.shows(`Saved ${name.replace('.csv', ' (1).csv')}`)).toBe(true);
+    expect(app.shows(`Saved ${name.replace('.csv', ' (1).csv')}, with 3 rows`)).toBe(true);
   });
 });
 

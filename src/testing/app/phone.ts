@@ -37,6 +37,7 @@ export function resetPhone() {
     /** Android writes what fits, and says nothing. */
     writesShort: false,
     undeletable: false,
+    cannotCreateFiles: false,
     /** Null if the Counter backs out of the picker. */
     pickedFolder: null,
     /** The text input with the native focus, the view of another control, or null. */

@@ -69,7 +69,11 @@ export class NativeCamera extends Component {
     const reordered = Object.fromEntries(Object.entries(result).reverse());
     this.props.barcodeScannerSettings.barcodeTypes
       .filter((type) => systemType(type) === systemType(result.type))
-      .forEach((_, n) => emit(this, 'onBarcodeScanned', n === 0 ? result : reordered));
+      .forEach((_, n) => this.send(n === 0 ? result : reordered));
+  }
+
+  send(result) {
+    emit(this, 'onBarcodeScanned', result);
   }
 
   failToBind() {
