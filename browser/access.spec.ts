@@ -21,6 +21,12 @@ for (const colorScheme of ['light', 'dark']) {
 function findFaults() {
   const scrolls = (e) =>
     e && (/auto|scroll/.test(getComputedStyle(e).overflowY) || scrolls(e.parentElement));
+  // The Scanner's location and last count, and the sheet's location, keep to their lines on purpose.
+  const isClamped = (e) =>
+    e.matches(':is([data-testid="scanner-top"], [data-testid="sheet"]) [dir]') &&
+    /^(M{40}|W{64})$|^(In|Undone:) .*M{40}/.test(e.textContent) &&
+    e.role !== 'heading' &&
+    getComputedStyle(e).textOverflow === 'ellipsis';
   return [...document.querySelectorAll('[dir="auto"], button, [role="tab"]')]
     .filter(
       (e) => !e.closest('[aria-hidden="true"]') && e.checkVisibility({ opacityProperty: true }),
@@ -31,6 +37,7 @@ function findFaults() {
       const unreachable = (box.top < -1 || box.bottom > innerHeight + 1) && !scrolls(e);
       const cut =
         e.tagName !== 'INPUT' &&
+        !isClamped(e) &&
         (e.scrollWidth > e.clientWidth + 1 || e.scrollHeight > e.clientHeight + 2);
       const small = e.tagName === 'BUTTON' && Math.min(box.width, box.height) < 48;
       return outside || unreachable || cut || small;
@@ -84,32 +91,86 @@ const overlap = (a, b) =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
 const boxesOf = (locators) => Promise.all(locators.map((each) => each.boundingBox()));
 
+const KEYS = [...'0123456789', 'Backspace', 'Plus', 'Times', 'Done'];
+const keysOf = (counter) => boxesOf(KEYS.map((name) => counter.button(name)));
+
 for (const { viewport, insets } of SMALL_PHONES) {
-  test(`at ${viewport.width}x${viewport.height}, no control is on the frame, an inset, a digit or Done`, async ({
-    counter,
-    page,
-  }) => {
-    await page.setViewportSize(viewport);
-    await counter.setInsets(insets);
-    await counter.open();
-    await counter.start(LONG_PLACE.location);
-    await counter.scan(EAN);
-    const taken = await boxesOf([
-      page.getByTestId('scan-frame'),
-      ...[...'0123456789', 'Done'].map((name) => counter.button(name)),
-    ]);
-    taken.push(
-      { ...viewport, x: 0, y: 0, height: insets.top },
-      { ...viewport, x: 0, y: viewport.height - insets.bottom },
-    );
-    await counter.finish(12);
-    for (const step of ['tap Undo', 'tap Redo', `scan ${LONG_PLACE.location}⏎`]) {
-      await counter.play([step], 500);
-      const boxes = await boxesOf([counter.lastSave, ...(await page.getByRole('button').all())]);
-      expect(boxes.filter((box) => taken.some((other) => overlap(box, other)))).toEqual([]);
-    }
+  test.describe(`at ${viewport.width}x${viewport.height}`, () => {
+    test.use({ viewport });
+    test.beforeEach(async ({ counter }) => {
+      await counter.setInsets(insets);
+      await counter.open();
+      await counter.start(LONG_PLACE.location);
+      await counter.scan(EAN);
+    });
+
+    test('no control is on the frame or an inset, and none that changes anything is under a key', async ({
+      counter,
+      page,
+    }) => {
+      const keys = await keysOf(counter);
+      const frame = page.getByTestId('scan-frame');
+      const bars = [
+        { ...viewport, x: 0, y: 0, height: insets.top },
+        { ...viewport, x: 0, y: viewport.height - insets.bottom },
+      ];
+      await counter.finish(12);
+      for (const step of ['tap Undo', 'tap Redo', `scan ${LONG_PLACE.location}⏎`]) {
+        await counter.play([step], 500);
+        const taken = [...bars, ...(await boxesOf(await frame.all()))];
+        const controls = page.getByRole('button').or(page.getByRole('switch'));
+        for (const control of [counter.lastSave, ...(await controls.all())]) {
+          const name = await control.evaluate((e) => e.ariaLabel ?? e.textContent);
+          const isHarmless = /Type Barcode|Torch|Zoom|Use the camera/.test(name);
+          const box = await control.boundingBox();
+          const met = (isHarmless ? taken : [...taken, ...keys]).filter((b) => overlap(box, b));
+          expect(met, name).toEqual([]);
+        }
+      }
+    });
+
+    test('the keypad and Done never move while the sheet is open', async ({ counter }) => {
+      const places = await keysOf(counter);
+      await counter.finish(12);
+      for (const [step, shown] of [
+        [`scan ${EAN.text}⏎`, /^Existing/],
+        ['tap Done', /^Enter a whole number/],
+        ['tap Plus', /^For a second pile/],
+        ['tap Backspace 4 Times 1 2', '= 48'],
+        [`scan ${LONGEST.barcode}⏎`, /^Not saved yet/],
+        [`scan ${LONGEST.barcode}W⏎`, /too long/],
+      ]) {
+        await counter.play([step], 500);
+        await expect(counter.text(shown).last()).toBeVisible();
+        expect(await keysOf(counter), step).toEqual(places);
+      }
+    });
   });
 }
+
+test('Tab leads through the controls on Count, and Enter presses one', async ({
+  counter,
+  page,
+}) => {
+  await counter.open();
+  await counter.start('Aisle 3');
+  await counter.count(EAN.text, 1);
+  await counter.tap('Close');
+  for (const control of [
+    page.getByRole('button', { name: /^Aisle 3/ }),
+    page.getByRole('tab', { name: 'Review' }),
+    counter.button('Menu'),
+    counter.button('Start Counting'),
+  ]) {
+    await expect(async () => {
+      await page.keyboard.press('Tab');
+      await counter.look();
+      await expect(control).toBeFocused({ timeout: 100 });
+    }).toPass({ intervals: [0], timeout: 30_000 });
+  }
+  await page.keyboard.press('Enter');
+  await expect(counter.field('Location')).toBeFocused();
+});
 
 test('with reduced motion the toast does not move', async ({ counter, page }) => {
   await page.emulateMedia({ reducedMotion: 'reduce' });

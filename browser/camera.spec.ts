@@ -33,6 +33,31 @@ test('Change Location keeps the entry, and Back closes one thing at a time', asy
   await expect(counter.text('1 record')).toBeVisible();
 });
 
+test("the browser's Back closes only the topmost layer, time after time", async ({
+  counter,
+  page,
+}) => {
+  async function backFrom(address, revealed) {
+    await expect(page).toHaveURL(address);
+    await page.goBack();
+    await expect(revealed).toBeVisible();
+  }
+  await counter.count(EAN.text, 1);
+  for (let round = 0; round < 3; round++) {
+    await counter.play(['tap Recent_counts'], 500);
+    await counter.recentSummary(0).click();
+    await counter.inRecent(0, 'Count again').click();
+    await counter.play(['tap 4', 'tap Change_Location'], 500);
+    await backFrom('/location', counter.sheet);
+    await expect(counter.field('Quantity')).toHaveValue('4');
+    await backFrom('/quantity', counter.inRecent(0, 'Count again'));
+    await backFrom('/recent', counter.button('Type Barcode'));
+    await counter.tap('Type Barcode');
+    await backFrom('/type-barcode', counter.button('Close'));
+  }
+  await backFrom('/scan', counter.text('1 record'));
+});
+
 test('torch and zoom reach the camera, which is released on leaving', async ({ counter, page }) => {
   await page.getByRole('switch', { name: 'Torch' }).click();
   await counter.tap('Zoom off');

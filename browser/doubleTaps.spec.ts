@@ -27,16 +27,16 @@ async function walk(counter, hit) {
   await tap('Cancel', 'Done', 'Undo', 'Redo');
   await scan('Bay 7');
   await tap('Count it as an item', 'Cancel', 'Recent counts');
+  await hit(counter.recentSummary(0));
   await hit(counter.inRecent(0, 'Count again'));
   await tap('Cancel');
-  await hit(counter.recentRows.first());
   await hit(counter.inRecent(0, 'Move this'));
   await tap('Bay 4', 'Cancel');
   await hit(counter.inRecent(0, 'Move this'));
   await tap('Bay 4', 'Move', 'Recent counts');
-  await hit(counter.recentRows.nth(1));
+  await hit(counter.recentSummary(1));
   await hit(counter.inRecent(1, 'Undo'));
-  await tap('Back', 'Close');
+  await tap('Back', 'Use the camera', 'Close');
 
   await tab('Review');
   await hit(counter.rows.first());

@@ -9,6 +9,8 @@ export { expect };
 export const EAN = { bcid: 'ean13', text: '5012345678900' };
 export const OTHER_EAN = { bcid: 'ean13', text: '4006381333931' };
 
+export const WARNING_PULSES = 3;
+
 /** Every test fails if the app asks for anything beyond its own server, logs or throws. */
 export const test = base.extend({
   launchOptions: [launchOptions(), { scope: 'worker' }],

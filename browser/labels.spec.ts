@@ -67,6 +67,39 @@ test('the product code wins over its marketing QR, and opens once', async ({ cou
   await expect(counter.sheet).toContainText('Backroom');
 });
 
+test('what the camera sees under the sheet opens only if it is a new item, and still there', async ({
+  counter,
+  page,
+}) => {
+  const hold = async (...prints) => {
+    await show(page, ...prints);
+    await untilDecoded(page, ENOUGH_PICTURES);
+  };
+  const opened = counter.sheet.getByRole('heading');
+  await counter.scan(EAN);
+  await hold(OTHER_EAN);
+  await hold();
+  await expect(opened).toHaveText(EAN.text);
+  await counter.finish(1);
+  await hold();
+  await expect(counter.sheet).toBeHidden();
+
+  await counter.scan(EAN);
+  await hold(OTHER_EAN);
+  await counter.play(['tap 2 Done'], 0);
+  await expect(opened).toHaveText(OTHER_EAN.text);
+});
+
+test('a neighbour opens once the frame moves on to it', async ({ counter, page }) => {
+  await show(page, { ...EAN, top: 390 }, { ...OTHER_EAN, top: 680 });
+  await expect(counter.sheet).toContainText(EAN.text);
+  await counter.finish(1);
+  await untilDecoded(page, ENOUGH_PICTURES);
+  await expect(counter.sheet).toBeHidden();
+  await show(page, { ...EAN, top: 120 }, { ...OTHER_EAN, top: 390 });
+  await expect(counter.sheet).toContainText(OTHER_EAN.text);
+});
+
 test('a label that was just read says so, and one tap opens it', async ({ counter, page }) => {
   await show(page, EAN);
   await counter.tap('Cancel');

@@ -29,7 +29,7 @@ test('a whole stocktake: upgraded, 150 mixed items with slips and a restart, exp
     // The second shelf is forgotten, and its first five counts are moved afterwards.
     if (n === SHELF + 5) {
       await counter.tap('Recent counts');
-      await lookAndTap(counter.recentRows.nth(4));
+      await lookAndTap(counter.recentSummary(4));
       await lookAndTap(counter.inRecent(4, 'Move this'));
       await lookAndTap(counter.button(location));
       await lookAndTap(counter.button('Move'));
@@ -39,6 +39,7 @@ test('a whole stocktake: upgraded, 150 mixed items with slips and a restart, exp
       await counter.tap(location);
     }
 
+    if (n % 4 === 0 && n > 0) await counter.tap('Use the camera');
     if (n % 4 === 0) await counter.scan({ bcid: format, text: barcode });
     else if (n % 4 === 1) await counter.typeBarcode(barcode);
     else await counter.play([`scan ${barcode}${['⏎', '⇥', '⏎␊', ''][(n >> 2) % 4]}`], 0);

@@ -10,6 +10,8 @@ export interface Print {
   left?: number;
   /** Of its bars, in millimetres. */
   height?: number;
+  /** More of bwip-js's options. */
+  options?: { scale?: number; parsefnc?: boolean };
 }
 
 export interface StagedCamera {
@@ -92,9 +94,9 @@ export function stageCamera(): void {
 export async function show(page: Page, ...prints: Print[]): Promise<void> {
   const look = { scale: 2, padding: 14, backgroundcolor: 'FFFFFF', includetext: true };
   const images = await Promise.all(
-    prints.map(async ({ bcid, text, height = 14, ...place }) => {
+    prints.map(async ({ bcid, text, height = 14, options, ...place }) => {
       const size = /qrcode|datamatrix/.test(bcid) ? { scale: 3 } : { height };
-      const png = await toBuffer({ ...look, ...size, bcid, text });
+      const png = await toBuffer({ ...look, ...size, ...options, bcid, text });
       return { ...place, png: png.toString('base64') };
     }),
   );

@@ -38,7 +38,7 @@ export async function equip(context: BrowserContext): Promise<void> {
 
 /** Works the app as a person does, through the names on its controls. */
 export class Counter {
-  private throttle?: CDPSession;
+  private session?: Promise<CDPSession>;
 
   constructor(readonly page: Page) {}
 
@@ -70,25 +70,35 @@ export class Counter {
     return this.page.getByTestId('recent-row');
   }
 
-  /** A button in the nth recent count. */
+  /** The part of the nth recent count that opens it. */
+  recentSummary(n: number): Locator {
+    return this.recentRows.nth(n).getByRole('button').first();
+  }
+
+  /** A button in the nth recent count, once that is open. */
   inRecent(n: number, name: string): Locator {
     return this.recentRows.nth(n).getByRole('button', { name });
   }
 
+  devtools(): Promise<CDPSession> {
+    this.session ??= this.page.context().newCDPSession(this.page);
+    return this.session;
+  }
+
   /** A status bar, and a home bar or navigation buttons. */
   async setInsets(insets: { top: number; bottom: number }): Promise<void> {
-    const devtools = await this.page.context().newCDPSession(this.page);
+    const devtools = await this.devtools();
     await devtools.send('Emulation.setSafeAreaInsetsOverride', { insets });
   }
 
   async slowDown(rate: number): Promise<void> {
-    this.throttle ??= await this.page.context().newCDPSession(this.page);
-    await this.throttle.send('Emulation.setCPUThrottlingRate', { rate });
+    const devtools = await this.devtools();
+    await devtools.send('Emulation.setCPUThrottlingRate', { rate });
   }
 
   /** Like real hardware, it keeps its pace and stamps each key, however busy the page is. */
   async sendKeys(keys: ScriptKey[]): Promise<void> {
-    const devtools = await this.page.context().newCDPSession(this.page);
+    const devtools = await this.devtools();
     let at = Date.now();
     const sent = [];
     for (const { key: character, afterMs } of keys) {
@@ -101,7 +111,6 @@ export class Counter {
       sent.push(devtools.send('Input.dispatchKeyEvent', { ...event, type: 'keyUp' }));
     }
     await Promise.all(sent);
-    await devtools.detach();
   }
 
   /** Plays lines of a key script, each followed by `restMs`. */
@@ -118,6 +127,16 @@ export class Counter {
     return setTimeout(DOUBLE_TAP_MS);
   }
 
+  /** Notes each vibration from now on. The function that is returned gives their numbers of pulses. */
+  async feel(): Promise<() => Promise<number[]>> {
+    const pulses = await this.page.evaluateHandle(() => {
+      const felt: number[] = [];
+      navigator.vibrate = (pattern) => felt.push(Math.ceil([pattern].flat().length / 2)) > 0;
+      return felt;
+    });
+    return () => pulses.jsonValue();
+  }
+
   async tap(name: string): Promise<void> {
     await this.button(name).click();
   }
@@ -131,7 +150,7 @@ export class Counter {
   async doubleTap(control: Locator): Promise<void> {
     await control.click({ trial: true });
     const { x, y, width, height } = (await control.boundingBox())!;
-    const devtools = await this.page.context().newCDPSession(this.page);
+    const devtools = await this.devtools();
     const start = Date.now();
     for (const after of [0, 200]) {
       await setTimeout(after);
@@ -142,7 +161,6 @@ export class Counter {
         });
       }
     }
-    await devtools.detach();
   }
 
   async goTo(tab: string): Promise<void> {
@@ -169,6 +187,12 @@ export class Counter {
     await this.tap('Start Counting');
     await this.chooseLocation(location);
     await expect(this.button('Type Barcode')).toBeVisible();
+  }
+
+  /** Changes the location from the Scanner. */
+  async moveOn(location: string): Promise<void> {
+    await this.page.getByRole('button', { name: /, change$/ }).click();
+    await this.chooseLocation(location);
   }
 
   /** Shows a label until the sheet opens, then takes it away. */

@@ -100,7 +100,7 @@ export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourSt
   await counter.play(['tap Cancel'], 500);
   await counter.tap('Recent counts');
   await at('recent', /^replaced by/);
-  await counter.recentRows.first().getByRole('button').first().click();
+  await counter.recentSummary(0).click();
   await at('recent-open', 'Move…');
   await counter.inRecent(0, 'Move this').click();
   await at('move-location', 'Move to where?');
