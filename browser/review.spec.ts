@@ -67,7 +67,12 @@ test.describe('with one record', () => {
   });
 
   test("the browser's Back asks before it drops an edit", async ({ counter, page }) => {
-    const back = () => page.evaluate(() => history.back());
+    // Playwright's own goBack waits for a navigation, and a Back that is held makes none.
+    async function back() {
+      const devtools = await counter.devtools();
+      const { currentIndex, entries } = await devtools.send('Page.getNavigationHistory');
+      await devtools.send('Page.navigateToHistoryEntry', { entryId: entries[currentIndex - 1].id });
+    }
     const question = counter.text('Discard your changes?');
     await counter.rows.click();
     await counter.field('Quantity').fill('7');

@@ -34,8 +34,7 @@ test('the next shelf’s number is no quantity', async ({ counter }) => {
 
 test('a shelf’s label drops a correction that has no digits', async ({ counter }) => {
   await counter.start('A1');
-  await counter.count(EAN.text, 10);
-  await counter.play(['tap Count_again', 'scan A2⏎'], 500);
+  await counter.play([`scan ${EAN.text}⏎`, 'tap 1 0 Done', 'tap Count_again', 'scan A2⏎']);
   await expect(counter.button('A2, change')).toBeVisible();
   await expect(counter.sheet).toBeHidden();
   await counter.review();

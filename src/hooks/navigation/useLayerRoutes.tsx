@@ -72,9 +72,8 @@ export function useLayerRoutes(): ReactNode {
     }
 
     const unsubscribe = session.layers.subscribe(followSoon);
-    // The router must first have seen the route go, or it adds no history entry for the next.
+    // The router must first have seen a lone route, or it adds no history entry for the second.
     if (wentBack) timer = setTimeout(passBackOn);
-    else if (state.routes.length === 1) follow();
     else followSoon();
     return stop;
   }, [state, navigation, session]);

@@ -1,16 +1,15 @@
 /**
  * The router's guard does not see the browser's Back. Until the returned function is called, this
- * keeps it from the router, and goes forward again to the page's own address.
+ * cancels it. A browser lets a second Back through unless the page has been touched in between.
  */
 export function holdBrowserBack(onHeld: () => void): () => void {
-  const address = location.href;
-
-  function turnBack(event: PopStateEvent): void {
-    event.stopImmediatePropagation();
-    if (location.href === address) onHeld();
-    else history.forward();
+  function hold(event: NavigateEvent): void {
+    if (event.navigationType !== 'traverse' || !event.cancelable) return;
+    event.preventDefault();
+    onHeld();
   }
 
-  addEventListener('popstate', turnBack, { capture: true });
-  return () => removeEventListener('popstate', turnBack, { capture: true });
+  // Older browsers have no Navigation API.
+  window.navigation?.addEventListener('navigate', hold);
+  return () => window.navigation?.removeEventListener('navigate', hold);
 }
