@@ -17,9 +17,12 @@ const LOOKS = [
   { name: 'large-text', colorScheme: 'light', ...SMALL_PHONES[0], item: LONGEST },
 ] as const;
 
-const IN_README = ['light-home', 'light-scanner', 'light-quantity', 'dark-recent'];
+const IN_DOCS = [
+  ...['home', 'location', 'scanner', 'quantity'].map((stop) => `light-${stop}`),
+  ...['scanner-paused', 'recent-open'].map((stop) => `dark-${stop}`),
+];
 
-/** Takes the README's pictures, and one of every screen in every look for checking by eye. */
+/** Takes the manual's pictures, and one of every screen in every look for checking by eye. */
 async function main(): Promise<void> {
   const server = await serve();
   const browser = await chromium.launch(launchOptions());
@@ -41,8 +44,7 @@ async function main(): Promise<void> {
         const picture = `${name}-${stop}`;
         await page.waitForTimeout(200);
         await page.screenshot({ path: `test-results/screens/${picture}.png` });
-        if (IN_README.includes(picture))
-          await page.screenshot({ path: `docs/screens/${stop}.png` });
+        if (IN_DOCS.includes(picture)) await page.screenshot({ path: `docs/screens/${stop}.png` });
       });
       await context.close();
     }),

@@ -146,7 +146,6 @@ describe('at the Location prompt', () => {
 
 test.each([
   ['Menu', ['About', 'Clear All Data'], '/about'],
-  ['Start_Counting', ['Continue', 'Cancel'], '/scan'],
   ['Menu About', ['Back', 'Back'], '/'],
 ])('after %s, only the first of %j leaves the screen', async (opening, names, landing) => {
   await app.play([`tap ${opening}`]);

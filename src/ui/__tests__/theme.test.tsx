@@ -1,4 +1,4 @@
-import { palettes } from '@/ui/theme';
+import { looks, palettes } from '@/ui/theme';
 
 function luminance(hex) {
   const [r, g, b] = hex.match(/\w\w/g).map((pair) => {
@@ -14,7 +14,7 @@ function contrast(a, b) {
 }
 
 const PAIRS = [
-  ...['ink', 'muted', 'accent', 'danger'].flatMap((ink) =>
+  ...['ink', 'muted', 'accent', 'link', 'danger'].flatMap((ink) =>
     ['page', 'card', 'well'].map((ground) => [ink, ground, 4.5]),
   ),
   ['accent', 'accentWash', 4.5],
@@ -33,3 +33,13 @@ describe.each(Object.entries(palettes))('%s', (_, palette) => {
     expect(contrast(palette[ink], palette[ground])).toBeGreaterThanOrEqual(least);
   });
 });
+
+test.each(['ink', 'muted', 'link'])(
+  'over a white label, the camera’s %s has a contrast of 4.5',
+  (ink) => {
+    const { palette } = looks.camera;
+    const cover = Number(/[\d.]+(?=\))/.exec(palette.card));
+    const grey = Math.round(255 * (1 - cover)).toString(16);
+    expect(contrast(palette[ink], grey.repeat(3))).toBeGreaterThanOrEqual(4.5);
+  },
+);
