@@ -17,7 +17,8 @@ export interface Database {
 
 /**
  * `fullfsync` makes Apple's systems really flush. `secure_delete` zeroes deleted rows, and
- * `temp_store` keeps sorted copies of them off the disk.
+ * `temp_store` keeps sorted copies of them off the disk. The cache may grow to 32 MB, which holds
+ * 50,000 records: checks and exports visit the whole file out of order.
  */
 const CONNECTION_SETUP = `
   PRAGMA journal_mode = WAL;
@@ -25,7 +26,8 @@ const CONNECTION_SETUP = `
   PRAGMA fullfsync = ON;
   PRAGMA secure_delete = ON;
   PRAGMA cell_size_check = ON;
-  PRAGMA temp_store = MEMORY;`;
+  PRAGMA temp_store = MEMORY;
+  PRAGMA cache_size = -32000;`;
 
 async function prepare(sql: Sql, migrations: readonly Migration[]): Promise<void> {
   // Only reads, until the file is known to be one that this release may write to.

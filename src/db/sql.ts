@@ -73,12 +73,6 @@ export async function inTransaction<T>(sql: Sql, work: () => Promise<T>, opening
   }
 }
 
-/** For work that visits the whole file out of order, which the usual 2 MB of cache makes slow. */
-export async function withLargeCache<T>(sql: Sql, work: () => Promise<T>): Promise<T> {
-  await sql.script('PRAGMA cache_size = -32000');
-  return work().finally(() => sql.script('PRAGMA cache_size = -2000').catch(() => {}));
-}
-
 /** Moves the write-ahead log into the main file and empties it. */
 export async function emptyLog(sql: Sql): Promise<void> {
   const busy = await readValue<number>(sql, 'PRAGMA wal_checkpoint(TRUNCATE)');

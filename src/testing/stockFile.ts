@@ -5,7 +5,7 @@ import { checkDigit, withoutEanPadding } from '@/core/barcode/gtin';
 import { locationKey } from '@/core/records/location';
 import type { Count, StoredRecord } from '@/core/records/record';
 import { fold } from '@/core/text';
-import { inTransaction, withLargeCache } from '@/db/sql';
+import { inTransaction } from '@/db/sql';
 import { fillWith } from '@/repositories/sqlite/records';
 
 import { openFile, rawSql } from './nodeSql';
@@ -56,9 +56,7 @@ export async function writeStockFile(
   until = Date.now() - 1000,
 ): Promise<void> {
   const { sql } = await openFile(file);
-  await withLargeCache(sql, () =>
-    inTransaction(sql, () => fillWith(sql, recordsOf(counts, until))),
-  );
+  await inTransaction(sql, () => fillWith(sql, recordsOf(counts, until)));
   await sql.script('PRAGMA journal_mode = DELETE');
   await sql.close();
 }

@@ -1,6 +1,6 @@
 import { SCHEMA_TEXT } from '@/db/integrity';
 import { rekey } from '@/db/rekey';
-import { inTransaction, withLargeCache, type Sql } from '@/db/sql';
+import { inTransaction, type Sql } from '@/db/sql';
 
 import { addJournal } from './addJournal';
 import { addTwins } from './addTwins';
@@ -20,12 +20,10 @@ export const MIGRATIONS: readonly Migration[] = [
 
 /** One transaction for all steps, so an interrupted upgrade leaves the earlier version whole. */
 export function migrate(sql: Sql, from: number, migrations: readonly Migration[]): Promise<void> {
-  return withLargeCache(sql, () =>
-    inTransaction(sql, async () => {
-      for (const step of migrations.slice(from)) await step(sql);
-      await rekey(sql);
-      await sql.script(`UPDATE ledger SET schema = ${SCHEMA_TEXT}`);
-      await sql.script(`PRAGMA user_version = ${migrations.length}`);
-    }),
-  );
+  return inTransaction(sql, async () => {
+    for (const step of migrations.slice(from)) await step(sql);
+    await rekey(sql);
+    await sql.script(`UPDATE ledger SET schema = ${SCHEMA_TEXT}`);
+    await sql.script(`PRAGMA user_version = ${migrations.length}`);
+  });
 }

@@ -4,7 +4,7 @@ import { PAGE_SIZE, searchTerms } from '@/core/records/search';
 import type { Summary } from '@/core/records/totals';
 import { isBarcodeIntact, isWellFormed } from '@/core/storage/wellFormed';
 import { assertSound, checkWholeFile } from '@/db/integrity';
-import { withLargeCache, type Bindings, type Sql } from '@/db/sql';
+import { type Bindings, type Sql } from '@/db/sql';
 
 import { RECORD_COLUMNS } from './records';
 
@@ -78,32 +78,28 @@ function withoutKeys(rows: KeyedRow[]): ExportRow[] {
 }
 
 /** Sorts once, then fetches in batches, so that no single step holds up the screen. */
-export function selectForExport(
+export async function selectForExport(
   sql: Sql,
   location: LocationFilter,
   take: (batch: ExportRow[]) => void,
 ): Promise<void> {
   const [clause, bindings] = within(location);
-  return withLargeCache(sql, async () => {
-    await checkWholeFile(sql);
-    await sql.script(
-      'DROP TABLE IF EXISTS temp.export_order; CREATE TEMP TABLE export_order (seq)',
-    );
-    await sql.query(
-      `INSERT INTO export_order SELECT seq FROM records WHERE ${clause}
+  await checkWholeFile(sql);
+  await sql.script('DROP TABLE IF EXISTS temp.export_order; CREATE TEMP TABLE export_order (seq)');
+  await sql.query(
+    `INSERT INTO export_order SELECT seq FROM records WHERE ${clause}
        ORDER BY location_key, barcode`,
-      bindings,
-    );
-    for (let done = 0; ; done += EXPORT_BATCH_SIZE) {
-      const batch = await sql.query<KeyedRow>(
-        `SELECT barcode, location, quantity, format, updated_at AS updatedAt,
+    bindings,
+  );
+  for (let done = 0; ; done += EXPORT_BATCH_SIZE) {
+    const batch = await sql.query<KeyedRow>(
+      `SELECT barcode, location, quantity, format, updated_at AS updatedAt,
            barcode_key AS itemKey, barcode_folded AS folded, location_key AS placeKey
          FROM export_order CROSS JOIN records USING (seq)
          WHERE export_order.rowid > ? ORDER BY export_order.rowid LIMIT ${EXPORT_BATCH_SIZE}`,
-        [done],
-      );
-      if (batch.length === 0) return;
-      take(withoutKeys(batch));
-    }
-  });
+      [done],
+    );
+    if (batch.length === 0) return;
+    take(withoutKeys(batch));
+  }
 }

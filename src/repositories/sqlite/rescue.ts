@@ -5,7 +5,7 @@ import type { Place } from '@/core/records/totals';
 import { lossSince, together, type Loss, type Witness } from '@/core/storage/loss';
 import type { RescueReport } from '@/core/storage/outcomes';
 import type { Database } from '@/db/database';
-import { inTransaction, withLargeCache, type Sql } from '@/db/sql';
+import { inTransaction, type Sql } from '@/db/sql';
 
 import { putRecentLocation } from './places';
 import { fillWith } from './records';
@@ -74,23 +74,21 @@ export async function rescueInto(
     (await readIfSound<{ writes: number }>(damaged, 'SELECT writes FROM ledger')) ?? [];
   const rows = numbered(records);
   return database.run((sql) =>
-    withLargeCache(sql, () =>
-      inTransaction(sql, async () => {
-        await fillWith(sql, rows);
-        for (const { name, usedAt } of recent ?? []) {
-          const location = checkLocation(String(name));
-          if (!location.ok || location.value === null) continue;
-          await putRecentLocation(sql, location.value, String(usedAt));
-        }
-        const loss = together(
-          await shortfall(damaged, sql, rows.length),
-          hasGaps ? { records: 0, places: [] } : null,
-        );
-        const writes = ledger?.writes ?? (loss ? 0 : Infinity);
-        const lostWrites = lossSince(witness, { writes, records: rows.length });
-        await sql.query('UPDATE ledger SET writes = max(writes, ?)', [witness?.writes ?? 0]);
-        return { records: rows.length, loss: together(loss, lostWrites) };
-      }),
-    ),
+    inTransaction(sql, async () => {
+      await fillWith(sql, rows);
+      for (const { name, usedAt } of recent ?? []) {
+        const location = checkLocation(String(name));
+        if (!location.ok || location.value === null) continue;
+        await putRecentLocation(sql, location.value, String(usedAt));
+      }
+      const loss = together(
+        await shortfall(damaged, sql, rows.length),
+        hasGaps ? { records: 0, places: [] } : null,
+      );
+      const writes = ledger?.writes ?? (loss ? 0 : Infinity);
+      const lostWrites = lossSince(witness, { writes, records: rows.length });
+      await sql.query('UPDATE ledger SET writes = max(writes, ?)', [witness?.writes ?? 0]);
+      return { records: rows.length, loss: together(loss, lostWrites) };
+    }),
   );
 }
