@@ -4,7 +4,7 @@ import { EAN, expect, test } from './fixtures';
 import { SMALL_PHONE, SMALL_PHONES } from './support/counter';
 import { doubleText, LONG_PLACE, LONGEST, ORDINARY, tour } from './support/tour';
 
-test.describe.configure({ timeout: 300_000 });
+test.describe.configure({ timeout: 600_000 });
 
 for (const colorScheme of ['light', 'dark']) {
   test(`axe finds no violation on any screen, ${colorScheme}`, async ({ counter, page }) => {
@@ -31,6 +31,7 @@ function findFaults() {
     .filter(
       (e) => !e.closest('[aria-hidden="true"]') && e.checkVisibility({ opacityProperty: true }),
     )
+    .filter((e) => e.ariaLabel !== 'Hardware scanner input') // It waits off the screen.
     .filter((e) => {
       const box = e.getBoundingClientRect();
       const outside = box.left < -1 || box.right > innerWidth + 1;

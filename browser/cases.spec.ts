@@ -25,7 +25,8 @@ test('typed barcodes', async ({ counter, page }) => {
   await counter.start();
   for (const { typed, barcode, hint, refused } of typedBarcodes) {
     await test.step(JSON.stringify(typed), async () => {
-      await counter.typeBarcode(typed);
+      if (/[\r\t]/.test(typed)) await counter.play([`scan ${typed.replace('\r\n', '⏎␊')}`], 0);
+      else await counter.typeBarcode(typed);
       if (refused)
         await expect(page.getByRole('alert')).toContainText(REFUSALS[refused] ?? refused);
       else await expect(counter.sheet.getByRole('heading')).toHaveText(barcode);
@@ -89,7 +90,7 @@ test('cells of the CSV', async ({ counter, page }) => {
   }
 });
 
-const SYMBOLOGIES = { code39: 'code39ext', itf14: 'interleaved2of5', qr: 'qrcode' };
+const SYMBOLOGIES = { itf14: 'interleaved2of5', qr: 'qrcode' };
 
 /** The label behind a camera's event. Retail codes are as printed, whatever a phone pads them to. */
 function printOf({ event, barcode, format = event.type }) {
@@ -106,7 +107,8 @@ function printOf({ event, barcode, format = event.type }) {
 
 test('labels, through the decoder', async ({ counter, page }) => {
   await counter.open();
-  for (const scan of scans) {
+  // This decoder gives Code 39 as printed, and never as the extended kind.
+  for (const scan of scans.filter(({ event }) => event.type !== 'code_39_extended')) {
     await test.step(JSON.stringify(scan.event), async () => {
       await counter.start();
       await show(page, printOf(scan));

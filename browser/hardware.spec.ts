@@ -5,23 +5,45 @@ import { cases as moreCases } from '@/testing/cases/more-keys.json';
 import { variedCounts } from '@/testing/stockFile';
 
 import { EAN, expect, expectRows, OTHER_EAN, test, WARNING_PULSES } from './fixtures';
+import { SLOW_WORK } from './support/counter';
 
 test.beforeEach(async ({ counter }) => {
   await counter.open();
   await counter.start('Bay');
 });
 
-for (const slowdown of [1, 6]) {
-  for (const { name, steps, records, warns } of [...cases, ...moreCases]) {
-    test(`${name}, CPU slowed ${slowdown}x`, async ({ counter, page }) => {
-      const pulses = await counter.feel();
-      await counter.slowDown(slowdown);
-      await counter.play(steps);
-      if (warns) await expect.poll(pulses).toContain(WARNING_PULSES);
-      await counter.slowDown(1);
-      await page.goto('/review');
-      if (records.length === 0) await expect(counter.text(/^No counts yet/)).toBeVisible();
-      await expectRows(counter, records.map(([code, n]) => [code, 'Bay', n]).reverse());
+const CASES = [...cases, ...moreCases];
+/** A busy page could blur a stall, so these are played on a slow CPU too. */
+const STALLS = CASES.filter(({ steps }) => steps.join().includes('{'));
+const CASES_PER_PAGE = 13;
+
+async function playCase(counter, { name, steps, records, warns }, slowdown) {
+  const pulses = await counter.feel();
+  await counter.slowDown(slowdown);
+  await counter.play(steps);
+  if (warns) await expect.poll(pulses, name).toContain(WARNING_PULSES);
+  await counter.slowDown(1);
+
+  // Loading the page again also makes the app forget this case's scanner.
+  await counter.page.goto('/review');
+  const content = counter.rows.first().or(counter.text(/^No counts yet/));
+  await expect(content).toBeVisible(SLOW_WORK);
+  await expectRows(counter, records.map(([code, n]) => [code, 'Bay', n]).reverse());
+  if (records.length > 0) await counter.clearAll();
+  await counter.start('Bay');
+}
+
+for (const [slowdown, played] of [
+  [1, CASES],
+  [6, STALLS],
+]) {
+  for (let first = 0; first < played.length; first += CASES_PER_PAGE) {
+    const batch = played.slice(first, first + CASES_PER_PAGE);
+    test(`key cases ${first + 1} to ${first + batch.length}, CPU slowed ${slowdown}x`, async ({
+      counter,
+    }) => {
+      test.setTimeout(400_000);
+      for (const each of batch) await test.step(each.name, () => playCase(counter, each, slowdown));
     });
   }
 

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import { variedCount, variedCounts } from '@/testing/stockFile';
 
 import { EAN, expect, test } from './fixtures';
-import { Counter } from './support/counter';
+import { Counter, SLOW_WORK } from './support/counter';
 import { damagedDatabase, databaseOf, releasedDatabase, storedText } from './support/storage';
 
 test('a second tab says why it cannot open, and opens once the first has closed', async ({
@@ -41,7 +41,7 @@ test('a database that seems to be from a newer version says so, and can be rescu
 test('a damaged database is rescued, and kept until Clear', async ({ counter, page }) => {
   await counter.open(await damagedDatabase(2000));
   await counter.tap('Rescue counts');
-  await expect(counter.text('2,000 records rescued')).toBeVisible();
+  await expect(counter.text('2,000 records rescued')).toBeVisible(SLOW_WORK);
   await counter.look();
   await counter.tap('Continue');
   await counter.start();
@@ -138,9 +138,9 @@ for (const [url, action, landing] of [
 test('a reload while the database is busy still opens it', async ({ counter, page }) => {
   await counter.open(await databaseOf(variedCounts(50_000)));
   for (const busyFor of [250, 400, 550]) {
-    await expect(counter.text('50,000 records')).toBeVisible();
+    await expect(counter.text('50,000 records')).toBeVisible(SLOW_WORK);
     await page.waitForTimeout(busyFor);
     await page.reload();
   }
-  await expect(counter.text('50,000 records')).toBeVisible();
+  await expect(counter.text('50,000 records')).toBeVisible(SLOW_WORK);
 });

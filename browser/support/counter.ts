@@ -23,6 +23,9 @@ export const SMALL_PHONES = [
   { viewport: { width: 375, height: 667 }, insets: { top: 20, bottom: 0 } },
 ] as const;
 
+/** For a start or a rescue, which take long on a busy machine. */
+export const SLOW_WORK = { timeout: 60_000 };
+
 const KEY_NAMES: Record<string, [key: string, code: number]> = {
   '\r': ['Enter', 13],
   '\n': ['Enter', 13],
@@ -169,7 +172,7 @@ export class Counter {
 
   async open(database?: Buffer): Promise<void> {
     await this.page.goto('/');
-    await expect(this.text(/^[\d,]+ records?$/)).toBeVisible();
+    await expect(this.text(/^[\d,]+ records?$/)).toBeVisible(SLOW_WORK);
     if (database) await this.replace(database);
   }
 

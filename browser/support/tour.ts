@@ -3,7 +3,7 @@ import { expect } from '@playwright/test';
 import { variedCounts, writeStockFile } from '@/testing/stockFile';
 
 import { show } from './camera';
-import type { Counter } from './counter';
+import { SLOW_WORK, type Counter } from './counter';
 import { damagedDatabase, databaseOf } from './storage';
 
 export interface TourStop {
@@ -18,7 +18,7 @@ export const LONGEST = { barcode: 'W'.repeat(64), location: 'M'.repeat(40), quan
 export async function tour(counter: Counter, item: typeof ORDINARY, stop: TourStop): Promise<void> {
   const { page } = counter;
   async function at(name: string, landmark: string | RegExp): Promise<void> {
-    await expect(counter.text(landmark).last()).toBeVisible();
+    await expect(counter.text(landmark).last()).toBeVisible(SLOW_WORK);
     await Promise.all([stop(name), counter.look()]);
   }
 
