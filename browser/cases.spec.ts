@@ -92,6 +92,9 @@ test('cells of the CSV', async ({ counter, page }) => {
 
 const SYMBOLOGIES = { itf14: 'interleaved2of5', qr: 'qrcode' };
 
+/** No label makes this decoder give extended Code 39, or Android's word for no data. */
+const isFromALabel = ({ event }) => event.type !== 'code_39_extended' && event.raw !== 'null';
+
 /** The label behind a camera's event. Retail codes are as printed, whatever a phone pads them to. */
 function printOf({ event, barcode, format = event.type }) {
   const isRetail = /ean|upc/.test(format);
@@ -107,8 +110,7 @@ function printOf({ event, barcode, format = event.type }) {
 
 test('labels, through the decoder', async ({ counter, page }) => {
   await counter.open();
-  // This decoder gives Code 39 as printed, and never as the extended kind.
-  for (const scan of scans.filter(({ event }) => event.type !== 'code_39_extended')) {
+  for (const scan of scans.filter(isFromALabel)) {
     await test.step(JSON.stringify(scan.event), async () => {
       await counter.start();
       await show(page, printOf(scan));

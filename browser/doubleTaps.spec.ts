@@ -85,6 +85,8 @@ for (const viewport of [PHONE, SMALL_PHONE, { width: 375, height: 667 }]) {
     await walk(counter, async (control) => {
       await control.click();
       await counter.look();
+      const work = page.locator('[aria-busy="true"]').or(page.getByRole('progressbar'));
+      await expect(work).toHaveCount(0);
       screens.push(await screenOf(page));
     });
     await prepare();

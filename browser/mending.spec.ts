@@ -136,6 +136,7 @@ for (const confirm of ['Move', 'Done']) {
       await counter.inRecent(0, 'Move this').click();
     }
     await counter.chooseLocation('Loft');
+    if (confirm === 'Done') await counter.press('15');
     await expect(counter.text(/Bay 9 goes back to 10/)).toBeVisible();
     await counter.look();
     await counter.tap(confirm);
