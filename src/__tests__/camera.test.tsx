@@ -58,6 +58,13 @@ test('the torch is as it was left after a visit to another app', async () => {
   }
 });
 
+test('the torch is lit again when the camera comes back after a scanner', async () => {
+  await start();
+  await app.toggle('Torch');
+  await app.play([`scan ${EAN}⏎`, 'tap 1 Done Use_the_camera']);
+  expect(phone.camera.isLit).toBe(true);
+});
+
 app.on('ios', () => {
   test('a label beyond the edge of the screen never counts', async () => {
     await start();

@@ -59,3 +59,9 @@ app.on('android', () => {
     expect(app.path()).toBe('/location');
   });
 });
+
+test('the first location keeps its first character, though the clear button then appears', async () => {
+  await app.launch();
+  await app.start('A12');
+  expect(app.button('A12, change')).toBeVisible();
+});

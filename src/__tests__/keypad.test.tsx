@@ -94,3 +94,10 @@ test('a screen reader presses a key with no touch', async () => {
   await app.wait();
   expect(quantity()).toBe('12');
 });
+
+test('a tap in the gap between two keys goes to the nearer one', async () => {
+  const { x, y, width } = app.boxOf(app.button('1'));
+  await app.tapAt(x + width + 2, y + 20);
+  await app.tapAt(x + width + 6, y + 20);
+  expect(quantity()).toBe('12');
+});

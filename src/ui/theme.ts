@@ -98,7 +98,7 @@ export const layout = StyleSheet.create({
   stack: { gap: space.sm },
   tight: { gap: space.xs },
   centredText: { textAlign: 'center' },
-  /** Above the top edge, where it covers nothing and no browser can scroll to it. */
+  /** Above its parent's top edge, where it covers nothing and no browser can scroll to it. */
   offScreen: { position: 'absolute', left: 0, right: 0, bottom: '100%' },
 });
 

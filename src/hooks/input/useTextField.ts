@@ -43,8 +43,8 @@ export function useTextField(options: TextFieldOptions = {}): TextField {
       value: text,
       onChangeText: setText,
       onSubmitEditing: ({ nativeEvent }) => onEnter?.(nativeEvent.text),
-      selectTextOnFocus: selectsOnFocus,
-      // iOS's `autoFocus` ignores `selectTextOnFocus`.
+      // Not `selectTextOnFocus`: iOS's `autoFocus` ignores it, and Android selects again if the
+      // field changes its width, which would lose the first character typed.
       onFocus: selectsOnFocus ? select : undefined,
     },
   };

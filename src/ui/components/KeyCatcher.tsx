@@ -6,7 +6,7 @@ import { layout } from '@/ui/theme';
 
 import { BareInput, type FieldBinding } from './Field';
 
-/** A field beyond the screen's edge, since only a focused field receives a hardware scanner's keys. */
+/** A field above the page, out of sight, since only a focused field receives a hardware scanner's keys. */
 export function KeyCatcher({ field }: { field: FieldBinding }): ReactNode {
   return (
     <View style={[layout.offScreen, layout.row]}>

@@ -7,7 +7,7 @@ import { Icon, type IconName } from '@/ui/components/Icon';
 import { TapGateContext, tapOf } from '@/ui/components/Touchable';
 import { corner, PRESSED_OPACITY, space, useLook, type Tone } from '@/ui/theme';
 
-import type { Fingers } from './fingers';
+import { KEY_REACH, type Fingers } from './fingers';
 
 export interface KeyProps {
   fingers: Fingers;
@@ -43,6 +43,7 @@ export function Key(props: KeyProps): ReactNode {
       aria-label={name}
       aria-busy={status === 'busy'}
       disabled={disabled}
+      hitSlop={KEY_REACH}
       onTouchStart={(event) => fingers.land(view, event)}
       onTouchEnd={fingers.lift}
       onTouchCancel={fingers.cancel}

@@ -3,10 +3,13 @@ import type { GestureResponderEvent, View } from 'react-native';
 
 import type { Tap } from '@/core/input/taps';
 import { createStore, type Store } from '@/core/store';
-import { target } from '@/ui/theme';
+import { space, target } from '@/ui/theme';
 
 /** A finger that has slid this far was not typing. */
 const SLIDE = target.key;
+
+/** Half the gap between keys. A finger there presses the nearer one. */
+export const KEY_REACH = space.sm / 2;
 
 type Key = RefObject<View | null>;
 type Press = (tap: Tap) => void;
@@ -55,8 +58,9 @@ export function createFingers(): Fingers {
   function holdKeyUnder(finger: Finger): void {
     for (const key of keys.keys()) {
       key.current?.measure((_x, _y, width, height, left, top) => {
-        const [x, y] = [finger.x - left, finger.y - top];
-        if (x >= 0 && x < width && y >= 0 && y < height) held = { key, finger };
+        const isAcross = finger.x >= left - KEY_REACH && finger.x < left + width + KEY_REACH;
+        const isDown = finger.y >= top - KEY_REACH && finger.y < top + height + KEY_REACH;
+        if (isAcross && isDown) held = { key, finger };
       });
     }
   }

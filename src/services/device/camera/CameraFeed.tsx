@@ -61,7 +61,9 @@ function useIsAppInFront(): boolean {
 export function CameraFeed(props: CameraFeedProps): ReactNode {
   // Android loses the zoom whenever it opens the camera again, and sets it only if its value changes.
   const [nudge, setNudge] = useState(0);
-  // iOS puts the torch out behind another app, and lights it only when the prop changes.
+  // iOS lights the torch only when the prop changes on a running camera, and puts it out behind
+  // another app.
+  const [isReady, setReady] = useState(false);
   const isInFront = useIsAppInFront();
 
   function passOnRead(result: BarcodeScanningResult): void {
@@ -74,12 +76,13 @@ export function CameraFeed(props: CameraFeedProps): ReactNode {
     <CameraView
       {...lens().picture}
       facing="back"
-      enableTorch={props.torch && isInFront}
+      enableTorch={props.torch && isReady && isInFront}
       zoom={lens().zoom[props.zoom] * (1 + nudge)}
       barcodeScannerSettings={FORMATS}
       onBarcodeScanned={passOnRead}
       onCameraReady={() => {
         setNudge((last) => (last ? 0 : 0.001));
+        setReady(true);
         props.onReady();
       }}
       onMountError={props.onFailure}

@@ -43,7 +43,8 @@ export class NativeCamera extends Component {
   open() {
     if (this.isOpen) return;
     this.isOpen = true;
-    this.setTorch();
+    // iOS sets the torch before its session runs, which lights nothing.
+    if (isAndroid) this.setTorch();
     emit(this, 'onCameraReady');
   }
 

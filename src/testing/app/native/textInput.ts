@@ -9,6 +9,7 @@ import { Platform } from 'react-native';
 
 import { phone } from '../phone';
 import { measuring } from './boxes';
+import { boxOf } from './boxes';
 import { emit, nextFrame } from './bridge';
 import { click, hasRoomForFocus, nextStop } from './keyboardFocus';
 import { refOf, viewOfRef } from './views';
@@ -66,6 +67,7 @@ class NativeField extends Component {
     if (phone.focusFailures > 0) return void (phone.focusFailures -= 1);
     const hadFocus = phone.focus === this;
     moveFocus(this);
+    this.widthAtFocus ??= boxOf(viewOfRef(this)).width;
     if (isAndroid && this.raisesKeyboard) phone.keyboardShown = true;
     if (selects && this.props.selectTextOnFocus && !(isAndroid && hadFocus)) {
       this.selection = { start: 0, end: this.text.length };
@@ -88,8 +90,17 @@ class NativeField extends Component {
     if (start >= 0) this.selection = { start, end };
   }
 
+  /** Android's `selectTextOnFocus` also acts at the first layout of a field that has the focus. */
+  selectIfLaidOut() {
+    if (!isAndroid || !this.props.selectTextOnFocus || this.hasSelectedOnLayout) return;
+    if (boxOf(viewOfRef(this)).width === this.widthAtFocus) return;
+    this.hasSelectedOnLayout = true;
+    this.selection = { start: 0, end: this.text.length };
+  }
+
   /** Puts text in place of the selection. With no text, it is Backspace. */
   insert(text, { pasted = false } = {}) {
+    this.selectIfLaidOut();
     const { end } = this.selection;
     const start = text === '' && this.selection.start === end ? end - 1 : this.selection.start;
     if (start < 0) return;
