@@ -38,8 +38,10 @@ const actions = {
   undo: async (n) => rig.session.undo(n ? await row(n) : rig.session.progress.get().last),
   redo: async (n) => rig.session.redo(await row(n)),
   async edit(item, quantity, place) {
+    rig.session.leave();
     const [record] = await repository.find(item, 'A');
     await repository.edit(record.id, { quantity: Number(quantity), location: place });
+    rig.session.enter('scan');
   },
 };
 
@@ -61,7 +63,7 @@ test.each([
   ['count X 12, again 0 4 B, undo', 'X A 12', 'A'],
   ['count X 12, move 0 B, undo, redo 0', 'X B 12', 'B'],
   ['count X 12, move 0 B, count Y 1, undo 1', 'X A 12, Y B 1', 'B'],
-  ['count X 7, count X 30, edit X 30 B', 'X A 7, X B 30', 'A'],
+  ['count X 7, count X 30, edit X 30 B', 'X B 30', 'A'],
   ['count X 7, count X 30, edit X 31 A, move 0 B', 'X A 7, X B 31', 'B'],
   ['count X 5, go B, count X 7, move 1 B', 'X B 7', 'B'],
   ['count X 5, go B, count X 7, move 1 B, undo 0', 'X B 5', 'B'],
