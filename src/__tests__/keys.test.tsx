@@ -28,7 +28,7 @@ describe('on the Scanner', () => {
     await app.play(steps);
     expect([await records(), phone.strayKeys]).toEqual([expected.records, []]);
     const told =
-      /Not saved yet|not counted|own barcode|went on with|Enter a whole|Scan an item|too long|cut in two/;
+      /Not saved yet|not counted|Scanned again|went on with|Enter a whole|Scan an item|too long|in two parts/;
     if (warns) expect([warned(), app.spoken().join()]).toEqual([true, expect.stringMatching(told)]);
   });
 

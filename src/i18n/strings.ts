@@ -99,9 +99,9 @@ function explain(notice: Notice): string {
     case 'not-counted':
       return `${quoted(notice.typed)} was not counted.`;
     case 'scanned-again':
-      return 'That is this item’s own barcode.';
+      return 'Scanned again. A new digit starts the quantity again.';
     case 'scan-cut':
-      return 'That scan was cut in two. Scan again.';
+      return 'That scan came in two parts. Check the code.';
     case 'rest-of-pull':
       return `The scan went on with ${quoted(notice.typed)}, which was not used.`;
     case 'new-place':
@@ -420,12 +420,14 @@ export const strings = {
       `For a second pile, enter ${existing ?? 'the first pile'} + the rest.`,
     badCode: 'It cannot be saved. Tap Cancel.',
     opened: (barcode: string): string => `Quantity of ${barcode}`,
-    moves: (quantity: number): string => `Done moves this count (${quantity}) here`,
+    moves: (quantity: number): string =>
+      `Done moves this count (${quantity}) here, once you enter its quantity`,
     movesFrom: (from: Location): string => `It leaves ${place(from)}`,
     lookalike: {
       case: (barcode: string): string => `${barcode} has been counted. It differs only in case.`,
       'check-digit': (barcode: string): string =>
         `${barcode} has been counted. It differs only by the check digit.`,
+      stars: (barcode: string): string => `This code has been counted as ${barcode}.`,
       isbn: (barcode: string): string => `This book has been counted as ${barcode}.`,
     },
     countLookalike: (barcode: string): string => `Count ${barcode}`,

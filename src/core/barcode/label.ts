@@ -18,7 +18,7 @@ export interface Label {
 /** What is worth telling the Counter about a label. None of it blocks a count. */
 export type LabelNote = 'check-digit' | 'case' | 'gs1' | 'web-link';
 
-const TYPED_FORMAT = 'manual';
+export const TYPED_FORMAT = 'manual';
 
 /** Readers can be set to name the symbology before the payload: ]E0, ]C1, ]d2. */
 const SYMBOLOGY_PREFIX = /^(\][A-Za-z]\d\s*)+(?=.)/;

@@ -4,7 +4,7 @@ import { barcodeKey } from './label';
 
 export interface Lookalike {
   barcode: string;
-  differs: 'case' | 'check-digit' | 'isbn';
+  differs: 'case' | 'check-digit' | 'isbn' | 'stars';
 }
 
 const DIGITS = [...'0123456789'];
@@ -41,6 +41,8 @@ export function possibleLookalikes(code: string): Lookalike[] {
     ...marked('case', hasCase ? [code] : []),
     ...marked('check-digit', [...withCheckDigit, ...withoutIt]),
     ...marked('isbn', otherIsbn(code)),
+    // Records from before 1.3.0 kept the stars that a scanner sent around a Code 39.
+    ...marked('stars', [`*${code}*`]),
   ];
 }
 

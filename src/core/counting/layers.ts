@@ -2,6 +2,7 @@
  * The count loop is a stack of layers, with the Scanner at the bottom. Each is named for its route.
  * The top one shows and takes the keys, and Back takes it off. With no layers, the loop is closed.
  */
+import { TYPED_FORMAT } from '@/core/barcode/label';
 import { applyEdit, type Edit } from '@/core/input/fieldText';
 import type { Target } from '@/core/input/scanOrTyping';
 import type { Problem } from '@/core/problem';
@@ -61,7 +62,9 @@ export function targetOf(layers: Layer[]): Target {
   switch (top?.name) {
     case 'quantity': {
       const isTapped = top.open.tapped && hasDigits(top.open);
-      return { kind: isTapped ? 'tapped-quantity' : 'quantity', text: top.open.text };
+      const { text, label } = top.open;
+      const cameraCode = label.format === TYPED_FORMAT ? undefined : label.barcode;
+      return { kind: isTapped ? 'tapped-quantity' : 'quantity', text, cameraCode };
     }
     case 'type-barcode':
       return { kind: 'type-barcode', text: top.text };

@@ -2,7 +2,15 @@
 import { isLongProductNumber } from '@/core/barcode/label';
 
 import { isFamiliar, learnFrom, type Habits } from './habits';
-import { areApart, hasSuffix, lineOf, MACHINE_MS, SLOWEST_SCANNER_MS, type Line } from './line';
+import {
+  areApart,
+  hasSuffix,
+  lineOf,
+  MACHINE_MS,
+  SLOWEST_SCANNER_MS,
+  withoutRepeat,
+  type Line,
+} from './line';
 import { SILENCE_MS } from './lines';
 import { isScan, type Target } from './scanOrTyping';
 
@@ -99,7 +107,7 @@ export function createJudge(): Judge {
   return {
     verdictOn(line, target) {
       const onItsOwn: Verdict = isScan(line, target, habits)
-        ? { is: 'scan', line }
+        ? { is: 'scan', line: withoutRepeat(line) }
         : { is: 'typing' };
       const verdict = asContinuation(line) ?? onItsOwn;
       remember(line, target, verdict);

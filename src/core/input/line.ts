@@ -55,15 +55,21 @@ export function areApart(first: Line, second: Line): boolean {
   return other.pace > Math.max(MACHINE_MS, 2 * (code.pace ?? 0));
 }
 
-/** The lines in some keys. They are cut only at a pause, and only where that is certain. */
+/** Each way of cutting some keys in two at a pause. */
+function cutsIn(keys: Key[], ending: Line['ending']): [Line, Line][] {
+  const pauses = [...keys.keys()].filter((i) => i > 0 && keys[i]!.gap >= WHOLE_PAUSE_MS);
+  return pauses.map((i) => [lineOf(keys.slice(0, i)), lineOf(keys.slice(i), ending)]);
+}
+
+/** The lines in some keys. They are cut only where that is certain. */
 export function linesIn(keys: Key[], ending: Line['ending']): Line[] {
-  for (const [i, key] of keys.entries()) {
-    if (i === 0 || key.gap < WHOLE_PAUSE_MS) continue;
-    const [first, rest] = [lineOf(keys.slice(0, i)), lineOf(keys.slice(i), ending)];
-    // With no suffix, two pulls of the trigger run together.
-    const isRepeat = first.typed.length >= SHORTEST_CODE && rest.typed === first.typed;
-    if (isRepeat && !hasSuffix(rest)) return [first];
-    if (areApart(first, rest)) return [first, ...linesIn(rest.keys, ending)];
-  }
-  return [lineOf(keys, ending)];
+  const cut = cutsIn(keys, ending).find(([first, rest]) => areApart(first, rest));
+  return cut ? [cut[0], ...linesIn(cut[1].keys, ending)] : [lineOf(keys, ending)];
+}
+
+/** With no suffix, two pulls of the trigger run together. Only a scan may be halved so. */
+export function withoutRepeat(scan: Line): Line {
+  if (hasSuffix(scan) || scan.typed.length < 2 * SHORTEST_CODE) return scan;
+  const twice = cutsIn(scan.keys, 'pause').find(([first, rest]) => first.typed === rest.typed);
+  return twice?.[0] ?? scan;
 }

@@ -2,6 +2,7 @@
 import { isValidGtin } from '@/core/barcode/gtin';
 import { isLongProductNumber } from '@/core/barcode/label';
 import { isSum } from '@/core/records/quantity';
+import { sameShape } from '@/core/records/shape';
 
 import type { Habits } from './habits';
 import { hasSuffix, MACHINE_MS, SHORTEST_CODE, SLOWEST_SCANNER_MS, type Line } from './line';
@@ -13,6 +14,8 @@ const QUICK_SCANNER_MS = 60;
 export interface Target {
   kind: 'scanner' | 'type-barcode' | 'quantity' | 'tapped-quantity';
   text: string;
+  /** The open item's barcode, if the camera read it. */
+  cameraCode?: string;
 }
 
 interface Signs {
@@ -44,11 +47,14 @@ function isScanInTypeBarcode({ typed, to }: Line, signs: Signs): boolean {
   return isProduct && to !== typed;
 }
 
-function isScanInQuantity(line: Line, { kind }: Target, signs: Signs): boolean {
+function isScanInQuantity(line: Line, { kind, cameraCode }: Target, signs: Signs): boolean {
   if (looksLikeCode(line.typed) || (signs.likeLastScan && signs.couldBeCode)) return true;
+  const isMachine = hasSuffix(line) && signs.pace <= MACHINE_MS;
+  // Until its first scan pauses it, the camera can open the very label that a scanner is aimed at.
+  if (isMachine && signs.couldBeCode && sameShape(line.typed, cameraCode ?? '')) return true;
   // Nobody starts a number on the keypad and then hurries on with it at a keyboard.
   if (kind !== 'tapped-quantity') return false;
-  return (hasSuffix(line) && signs.pace <= MACHINE_MS) || (signs.couldBeCode && !isSum(line.typed));
+  return isMachine || (signs.couldBeCode && !isSum(line.typed));
 }
 
 export function isScan(line: Line, target: Target, habits: Habits | null): boolean {

@@ -62,7 +62,7 @@ export function useEntrySheet(): EntrySheetProps {
     notice: useNoticeIf(asks !== null),
     busy: useWatchable(session.writing, (writing) => writing === 'slowly'),
     onKey: session.keys.press,
-    onLetters: session.useLetters,
+    onLetters: session.showLetters,
     actions: session,
   };
 }

@@ -26,7 +26,10 @@ export function useLocationPrompt(
     initial: from ?? '',
     selectsOnFocus: true,
     selectsAfter: refusal,
-    onEnter: (typed) => session.submitLocation(typed, 'enter'),
+    onEnter(typed) {
+      session.keys.notePromptEnter();
+      session.submitLocation(typed, 'enter');
+    },
   });
 
   // A refusal stands until the text changes.

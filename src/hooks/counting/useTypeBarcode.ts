@@ -6,12 +6,18 @@ import type { TypeBarcodeProps } from '@/ui/screens/TypeBarcode';
 /** Type Barcode with letters. Its field starts with what was typed on the keypad. */
 export function useTypeBarcode(layer: Layer<'type-barcode'>): TypeBarcodeProps {
   const { session } = useStocktake();
-  const { text, binding } = useTextField({ initial: layer.text, onEnter: session.submitBarcode });
+  const { text, binding } = useTextField({
+    initial: layer.text,
+    onEnter(typed) {
+      session.keys.notePromptEnter();
+      session.submitBarcode(typed);
+    },
+  });
   return {
     field: binding,
     problem: text === layer.text ? layer.problem : null,
     onContinue: () => session.submitBarcode(text),
-    onUseKeypad: () => session.useKeypad(text),
+    onUseKeypad: () => session.showKeypad(text),
     onCancel: () => session.back('type-barcode'),
   };
 }

@@ -284,14 +284,14 @@ test('a tap on the bare Scanner asks for an item', () => {
 test('the ABC page keeps a refused text, and hands its text to the keypad', async () => {
   const { session } = rig;
   session.openTyping();
-  session.useLetters();
+  session.showLetters();
   session.submitBarcode('AB—1');
   expect(session.layers.get().at(-1)).toMatchObject({
     text: 'AB—1',
     problem: { kind: 'barcode-character' },
   });
   expect(session.typesLetters.get()).toBe(true);
-  session.useKeypad('AB-');
+  session.showKeypad('AB-');
   await rig.play(['tap 1 Continue']);
   expect([onSheet(), session.typesLetters.get()]).toEqual([[['AB-1', '']], false]);
 });
@@ -346,4 +346,35 @@ test.each([
   await rig.goTo('Loft');
   await rig.play([`scan ${scanned}⏎`]);
   expect(entries()[0].lookup.lookalike).toBeNull();
+});
+
+describe('on an item that the camera opened, before any hardware scan', () => {
+  beforeEach(async () => {
+    for (let frame = 0; frame < 3; frame++) {
+      rig.session.camera.see({ type: 'code128', data: '10433' }, 'inside');
+      await rig.wait(50);
+    }
+  });
+
+  test.each(['10433', '10434'])('a scan of the like code %s is no quantity', async (code) => {
+    await rig.play([`scan ${code}⏎`]);
+    expect([await stored(), onSheet(), rig.vibrations.at(-1)]).toEqual([
+      [],
+      [[code, '']],
+      'warning',
+    ]);
+  });
+
+  test.each(['keys@1 999999⏎', 'keys@50 12000⏎'])('"%s" is its quantity', async (step) => {
+    await rig.play([step]);
+    expect(await stored()).toEqual([['10433', Number(/\d+(?=⏎)/.exec(step))]]);
+  });
+});
+
+test('a code that was stored with its stars is offered', async () => {
+  await repository.upsert({ barcode: '*AB123*', format: 'manual', location: null, quantity: 10 });
+  await rig.play(['scan *AB123*⏎']);
+  rig.session.lookUpAgain(entries()[0].lookup.lookalike.barcode);
+  await rig.play(['tap 1 2 Done']);
+  expect(await stored()).toEqual([['*AB123*', 12]]);
 });

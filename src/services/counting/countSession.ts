@@ -52,8 +52,8 @@ export interface CountSession extends Pick<Loop, 'notice' | 'writing' | 'vibrate
   warnNoItem(): void;
   /** From the sheet, it starts with the open item's barcode. */
   openTyping(): void;
-  useLetters(): void;
-  useKeypad(text: string): void;
+  showLetters(): void;
+  showKeypad(text: string): void;
   submitBarcode(text: string): void;
   /** A tap on Cancel can wait for a scan to end, so it names the item that it was meant for. */
   cancel(entry: Entry): void;
@@ -146,8 +146,8 @@ export function createCountSession(parts: LoopParts): CountSession {
       loop.tell(null);
       loop.show({ name: 'type-barcode', text: openEntry()?.label.barcode ?? '', problem: null });
     }),
-    useLetters: on(['type-barcode'], () => typesLetters.set(true)),
-    useKeypad: on(['type-barcode'], (text: string) => {
+    showLetters: on(['type-barcode'], () => typesLetters.set(true)),
+    showKeypad: on(['type-barcode'], (text: string) => {
       codes.typedInPrompt({ text, confirms: false });
       typesLetters.set(false);
     }),

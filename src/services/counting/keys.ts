@@ -2,7 +2,7 @@ import { hasDigits, type Entry } from '@/core/counting/entry';
 import { SCANNER, targetOf, textAfter } from '@/core/counting/layers';
 import { editByPadKey, type PadKey } from '@/core/input/fieldText';
 import type { Judged } from '@/core/input/judge';
-import { hasSuffix, MACHINE_MS, type Line } from '@/core/input/line';
+import { hasSuffix, MACHINE_MS, WHOLE_PAUSE_MS, type Line } from '@/core/input/line';
 import { createLineReader, type LineReader } from '@/core/input/lines';
 import type { Watchable } from '@/core/store';
 
@@ -16,6 +16,8 @@ export interface LoopKeys extends Pick<LineReader, 'edit' | 'add' | 'expectsSuff
   /** What the field shows, with the keys that have not been judged yet. */
   text: Watchable<string>;
   press(key: PadKey): void;
+  /** A prompt's own field has just taken an Enter. The LF of a CR LF may land in this one. */
+  notePromptEnter(): void;
 }
 
 interface Takers {
@@ -100,13 +102,20 @@ export function createLoopKeys(
     return () => stops.forEach((stop) => stop());
   }
 
-  const { edit, add, expectsSuffix } = reader;
+  let promptEnterAt = -Infinity;
+  function add(characters: string, at: number): void {
+    const isEcho = at - promptEnterAt <= WHOLE_PAUSE_MS && !reader.isGathering();
+    if (characters !== '\r' || !isEcho) reader.add(characters, at);
+  }
+
+  const { edit, expectsSuffix } = reader;
   const keys: LoopKeys = {
     edit,
     add,
     expectsSuffix,
     text: { get: reader.text, subscribe },
     press: (key) => loop.runStep(() => press(key)),
+    notePromptEnter: () => void (promptEnterAt = loop.clock.now()),
   };
   return { keys, reader };
 }

@@ -11,7 +11,7 @@ export async function lookUp(repository: CountRepository, entry: Entry): Promise
   try {
     const [records, counted, [move]] = await Promise.all([
       repository.find(label.barcode, location),
-      alike.length > 0 ? repository.spellings(...alike) : [],
+      repository.spellings(...alike),
       isMoving ? repository.planMove([corrects], location) : [],
     ]);
     const lookalike = records.length === 0 ? lookalikeAmong(counted, label.barcode) : null;
