@@ -10,61 +10,56 @@ import { useWatchable } from '@/ui/useWatchable';
 /** Android reports no error for a camera that fails after binding. It just never gets ready. */
 const READY_WITHIN_MS = 5000;
 
+/** On Android a camera view that goes closes every camera, so the next is mounted only after it. */
+const RESTART_GAP_MS = 150;
+
 interface CameraControl {
   access: CameraAccess;
-  /** Changes when the camera is to be mounted afresh. Null while it may not be mounted. */
-  start: number | null;
+  isMounted: boolean;
   onReady(): void;
   onFailure(): void;
 }
 
-interface Feed {
-  start: number;
-  /** A camera that is `silent` has not got ready in time, but may yet. */
-  status: 'starting' | 'ready' | 'silent' | 'failed';
-}
+/** A camera that is `silent` has not got ready in time, but may yet. */
+type Feed = 'starting' | 'ready' | 'silent' | 'failed' | 'restarting';
 
-const isWell = ({ status }: Feed): boolean => status === 'starting' || status === 'ready';
-const restarted = (feed: Feed): Feed =>
-  isWell(feed) ? feed : { start: feed.start + 1, status: 'starting' };
+const hasFailed = (feed: Feed): boolean => feed === 'silent' || feed === 'failed';
 
 export function useCameraAccess(): CameraControl {
   const { session } = useStocktake();
   const isPaused = useWatchable(session.isCameraPaused);
   const [permission, request, reread] = useCameraPermissions();
-  const [feed, setFeed] = useState<Feed>({ start: 0, status: 'starting' });
+  const [feed, setFeed] = useState<Feed>('starting');
   const [isActive, setActive] = useState(true);
   const [noSettings, setNoSettings] = useState(false);
-  const onReady = (): void =>
-    setFeed((now) => (now.status === 'failed' ? now : { ...now, status: 'ready' }));
-  const onFailure = (): void => setFeed((now) => ({ ...now, status: 'failed' }));
+  const onReady = (): void => setFeed((now) => (now === 'failed' ? now : 'ready'));
+  const onFailure = (): void => setFeed('failed');
 
   // The permission may have been changed in Settings, and another app may have let the camera go.
   useEffect(() => {
     const subscription = AppState.addEventListener('change', (status) => {
       setActive(status === 'active');
       if (status !== 'active') return;
-      setFeed(restarted);
+      setFeed((now) => (hasFailed(now) ? 'restarting' : now));
       reread().catch(() => {});
     });
     return () => subscription.remove();
   }, [reread]);
 
-  const isMounted = Boolean(permission?.granted) && !isPaused;
-  const isAwaited = feed.status === 'starting' && isMounted && isActive;
+  const isWanted = Boolean(permission?.granted) && !isPaused;
   useEffect(() => {
-    if (!isAwaited) return;
-    const timer = setTimeout(
-      () => setFeed((now) => ({ ...now, status: 'silent' })),
-      READY_WITHIN_MS,
-    );
+    if (!isWanted || !isActive || (feed !== 'starting' && feed !== 'restarting')) return;
+    const timer =
+      feed === 'starting'
+        ? setTimeout(() => setFeed('silent'), READY_WITHIN_MS)
+        : setTimeout(() => setFeed('starting'), RESTART_GAP_MS);
     return () => clearTimeout(timer);
-  }, [isAwaited]);
+  }, [feed, isWanted, isActive]);
 
   function currentState(): CameraState {
     // A refused camera says so even while a scanner is in use, since it could not be resumed.
     if (permission?.granted && isPaused) return 'paused';
-    if (!isWell(feed)) return 'failed';
+    if (hasFailed(feed)) return 'failed';
     if (!permission) return 'checking';
     if (permission.granted) return 'running';
     if (permission.status !== 'denied') return 'unasked';
@@ -79,15 +74,15 @@ export function useCameraAccess(): CameraControl {
     },
     recheck: reread,
     settings: () => openSystemSettings().catch(() => setNoSettings(true)),
-    restart: async () => setFeed(restarted),
+    restart: async () => setFeed('restarting'),
     async resume() {
-      setFeed(({ start }) => ({ start: start + 1, status: 'starting' }));
+      setFeed('starting');
       session.resumeCamera();
     },
   };
   return {
     access: { state: currentState(), onStep: (step) => void steps[step]().catch(onFailure) },
-    start: isMounted ? feed.start : null,
+    isMounted: isWanted && feed !== 'restarting',
     onReady,
     onFailure,
   };

@@ -14,7 +14,7 @@ import { useCameraAccess } from './useCameraAccess';
 /** What changes with each item is handed over as watchables, so an item redraws only those parts. */
 export function useScanner(): Omit<ScannerProps, 'onClose'> {
   const { session } = useStocktake();
-  const { access, start, onReady, onFailure } = useCameraAccess();
+  const { access, isMounted, onReady, onFailure } = useCameraAccess();
   const [location] = useSetting('lastLocation');
   const [vibration, onVibration] = useSetting('vibrateOnScan');
   const [zoom, setZoom] = useSetting('zoom');
@@ -30,9 +30,8 @@ export function useScanner(): Omit<ScannerProps, 'onClose'> {
 
   return {
     access,
-    feed: start !== null && (
+    feed: isMounted && (
       <CameraFeed
-        key={start}
         torch={torch}
         zoom={zoom}
         onRead={onRead}

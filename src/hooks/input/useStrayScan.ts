@@ -6,6 +6,9 @@ import { useStocktake } from '@/providers/StocktakeProvider';
 import { NO_SYSTEM_KEYBOARD } from '@/services/device/keyFocus';
 import type { FieldBinding } from '@/ui/components/Field';
 
+/** A screen that comes back to the front joins the window late, and cannot take the focus before. */
+const FOCUS_LAG_MS = 100;
+
 /**
  * Notices a hardware scan on a screen where it counts nothing. The field takes the focus once, when
  * the screen comes to the front, so Tab leads on to the controls.
@@ -18,8 +21,9 @@ export function useStrayScan(): { hasScanned: boolean; field: FieldBinding } {
   useFocusEffect(
     useCallback(() => {
       const field = input.current;
-      field?.focus();
+      const timer = setTimeout(() => field?.focus(), FOCUS_LAG_MS);
       return () => {
+        clearTimeout(timer);
         field?.blur();
         setText('');
       };

@@ -8,10 +8,9 @@ import { putRecord, selectInPlace } from './records';
 
 export async function readItem(sql: Sql, barcode: string, locations: Location[]): Promise<Item> {
   const distinct = locations.filter((a, i) => locations.findIndex((b) => sameLocation(a, b)) === i);
-  const [counts, ...found] = await Promise.all([
-    selectCounts(sql, barcode),
-    ...distinct.map((location) => selectInPlace(sql, barcode, location)),
-  ]);
+  const counts = await selectCounts(sql, barcode);
+  const found = [];
+  for (const location of distinct) found.push(await selectInPlace(sql, barcode, location));
   return {
     counts,
     places: found.map(({ place }) => place),

@@ -6,11 +6,17 @@ import { useLook } from '@/ui/theme';
 import { dialogProps } from './dialogProps';
 import { useAnnouncement } from './Message';
 
+interface CoverProps {
+  name: string;
+  onEscape(): void;
+  children: ReactNode;
+}
+
 /** A page that fills the screen, over the Scanner. It exists only while it shows. */
-export function Cover({ name, children }: { name: string; children: ReactNode }): ReactNode {
+export function Cover({ name, onEscape, children }: CoverProps): ReactNode {
   useAnnouncement(name);
   return (
-    <View {...dialogProps(name)} style={[StyleSheet.absoluteFill, useLook().ground.page]}>
+    <View {...dialogProps(name, onEscape)} style={[StyleSheet.absoluteFill, useLook().ground.page]}>
       {children}
     </View>
   );

@@ -117,6 +117,8 @@ const styles = StyleSheet.create({
     minHeight: target.control,
     paddingHorizontal: space.md,
     paddingVertical: 0,
+    // iOS reuses a field's view, and would keep the alignment of the last one.
+    textAlign: 'left',
     fontVariant: ['tabular-nums'],
     // The box shows the focus.
     outlineWidth: 0,

@@ -57,6 +57,7 @@ export function EntrySheet(props: EntrySheetProps): ReactNode {
         {/* When these overflow, the most urgent is what stays in view. */}
         <ScrollView
           ref={messages}
+          tabIndex={0}
           keyboardShouldPersistTaps="always"
           onContentSizeChange={() => messages.current?.scrollToEnd({ animated: false })}
           contentContainerStyle={layout.tight}

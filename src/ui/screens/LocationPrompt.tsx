@@ -59,7 +59,7 @@ export function LocationPrompt({
     />
   );
   return (
-    <Cover name={title}>
+    <Cover name={title} onEscape={props.onCancel}>
       <Page header={{ title, exit }} keepsKeyboard>
         <Field
           {...field}

@@ -37,7 +37,7 @@ export function MoveCounts({ moves, to, notice, busy, ...props }: MoveCountsProp
     </>
   );
   return (
-    <Cover name={title}>
+    <Cover name={title} onEscape={props.onCancel}>
       <Page header={{ title, exit }} footer={footer} keepsKeyboard>
         {replaced > 0 && <Message look="caution" text={words.replaces(replaced, to)} />}
         {givenBack > 0 && moves.length > 1 && (

@@ -49,7 +49,7 @@ export function RecentCounts({ counts, failed, notice, ...props }: RecentCountsP
     <Spinner name={strings.loading} />
   );
   return (
-    <Cover name={words.title}>
+    <Cover name={words.title} onEscape={props.onClose}>
       <Header title={words.title} exit={{ title: strings.action.back, onPress: props.onClose }} />
       <View ref={listArea} collapsable={false} style={layout.fill}>
         <FlatList

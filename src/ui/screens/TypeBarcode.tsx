@@ -21,7 +21,7 @@ const words = strings.typeBarcode;
 export function TypeBarcode({ field, problem, ...props }: TypeBarcodeProps): ReactNode {
   const exit = { title: strings.action.cancel, onPress: props.onCancel };
   return (
-    <Cover name={words.title}>
+    <Cover name={words.title} onEscape={props.onCancel}>
       <Page header={{ title: words.title, exit }} keepsKeyboard>
         <Field
           {...field}

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import type { Entry } from '@/core/counting/entry';
 import { strings } from '@/i18n/strings';
 import { AppText } from '@/ui/components/AppText';
 import { Icon } from '@/ui/components/Icon';
 import { Message, useAnnouncement } from '@/ui/components/Message';
-import { layout } from '@/ui/theme';
+import { layout, space } from '@/ui/theme';
 
 import { mostUrgent, type Situation } from './mostUrgent';
 
@@ -38,7 +38,7 @@ export function ItemMessages({
 function Waiting({ text }: { text: string }): ReactNode {
   useAnnouncement(text);
   return (
-    <View role="status" style={layout.row}>
+    <View role="status" style={styles.waiting}>
       <Icon name="waiting" tone="muted" size={18} />
       <AppText size="tag" style={layout.fill}>
         {text}
@@ -46,3 +46,5 @@ function Waiting({ text }: { text: string }): ReactNode {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ waiting: { ...layout.row, paddingVertical: space.xs } });

@@ -97,6 +97,6 @@ const styles = StyleSheet.create({
   quantity: { textAlign: 'right' },
   barcode: {},
   sum: { letterSpacing: 2 },
-  tabStop: { flex: 0, width: 1, paddingHorizontal: 0, opacity: 0 },
+  tabStop: { flex: 0, width: 1, paddingHorizontal: 0, color: 'transparent' },
   result: { ...layout.row, gap: space.xs, paddingRight: space.md },
 });

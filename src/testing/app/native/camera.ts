@@ -38,10 +38,12 @@ export class NativeCamera extends Component {
   componentWillUnmount() {
     this.isAttached = false;
     if (phone.camera === this) phone.camera = null;
+    // Android's `unbindAll` also closes a view that has just been made in this one's place.
+    if (isAndroid) nextFrame(() => phone.camera && (phone.camera.isUnbound = true));
   }
 
   open() {
-    if (this.isOpen) return;
+    if (this.isOpen || this.isUnbound) return;
     this.isOpen = true;
     // iOS sets the torch before its session runs, which lights nothing.
     if (isAndroid) this.setTorch();
