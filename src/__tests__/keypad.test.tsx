@@ -41,7 +41,7 @@ test('a finger that slides right off its key does nothing, and one that rolls a 
   ]) {
     const { x, y, width, height } = app.boxOf(app.button(name));
     const finger = await land(name);
-    finger.moveTo(x + width / 2, y + height / 2 + slide);
+    finger.slideTo(x + width / 2, y + height / 2 + slide);
     finger.lift();
     await app.wait();
   }

@@ -109,7 +109,7 @@ describe('the hit test', () => {
 describe('a finger', () => {
   test.each([
     ['lifts', () => {}, ['A']],
-    ['slides off first', (finger) => finger.moveTo(300, 500), []],
+    ['slides off first', (finger) => finger.slideTo(300, 500), []],
   ])('that %s', async (_, meanwhile, expected) => {
     await draw(<Key name="A" />);
     const finger = await app.touch(app.button('A'));

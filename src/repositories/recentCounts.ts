@@ -2,7 +2,6 @@ import { barcodeKey } from '@/core/barcode/label';
 import {
   asRecent,
   countBehind,
-  isListed,
   MAX_RECENT_COUNTS,
   stillNeeded,
   type JournalCount,
@@ -30,7 +29,7 @@ function byItem(counts: JournalCount[]): JournalCount[][] {
 
 export async function listRecentCounts(sql: Sql): Promise<RecentCount[]> {
   return byItem(await selectCounts(sql))
-    .flatMap((counts) => counts.filter(isListed).map((count) => asRecent(count, counts)))
+    .flatMap((counts) => counts.filter((count) => count.isListed).map((count) => asRecent(count, counts)))
     .sort((a, b) => b.id - a.id)
     .slice(0, MAX_RECENT_COUNTS);
 }
@@ -59,7 +58,7 @@ export async function planMove(
 /** Gives whether it changed anything. */
 export async function trimJournal(sql: Sql): Promise<boolean> {
   const all = await selectCounts(sql);
-  const oldestId = all.filter(isListed)[MAX_RECENT_COUNTS - 1]?.id ?? 0;
+  const oldestId = all.filter((count) => count.isListed)[MAX_RECENT_COUNTS - 1]?.id ?? 0;
   const needed = byItem(all).flatMap((counts) => stillNeeded(counts, oldestId));
   if (all.length - needed.length < FEWEST_TRIMMED) return false;
   await inTransaction(sql, () => replaceCounts(sql, all, needed));

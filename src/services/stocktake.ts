@@ -72,12 +72,7 @@ async function assemble(): Promise<Stocktake> {
     else if (checked.error.fault === 'damaged') throw checked.error;
   }
 
-  const parts: LoopParts = {
-    repository,
-    settings,
-    clock,
-    vibrate,
-  };
+  const parts: LoopParts = { repository, settings, clock, vibrate };
   const stocktake: Stocktake = {
     ...parts,
     session: createCountSession(parts),

@@ -10,8 +10,6 @@ import type { Edit } from './fieldText';
 import { hasSuffix, lineOf, linesIn, SLOWEST_SCANNER_MS, WHOLE_PAUSE_MS } from './line';
 import type { Key, Line, Suffix } from './line';
 
-export { SLOWEST_SCANNER_MS };
-
 /** The pause that ends a line. */
 export const SILENCE_MS = 600;
 /** The least that a tap waits for another key. Radio packets come closer together than this. */

@@ -73,7 +73,7 @@ export function withRecords(item: Item, records: StoredRecord[]): Item {
 }
 
 /** The item once a count has changed, be it by a save, a correction, a move, Undo or Redo. */
-export function withCount(item: Item, count: JournalCount, newId: () => string): Item {
+export function withCount(item: Item, count: JournalCount, uuid: () => string): Item {
   const before = allCounts(item);
   const earlier = before.find(({ id }) => id === count.id);
   const counts = [count, ...before.filter((other) => other !== earlier)];
@@ -102,7 +102,7 @@ export function withCount(item: Item, count: JournalCount, newId: () => string):
   const remains = left && settled(left);
   // A record that moves keeps its id.
   const moved = remains ? undefined : left;
-  const arrived = to && settled(reached ?? blankRecord(item, count, moved, newId));
+  const arrived = to && settled(reached ?? blankRecord(item, count, moved, uuid));
   const records = [...untouched, remains, arrived].filter((record) => record !== undefined);
   return withRecords({ ...item, counts }, records);
 }
@@ -112,11 +112,11 @@ function blankRecord(
   item: Item,
   count: JournalCount,
   moved: StoredRecord | undefined,
-  newId: () => string,
+  uuid: () => string,
 ): StoredRecord {
   const { location, twin, seq, at } = standing(count)!;
   return {
-    ...(moved ?? { id: newId(), barcode: count.barcode, format: count.format, createdAt: at }),
+    ...(moved ?? { id: uuid(), barcode: count.barcode, format: count.format, createdAt: at }),
     location: placeOf(item, location).name,
     twin,
     seq,

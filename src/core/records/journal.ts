@@ -51,8 +51,6 @@ export interface RecentCount extends JournalCount {
   canUndo: boolean;
 }
 
-export const isListed = (count: JournalCount): boolean => count.isListed;
-
 export const standing = (count: JournalCount): Version | undefined => count.versions.at(-1);
 
 const shownOf = (count: JournalCount): Version => standing(count) ?? count.undone.at(-1)!;

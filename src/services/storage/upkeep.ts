@@ -38,7 +38,10 @@ export async function keepUp(
   function changeSince(seen: number): Promise<void> {
     return new Promise((resume) => {
       if (revision.get() !== seen) return resume();
-      const stop = revision.subscribe(() => [stop(), resume()]);
+      const stop = revision.subscribe(() => {
+        stop();
+        resume();
+      });
     });
   }
 

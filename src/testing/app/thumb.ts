@@ -34,7 +34,7 @@ async function aimAt(view) {
   return centre();
 }
 
-/** Puts a finger down, and returns it: it can `moveTo(x, y)`, `lift()`, `cancel()` or `vanish()`. */
+/** Puts a finger down, and returns it: it can `slideTo(x, y)`, `lift()`, `cancel()` or `vanish()`. */
 export function touchAt(x, y) {
   if (!boxes.contains({ x: 0, y: 0, width: phone.screen.width, height: keyboardTop() }, { x, y })) {
     throw new Error(`${x},${y} is off the screen, or on the keyboard`);

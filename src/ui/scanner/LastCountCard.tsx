@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import type { Progress } from '@/core/counting/progress';
-import { isListed, type RecentCount } from '@/core/records/journal';
+import type { RecentCount } from '@/core/records/journal';
 import { sameLocation, type Location } from '@/core/records/location';
 import type { Watchable } from '@/core/store';
 import { strings } from '@/i18n/strings';
@@ -74,7 +74,7 @@ export function LastCountCard({ progress, location, actions }: LastCountCardProp
         progress={progress}
         actions={actions}
         offersUndo={count.canUndo && !isUndone}
-        offersAgain={isListed(count)}
+        offersAgain={count.isListed}
       />
     </Card>
   );

@@ -56,7 +56,7 @@ export function touchDown(point) {
   send('Start', [finger]);
 
   return {
-    moveTo(x, y) {
+    slideTo(x, y) {
       finger.point = { x, y };
       send('Move', [finger]);
     },
