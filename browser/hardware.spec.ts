@@ -80,7 +80,7 @@ test('tapping a button does not take the keys away', async ({ counter, page }) =
   await expect(vibration).not.toBeChecked();
 });
 
-test('a scan presses no button on any other screen', async ({ counter, page }) => {
+test('scans with a Tab and an Enter change no record', async ({ counter, page }) => {
   const scan = () => counter.play([`scan ${OTHER_EAN.text}⇥⏎`], 600);
   await counter.count(EAN.text, 12);
   await counter.tap('Close');
@@ -94,10 +94,11 @@ test('a scan presses no button on any other screen', async ({ counter, page }) =
     await expect(counter.field(name)).toHaveValue(new RegExp(OTHER_EAN.text));
   }
   const question = counter.text('Delete this record?');
-  await expect.soft(question).toBeHidden({ timeout: 1000 });
-  if (await question.isHidden()) await counter.tap('Delete');
+  await expect(question).toBeHidden();
   await scan();
-  await expect.soft(question).toBeVisible({ timeout: 1000 });
+  await expect(question).toBeVisible();
+  await scan();
+  await expect(question).toBeHidden();
   await page.goto('/review');
   await expectRows(counter, [[EAN.text, 'Bay', 12]]);
 });

@@ -94,6 +94,14 @@ describe('with three records', () => {
     expect([app.field(name).props.value, await app.stored()]).toEqual([text, before]);
   });
 
+  test('three scans with a Tab and an Enter neither save nor delete', async () => {
+    const before = await app.stored();
+    await app.press(app.rows()[0]);
+    await app.focusOn('Location');
+    await app.play(Array(3).fill('scan 96385074⇥⏎'));
+    expect(await app.stored()).toEqual(before);
+  });
+
   test('a change of only the case of a shared location says why nothing changed', async () => {
     await (
       await openStocktake()

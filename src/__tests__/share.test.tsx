@@ -91,7 +91,8 @@ test('no search, filter or message outlives a Clear', async () => {
   await app.goTo('Review');
   await filterTo('Backroom');
   await app.fill('Search', '007');
-  await app.play(['keys ⏎']);
+  // A tap on the bare list puts the keyboard away.
+  await app.tapAt(195, 450);
   await app.goTo('Share');
   await filterTo('Backroom');
   phone.writesShort = true;

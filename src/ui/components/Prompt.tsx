@@ -23,7 +23,9 @@ function PromptCard({ title, children, low }: PromptProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
+      {/* The first stop for Tab, so that a scanner's Tab and Enter reach Cancel and nothing after it. */}
       <ScrollView
+        tabIndex={low ? 0 : undefined}
         keyboardShouldPersistTaps="always"
         contentContainerStyle={[
           styles.content,

@@ -84,7 +84,8 @@ export function RecordDetail(props: RecordDetailProps): ReactNode {
         {...props.location}
         error={locationProblem && strings.explain(locationProblem)}
       />
-      <Card>
+      {/* A scanner's Tab and Enter stop here, short of Delete. */}
+      <Card tabIndex={0}>
         <Fact label={words.format} value={strings.format(record.format)} />
         <Fact label={words.timesCounted} value={String(record.timesCounted)} />
         <Fact label={words.created} value={strings.time(record.createdAt)} />
