@@ -25,7 +25,8 @@ export function useLocationPrompt(
   const { text, binding, clear } = useTextField({
     initial: from ?? '',
     selectsOnFocus: true,
-    selectsAfter: refusal,
+    // A browser's `autoFocus` comes before the field has its ref, so it selects nothing.
+    selectsAfter: refusal ?? 'opening',
     onEnter(typed) {
       session.keys.notePromptEnter();
       session.submitLocation(typed, 'enter');
