@@ -19,7 +19,7 @@ const LOOKS = [
 
 const IN_DOCS = [
   ...['home', 'location', 'scanner', 'quantity'].map((stop) => `light-${stop}`),
-  ...['scanner-paused', 'recent-open'].map((stop) => `dark-${stop}`),
+  ...['scanner-shelf', 'recent-open'].map((stop) => `dark-${stop}`),
 ];
 
 /** Takes the manual's pictures, and one of every screen in every look for checking by eye. */

@@ -29,7 +29,9 @@ function byItem(counts: JournalCount[]): JournalCount[][] {
 
 export async function listRecentCounts(sql: Sql): Promise<RecentCount[]> {
   return byItem(await selectCounts(sql))
-    .flatMap((counts) => counts.filter((count) => count.isListed).map((count) => asRecent(count, counts)))
+    .flatMap((counts) =>
+      counts.filter((count) => count.isListed).map((count) => asRecent(count, counts)),
+    )
     .sort((a, b) => b.id - a.id)
     .slice(0, MAX_RECENT_COUNTS);
 }

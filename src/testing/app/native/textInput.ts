@@ -8,8 +8,7 @@ import { Component, createElement } from 'react';
 import { Platform } from 'react-native';
 
 import { phone } from '../phone';
-import { measuring } from './boxes';
-import { boxOf } from './boxes';
+import { measuring, boxOf } from './boxes';
 import { emit, nextFrame } from './bridge';
 import { click, hasRoomForFocus, nextStop } from './keyboardFocus';
 import { refOf, viewOfRef } from './views';
