@@ -23,9 +23,7 @@ function PromptCard({ title, children, low }: PromptProps): ReactNode {
   const { top, bottom } = useSafeAreaInsets();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.backdrop}>
-      {/* The first stop for Tab, so that a scanner's Tab and Enter reach Cancel and nothing after it. */}
       <ScrollView
-        tabIndex={low ? 0 : undefined}
         keyboardShouldPersistTaps="always"
         contentContainerStyle={[
           styles.content,
@@ -34,9 +32,12 @@ function PromptCard({ title, children, low }: PromptProps): ReactNode {
         ]}
       >
         <Card style={styles.card}>
-          <AppText role="heading" size="title">
-            {title}
-          </AppText>
+          {/* The first stop for Tab, so a scanner's Tab and Enter reach Cancel and nothing after it. */}
+          <View tabIndex={low ? 0 : undefined}>
+            <AppText role="heading" size="title">
+              {title}
+            </AppText>
+          </View>
           {children}
         </Card>
       </ScrollView>

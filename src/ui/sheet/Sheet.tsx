@@ -52,7 +52,7 @@ export function Sheet({ name, open, onDismiss, children }: SheetProps): ReactNod
       <View
         testID="sheet"
         collapsable={false}
-        {...(open && dialogProps(name, () => onDismiss()))}
+        {...(open && dialogProps(name, () => gate(onDismiss)))}
         style={[open ? styles.open : layout.offScreen, { maxHeight: height - top }]}
       >
         <Animated.View
