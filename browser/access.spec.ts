@@ -1,6 +1,7 @@
 import { AxeBuilder } from '@axe-core/playwright';
 
 import { EAN, expect, test } from './fixtures';
+import { show } from './support/camera';
 import { SMALL_PHONE, SMALL_PHONES } from './support/counter';
 import { doubleText, LONG_PLACE, LONGEST, ORDINARY, tour } from './support/tour';
 
@@ -90,10 +91,16 @@ test.describe('on a small phone', () => {
 
 const overlap = (a, b) =>
   a.x < b.x + b.width && b.x < a.x + a.width && a.y < b.y + b.height && b.y < a.y + a.height;
-const boxesOf = (locators) => Promise.all(locators.map((each) => each.boundingBox()));
+
+/** Read in one go, so that all are of the same frame. */
+const namedBoxes = (elements) =>
+  elements.map((e) => ({
+    ...e.getBoundingClientRect().toJSON(),
+    name: e.ariaLabel ?? e.textContent,
+  }));
 
 const KEYS = [...'0123456789', 'Backspace', 'Plus', 'Times', 'Done'];
-const keysOf = (counter) => boxesOf(KEYS.map((name) => counter.button(name)));
+const keysOf = (counter) => Promise.all(KEYS.map((name) => counter.button(name).boundingBox()));
 
 for (const { viewport, insets } of SMALL_PHONES) {
   test.describe(`at ${viewport.width}x${viewport.height}`, () => {
@@ -115,17 +122,22 @@ for (const { viewport, insets } of SMALL_PHONES) {
         { ...viewport, x: 0, y: 0, height: insets.top },
         { ...viewport, x: 0, y: viewport.height - insets.bottom },
       ];
+      const controls = page.getByRole('button').or(page.getByRole('switch')).or(counter.lastSave);
+      // The label stays in view, so that the camera's offer to open it again stays too.
+      await show(page, EAN);
       await counter.finish(12);
-      for (const step of ['tap Undo', 'tap Redo', `scan ${LONG_PLACE.location}⏎`]) {
-        await counter.play([step], 500);
-        const taken = [...bars, ...(await boxesOf(await frame.all()))];
-        const controls = page.getByRole('button').or(page.getByRole('switch'));
-        for (const control of [counter.lastSave, ...(await controls.all())]) {
-          const name = await control.evaluate((e) => e.ariaLabel ?? e.textContent);
-          const isHarmless = /Type Barcode|Torch|Zoom|Use the camera/.test(name);
-          const box = await control.boundingBox();
+      for (const [step, ...expected] of [
+        ['tap Undo', 'Redo', 'Just read'],
+        ['tap Redo', 'Undo', 'Just read'],
+        [`scan ${LONG_PLACE.location}⏎`, 'Count it as an item', 'Use the camera'],
+      ]) {
+        await counter.play([step], 0);
+        for (const name of expected) await expect(page.getByRole('button', { name })).toBeVisible();
+        const taken = [...bars, ...(await frame.evaluateAll(namedBoxes))];
+        for (const box of await controls.evaluateAll(namedBoxes)) {
+          const isHarmless = /Type Barcode|Torch|Zoom|Use the camera/.test(box.name);
           const met = (isHarmless ? taken : [...taken, ...keys]).filter((b) => overlap(box, b));
-          expect(met, name).toEqual([]);
+          expect(met, box.name).toEqual([]);
         }
       }
     });
