@@ -1,5 +1,6 @@
 import { setTimeout } from 'node:timers/promises';
 
+import { strings } from '@/i18n/strings';
 import { cases } from '@/testing/cases/keys.json';
 import { cases as moreCases } from '@/testing/cases/more-keys.json';
 import { variedCounts } from '@/testing/stockFile';
@@ -22,6 +23,10 @@ async function playCase(counter, { name, steps, records, warns }, slowdown) {
   await counter.slowDown(slowdown);
   await counter.play(steps);
   if (warns) await expect.poll(pulses, name).toContain(WARNING_PULSES);
+  // A slow page may still be saving, and loading it again would cut that short.
+  const units = records.reduce((sum, [, quantity]) => sum + quantity, 0);
+  const tally = counter.page.getByText(strings.tally({ items: records.length, units })).first();
+  await expect(tally).toBeAttached(SLOW_WORK);
   await counter.slowDown(1);
 
   // Loading the page again also makes the app forget this case's scanner.
