@@ -66,7 +66,7 @@ function mayBeTailOf({ line: head, target, habits, wasTyping }: Judged, tail: Li
   const startsAfterNumber = /\d$/.test(head.typed) && /^[a-z*+\]]/i.test(tail.typed);
   const startsAnotherCode = startsAfterNumber || isFamiliar(tail.typed, habits);
   if (startsAnotherCode && !isFamiliar(whole, habits)) return false;
-  return pace <= (wasTyping && habits ? habits.slowestPace : SLOWEST_SCANNER_MS);
+  return pace <= (habits?.slowestPace ?? SLOWEST_SCANNER_MS);
 }
 
 /** The verdict on a line that goes on from one that a tap or a pause ended. */
@@ -79,8 +79,9 @@ function afterPause(line: Line, head: Judged): Verdict | null {
     return confirms && isScan(whole, head.target, null) ? { is: 'scan', line: head.line } : null;
   }
   if (line.typed === '' && !head.wasTyping) return { is: 'late-suffix' };
-  const isOneScan = mayBeTailOf(head, line) && isScan(whole, head.target, head.habits);
-  return isOneScan ? { is: 'scan', line: whole, head } : null;
+  // The stall can make the whole seem slower than its end.
+  const hasScanPace = [whole, line].some((part) => isScan(part, head.target, head.habits));
+  return hasScanPace && mayBeTailOf(head, line) ? { is: 'scan', line: whole, head } : null;
 }
 
 export function createJudge(): Judge {

@@ -26,10 +26,10 @@ interface Signs {
   couldBeCode: boolean;
 }
 
-/** Too many digits for a quantity, or letters and digits with no space. */
+/** Too many digits for a quantity, after any prefix, or letters and digits with no space. */
 function looksLikeCode(text: string): boolean {
   const isMixed = /^\S{5,}$/.test(text) && /\d/.test(text) && /[a-z]/i.test(text);
-  return isMixed || /^\d{8,64}$/.test(text);
+  return isMixed || /^[*+]?\d{8,64}$/.test(text);
 }
 
 /** Whatever is typed here is a barcode too, so a scan differs mainly in needing no Enter. */

@@ -182,6 +182,22 @@ test('a code typed with no Enter is dropped with a notice, which clears by itsel
 });
 
 test.each([
+  ['7{943}1{1}1{66}2', '7112'],
+  ['7{100}1{943}1{1}2{70}3', '71123'],
+])('the quick end of a stalled scan is no item of its own: %s', async (keys, code) => {
+  await rig.play([`scan ${keys}`]);
+  expect([onSheet(), rig.vibrations]).toEqual([[[code, '']], ['warning']]);
+});
+
+test('digits typed soon after a scan with no suffix are not its end, if slower than the scanner', async () => {
+  await rig.play([`scan ${A}`, 'tap 1 Done', 'scan 760696', 'keys@110 20', 'tap Done']);
+  expect(await stored()).toEqual([
+    [A, 1],
+    ['760696', 20],
+  ]);
+});
+
+test.each([
   ['keys 5012345678901⏎', 'warning'],
   [`tap Type_Barcode ${[...'5012345678901'].join(' ')} Continue`, 'warning'],
   ['scan 10004801⏎', 'new-item'],
