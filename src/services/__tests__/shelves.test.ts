@@ -49,6 +49,22 @@ test("among bins with numbers, a person's 44 still asks for an item", async () =
   expect([current(), rig.session.notice.get()]).toEqual(['2', { kind: 'scan-first' }]);
 });
 
+test.each(['scan B{300}9', 'scan B{800}9', 'keys B9'])(
+  'a label that waits for Enter is a shelf all the same, with a warning: %s',
+  async (label) => {
+    await rig.goTo('B8');
+    await rig.play([label, 'keys ⏎']);
+    expect([front().name, rig.vibrations.at(-1)]).toEqual(['scan', 'warning']);
+    await rig.play([`scan ${A}`, 'tap 5 Done']);
+    expect(await counted()).toEqual([`${A} B9 5`]);
+  },
+);
+
+test('Type Barcode takes a code of any shape as an item', async () => {
+  await rig.play(['tap Type_Barcode', 'keys A-01-02⏎', 'tap 5 Done']);
+  expect(await counted()).toEqual(['A-01-02 A-01-01 5']);
+});
+
 test("a bin's number that is scanned onto the sheet is no quantity", async () => {
   await rig.goTo('101');
   await rig.play([`scan ${A}⏎`, 'scan 102⏎']);

@@ -3,7 +3,7 @@ import { entriesIn, type Layer } from '@/core/counting/layers';
 import type { Checked } from '@/core/problem';
 import { printable } from '@/core/text';
 
-import type { Loop, Typing } from './loop';
+import type { Loop, StepResult, Typing } from './loop';
 import type { Sheet } from './sheet';
 import type { Shelves } from './shelves';
 
@@ -21,7 +21,7 @@ interface Doubts {
 export interface Codes {
   seen(reading: Checked<Label>): Promise<void>;
   scanned(code: string, doubts: Doubts): Promise<void>;
-  typedOnScanner(name: 'scan' | 'recent', typing: Typing, hasMoreKeys: () => boolean): void;
+  typedOnScanner(name: 'scan' | 'recent', typing: Typing, hasMoreKeys: () => boolean): StepResult;
   typedInPrompt(typing: Typing): void;
 }
 
@@ -33,6 +33,15 @@ export function createCodes(loop: Loop, sheet: Sheet, shelves: Shelves): Codes {
   function openTyped(label: Label): void {
     if (isLikelyQuantity(label)) loop.warn({ kind: 'scan-first' });
     else sheet.open(label, { warns: isMistyped(label) });
+  }
+
+  /** A shelf warns, because its number may be the quantity of an item whose scan was missed. */
+  async function enteredOnScanner(label: Label): Promise<void> {
+    const mayBeShelf = !isLikelyQuantity(label) && shelves.mayBeLabel(label.barcode);
+    const isShelf = mayBeShelf && (await shelves.isLabel(label.barcode));
+    if (loop.layers.get().length === 0) return;
+    if (isShelf) shelves.goTo(label, true);
+    else openTyped(label);
   }
 
   function abandonLater(layer: Layer<'scan' | 'recent'>, hasMoreKeys: () => boolean): void {
@@ -95,8 +104,7 @@ export function createCodes(loop: Loop, sheet: Sheet, shelves: Shelves): Codes {
       if (!confirms) return abandonLater(layer, hasMoreKeys);
       if (printable(text) === '') return;
       const label = checkTypedLabel(text);
-      if (label.ok) openTyped(label.value);
-      else loop.warn(label.problem);
+      return label.ok ? enteredOnScanner(label.value) : loop.warn(label.problem);
     },
   };
 }
