@@ -66,7 +66,7 @@ function mayBeTailOf({ line: head, target, habits, wasTyping }: Judged, tail: Li
   const startsAfterNumber = /\d$/.test(head.typed) && /^[a-z*+\]]/i.test(tail.typed);
   const startsAnotherCode = startsAfterNumber || isFamiliar(tail.typed, habits);
   if (startsAnotherCode && !isFamiliar(whole, habits)) return false;
-  return pace <= (habits?.slowestPace ?? SLOWEST_SCANNER_MS);
+  return pace <= (wasTyping && habits ? habits.slowestPace : SLOWEST_SCANNER_MS);
 }
 
 /** The verdict on a line that goes on from one that a tap or a pause ended. */

@@ -189,12 +189,9 @@ test.each([
   expect([onSheet(), rig.vibrations]).toEqual([[[code, '']], ['warning']]);
 });
 
-test('digits typed soon after a scan with no suffix are not its end, if slower than the scanner', async () => {
-  await rig.play([`scan ${A}`, 'tap 1 Done', 'scan 760696', 'keys@110 20', 'tap Done']);
-  expect(await stored()).toEqual([
-    [A, 1],
-    ['760696', 20],
-  ]);
+test("the end of a stalled scan is no quantity, even if it is slower than the scanner's habit", async () => {
+  await rig.play(['scan 10435', 'tap 1 Done', 'scan 104{700}3{50}6']);
+  expect([onSheet(), rig.vibrations.at(-1)]).toEqual([[['10436', '']], 'warning']);
 });
 
 test.each([
