@@ -109,7 +109,8 @@ describe.each(SCREENS)('at $width x $height, with text at $fontScale x', (size) 
       home: () => app.play(['tap Move Close']),
       review: () => app.goTo('Review'),
       record: () => app.press(app.rows()[0]),
-      share: () => app.play(['tap Back Share Export_&_Share']),
+      delete: () => app.tap('Delete'),
+      share: () => app.play(['tap Cancel Back Share Export_&_Share']),
       clear: () => app.play(['tap Menu Clear_All_Data']),
     };
     for (const [state, reach] of Object.entries(steps)) {

@@ -2,7 +2,15 @@ import { Edge } from 'yoga-layout/load';
 
 import { boxOf, isScrollView } from './native/boxes';
 import { touchBoxOf } from './native/hitTest';
-import { isHiddenFromReaders, shownChildren, shownViews, topWindow } from './native/mounting';
+import { isStop } from './native/keyboardFocus';
+import {
+  isHiddenFromReaders,
+  isNativeView,
+  nativeChildren,
+  shownChildren,
+  shownViews,
+  topWindow,
+} from './native/mounting';
 import { sizeOfText } from './native/textSize';
 import { layOut, lineOf } from './native/views';
 import { phone } from './phone';
@@ -106,10 +114,17 @@ function textFault(text) {
   return sticksOutOf({ x: 0, width: phone.screen.width }) ? 'overflows the screen' : null;
 }
 
+/** A screen reader names a stop by its label, or else by the text that is inside it natively. */
+function isNamelessStop(view) {
+  const { type, props } = view;
+  if (type !== 'View' || !isStop(view) || !isNativeView(view)) return false;
+  return !(props['aria-label'] ?? props.accessibilityLabel) && nativeChildren(view).length === 0;
+}
+
 /**
  * What is wrong with the screen as it shows now, a sentence for each fault: controls in front that
- * a thumb cannot reach all over, even by scrolling, or that are too small; and text that sticks
- * out sideways or is squeezed.
+ * a thumb cannot reach all over, even by scrolling, or that are too small; Tab stops with no
+ * name; and text that sticks out sideways or is squeezed.
  */
 export function layoutFaults() {
   const window = topWindow(layOut());
@@ -117,6 +132,7 @@ export function layoutFaults() {
   const texts = shownViews(window).filter((view) => view.type === 'Text' && !isUnseen(view));
   return [
     ...controls.map((control) => [control, controlFault(control, controls)]),
+    ...viewsInFront(window).map((view) => [view, isNamelessStop(view) && 'is a nameless Tab stop']),
     ...texts.map((text) => [text, textFault(text)]),
   ]
     .filter(([, fault]) => fault)

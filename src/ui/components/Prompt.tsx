@@ -33,7 +33,7 @@ function PromptCard({ title, children, low }: PromptProps): ReactNode {
       >
         <Card style={styles.card}>
           {/* The first stop for Tab, so a scanner's Tab and Enter reach Cancel and nothing after it. */}
-          <View tabIndex={low ? 0 : undefined}>
+          <View tabIndex={low ? 0 : undefined} collapsable={false}>
             <AppText role="heading" size="title">
               {title}
             </AppText>

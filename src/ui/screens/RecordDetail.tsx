@@ -85,7 +85,7 @@ export function RecordDetail(props: RecordDetailProps): ReactNode {
         error={locationProblem && strings.explain(locationProblem)}
       />
       {/* A scanner's Tab and Enter stop here, short of Delete. */}
-      <Card tabIndex={0}>
+      <Card tabIndex={0} collapsable={false}>
         <Fact label={words.format} value={strings.format(record.format)} />
         <Fact label={words.timesCounted} value={String(record.timesCounted)} />
         <Fact label={words.created} value={strings.time(record.createdAt)} />

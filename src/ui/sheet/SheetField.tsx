@@ -70,13 +70,7 @@ function Inputs(props: SheetFieldProps & { shows: keyof typeof SIZES }): ReactNo
       />
       {/* A scanner's Tab, and any Enter after it, land here and not on a button. */}
       {field.tabStop && (
-        <BareInput
-          {...field.tabStop}
-          aria-hidden
-          accessible={false}
-          caretHidden
-          style={styles.tabStop}
-        />
+        <BareInput {...field.tabStop} aria-hidden caretHidden style={styles.tabStop} />
       )}
     </View>
   );

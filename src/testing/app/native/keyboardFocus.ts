@@ -25,12 +25,14 @@ export function hasRoomForFocus(view) {
 const isBehindScreen = (view) =>
   view.parent?.type === 'RNSScreenStack' && view !== view.parent.children.at(-1);
 
-function isStop(view) {
+export function isStop(view) {
   const { type, props } = view;
   if (!hasArea(view) || isDisabled(view) || lineOf(view).some(isBehindScreen)) return false;
   if (!hasRoomForFocus(view)) return false;
   if (type === 'TextInput') return props.editable !== false;
-  return type === 'View' && Boolean(props.focusable ?? props.accessible);
+  if (type !== 'View') return false;
+  if (props.tabIndex !== undefined) return props.tabIndex === 0;
+  return Boolean(props.focusable ?? props.accessible);
 }
 
 /** After the last stop comes the first. */
