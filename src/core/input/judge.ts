@@ -79,8 +79,8 @@ function afterPause(line: Line, head: Judged): Verdict | null {
     return confirms && isScan(whole, head.target, null) ? { is: 'scan', line: head.line } : null;
   }
   if (line.typed === '' && !head.wasTyping) return { is: 'late-suffix' };
-  // The stall can make the whole seem slower than its end.
-  const hasScanPace = [whole, line].some((part) => isScan(part, head.target, head.habits));
+  // The stall can make the whole seem slower than either part.
+  const hasScanPace = [head.line, line, whole].some((l) => isScan(l, head.target, head.habits));
   return hasScanPace && mayBeTailOf(head, line) ? { is: 'scan', line: whole, head } : null;
 }
 

@@ -184,9 +184,10 @@ test('a code typed with no Enter is dropped with a notice, which clears by itsel
 test.each([
   ['7{943}1{1}1{66}2', '7112'],
   ['7{100}1{943}1{1}2{70}3', '71123'],
-])('the quick end of a stalled scan is no item of its own: %s', async (keys, code) => {
+  ['7{1}1{98}1{840}2', '7112'],
+])('a stalled scan is whole, even if only one part of it is quick: %s', async (keys, code) => {
   await rig.play([`scan ${keys}`]);
-  expect([onSheet(), rig.vibrations]).toEqual([[[code, '']], ['warning']]);
+  expect([onSheet(), rig.vibrations.at(-1)]).toEqual([[[code, '']], 'warning']);
 });
 
 test("the end of a stalled scan is no quantity, even if it is slower than the scanner's habit", async () => {

@@ -71,6 +71,12 @@ test("a bin's number that is scanned onto the sheet is no quantity", async () =>
   expect([current(), await counted()]).toEqual(['102', []]);
 });
 
+test("a label on the sheet warns, as it may be the end of the item's own code", async () => {
+  await rig.goTo('101');
+  await rig.play(['scan 222', 'scan {500}SKU-{948}660']);
+  expect([current(), rig.vibrations.includes('warning')]).toEqual(['660', true]);
+});
+
 test('the start of a stalled scan does not stay the location', async () => {
   await rig.goTo('101');
   await rig.play(['scan 104{800}35⏎', 'tap 2 Done']);

@@ -90,8 +90,8 @@ export function createCodes(loop: Loop, sheet: Sheet, shelves: Shelves): Codes {
       const isShelf = shelves.mayBeLabel(label.barcode) && (await shelves.isLabel(label.barcode));
       if (loop.layers.get().length === 0) return;
       if (isShelf) {
-        // On the sheet, a quickly typed quantity can pass for the number of a bin.
-        shelves.goTo(label, wasCut || (mayBeTyped && loop.inFront('quantity') !== undefined));
+        // On the sheet, a quantity or the end of a stalled scan can pass for the number of a bin.
+        shelves.goTo(label, wasCut || loop.inFront('quantity') !== undefined);
       } else if (wasCut) {
         sheet.open(label, { warns: true });
         loop.tell({ kind: 'scan-cut' });
