@@ -53,15 +53,18 @@ test.each(['scan B{300}9', 'scan B{800}9', 'keys B9'])(
   'a label that waits for Enter is a shelf all the same, with a warning: %s',
   async (label) => {
     await rig.goTo('B8');
-    await rig.play([label, 'keys ⏎']);
+    await rig.play([`scan ${A}`, 'tap Cancel', label, 'keys ⏎']);
     expect([front().name, rig.vibrations.at(-1)]).toEqual(['scan', 'warning']);
     await rig.play([`scan ${A}`, 'tap 5 Done']);
     expect(await counted()).toEqual([`${A} B9 5`]);
   },
 );
 
-test('Type Barcode takes a code of any shape as an item', async () => {
-  await rig.play(['tap Type_Barcode', 'keys A-01-02⏎', 'tap 5 Done']);
+test.each([
+  ['in Type Barcode', [`scan ${A}⏎`, 'tap Cancel', 'tap Type_Barcode']],
+  ['with no scanner in use', []],
+])("a code of a shelf's shape that is typed %s is an item", async (_, before) => {
+  await rig.play([...before, 'keys A-01-02⏎', 'tap 5 Done']);
   expect(await counted()).toEqual(['A-01-02 A-01-01 5']);
 });
 

@@ -35,10 +35,11 @@ export function createCodes(loop: Loop, sheet: Sheet, shelves: Shelves): Codes {
     else sheet.open(label, { warns: isMistyped(label) });
   }
 
-  /** A shelf warns, because its number may be the quantity of an item whose scan was missed. */
+  /** Beside a scanner it may be a shelf's label that stalled. That is not certain, so it warns. */
   async function enteredOnScanner(label: Label): Promise<void> {
-    const mayBeShelf = !isLikelyQuantity(label) && shelves.mayBeLabel(label.barcode);
-    const isShelf = mayBeShelf && (await shelves.isLabel(label.barcode));
+    const { barcode } = label;
+    const mayBeScan = loop.judge.hasSeenScanner() && !isLikelyQuantity(label);
+    const isShelf = mayBeScan && shelves.mayBeLabel(barcode) && (await shelves.isLabel(barcode));
     if (loop.layers.get().length === 0) return;
     if (isShelf) shelves.goTo(label, true);
     else openTyped(label);
